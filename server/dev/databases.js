@@ -1,0 +1,68 @@
+import { randomBytes } from 'node:crypto';
+
+import pg from 'pg';
+import { parseIntoClientConfig } from 'pg-connection-string';
+
+import { resolveConnection } from '../src/database/connection.js';
+import { runMigrations } from '../src/database/migrations.js';
+
+function getConfiguredConnection() {
+  const connection = resolveConnection(process.env);
+  return connection.connectionString
+    ? parseIntoClientConfig(connection.connectionString)
+    : connection;
+}
+
+async function queryMaintenanceDatabase(text, values) {
+  const client = new pg.Client({
+    ...getConfiguredConnection(),
+    database: 'postgres',
+  });
+  await client.connect();
+  try {
+    return await client.query(text, values);
+  } finally {
+    await client.end();
+  }
+}
+
+/** Creates the database if it is missing, migrates it and returns its connection options. */
+export async function prepareDatabase(
+  database = getConfiguredConnection().database,
+) {
+  const { rowCount } = await queryMaintenanceDatabase(
+    'SELECT FROM pg_database WHERE datname = $1',
+    [database],
+  );
+  if (rowCount === 0) {
+    await queryMaintenanceDatabase(
+      `CREATE DATABASE ${pg.escapeIdentifier(database)} ENCODING 'UTF8' TEMPLATE template0`,
+    );
+  }
+  const connection = { ...getConfiguredConnection(), database };
+  await runMigrations(connection);
+  return connection;
+}
+
+function buildDatabaseEnvironment(database) {
+  if (!process.env.DATABASE_URL) {
+    return { PGDATABASE: database };
+  }
+  const url = new URL(process.env.DATABASE_URL);
+  url.pathname = database;
+  return { DATABASE_URL: url.href };
+}
+
+/**
+ * Creates a migrated database with a random name. `environment` holds the
+ * variables that point a child process at it.
+ */
+export async function createScratchDatabase() {
+  const database = `stanchion_scratch_${randomBytes(6).toString('hex')}`;
+  return {
+    connection: await prepareDatabase(database),
+    environment: buildDatabaseEnvironment(database),
+    drop: () =>
+      queryMaintenanceDatabase(`DROP DATABASE ${database} WITH (FORCE)`),
+  };
+}

@@ -1,0 +1,8 @@
+paths:
+  sharing: {}
+  listings: {}
+  listing: {}
+  listingPhoto: {}
+  reports: {}
+  blocks: {}
+  block: {}

@@ -1,0 +1,3 @@
+paths:
+  bikePhotos: {}
+  photo: {}

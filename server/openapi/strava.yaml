@@ -1,0 +1,6 @@
+paths:
+  connection: {}
+  authorization: {}
+  callback: {}
+  imports: {}
+  webhook: {}

@@ -1,0 +1,59 @@
+import express from 'express';
+import helmet from 'helmet';
+import pino from 'pino';
+
+import { createContractValidator } from './middleware/contractValidator.js';
+import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
+import { createRateLimiter } from './middleware/rateLimiter.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+import { createSessionLoader } from './middleware/sessionLoader.js';
+import { createAccountRouter } from './routes/account.js';
+import { createAiRouter } from './routes/ai.js';
+import { createArticleRouter } from './routes/articles.js';
+import { createExploreRouter } from './routes/explore.js';
+import { createFactoryRouter } from './routes/factory.js';
+import { createHealthRouter } from './routes/health.js';
+import { createPhotoRouter } from './routes/photos.js';
+import { createSessionRouter } from './routes/sessions.js';
+import { createStravaRouter } from './routes/strava.js';
+import { createSyncRouter } from './routes/sync.js';
+
+const MAX_JSON_BODY_SIZE = '5mb';
+
+const ROUTER_FACTORIES = [
+  createSyncRouter,
+  createHealthRouter,
+  createSessionRouter,
+  createAccountRouter,
+  createFactoryRouter,
+  createArticleRouter,
+  createAiRouter,
+  createStravaRouter,
+  createPhotoRouter,
+  createExploreRouter,
+];
+
+/** Builds the Express application. Every router and service receives the same `context`. */
+export function createApp({
+  pool,
+  config,
+  providers,
+  jobQueue,
+  logger = pino({ level: config.logLevel }),
+  validateResponses = false,
+}) {
+  const context = { pool, config, providers, jobQueue, logger };
+  const app = express();
+
+  app.set('trust proxy', config.trustedProxyCount);
+  app.use(createRequestLogger(logger));
+  app.use(helmet());
+  app.use(createSessionLoader(context));
+  app.use(createRateLimiter(config.requestsPerMinute));
+  app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));
+  app.use(createContractValidator({ validateResponses }));
+  app.use(ROUTER_FACTORIES.map(createRouter => createRouter(context)));
+  app.use(rejectUnknownRoute);
+  app.use(handleError);
+  return app;
+}

@@ -1,0 +1,19 @@
+import path from 'node:path';
+
+import { runner } from 'node-pg-migrate';
+
+const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
+
+/** Applies the pending migrations and returns their names. */
+export async function runMigrations(connection) {
+  const migrations = await runner({
+    databaseUrl: connection,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    singleTransaction: true,
+    log: () => {},
+  });
+  return migrations.map(migration => migration.name);
+}

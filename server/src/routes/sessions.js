@@ -1,0 +1,20 @@
+import { Router } from 'express';
+
+import { createRateLimiter } from '../middleware/rateLimiter.js';
+import { createSession, revokeSession } from '../services/sessions.js';
+
+export function createSessionRouter(context) {
+  const router = Router();
+  const signInLimiter = createRateLimiter(context.config.signInsPerMinute);
+
+  router.post('/auth/session', signInLimiter, async (request, response) => {
+    response.json(await createSession(context, request.body));
+  });
+
+  router.delete('/auth/session', async (request, response) => {
+    await revokeSession(context, request.session);
+    response.status(204).end();
+  });
+
+  return router;
+}

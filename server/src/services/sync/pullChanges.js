@@ -1,0 +1,23 @@
+import { listChangesSince } from '../../repositories/records.js';
+
+const PAGE_SIZE = 500;
+
+/** Returns the page of the user's changes that follows `cursor`. */
+export async function pullChanges({ pool }, { userId, syncVersion }, cursor) {
+  if (cursor === syncVersion) {
+    return { changes: [], cursor, hasMore: false };
+  }
+  // A cursor ahead of the server was issued before a restore from backup.
+  const version = cursor > syncVersion ? 0 : cursor;
+  const rows = await listChangesSince(pool, {
+    userId,
+    version,
+    limit: PAGE_SIZE + 1,
+  });
+  const pageRows = rows.slice(0, PAGE_SIZE);
+  return {
+    changes: pageRows.map(({ type, record }) => ({ type, record })),
+    cursor: pageRows.at(-1)?.version ?? version,
+    hasMore: rows.length > PAGE_SIZE,
+  };
+}
