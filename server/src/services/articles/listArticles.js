@@ -1,0 +1,5 @@
+import { findArticles } from '../../repositories/articles.js';
+
+export function listArticles({ pool }, kind) {
+  return findArticles(pool, kind);
+}
