@@ -1,0 +1,81 @@
+import { groupBy } from './groupBy.js';
+
+// A fork chart with no travel range fits any travel that a bike can have. The
+// lower limit keeps the 34 of "Fox 34" from matching a Fox 36 as its travel.
+const MIN_FORK_TRAVEL_MM = 80;
+const MAX_FORK_TRAVEL_MM = 220;
+
+/** "Öhlins RXF36" gives ohlins, rxf and 36. */
+function tokenizeText(text) {
+  const plainText = text.normalize('NFKD').replace(/\p{Mark}/gu, '');
+  return plainText.toLowerCase().match(/\p{Letter}+|\d+/gu) ?? [];
+}
+
+/** Every run of adjacent tokens is a term, so "grip2" is in "GRIP2" but not in "GRIP X2". */
+function listTerms(name) {
+  const tokens = tokenizeText(name);
+  const terms = new Set();
+  for (let start = 0; start < tokens.length; start += 1) {
+    for (let end = start + 1; end <= tokens.length; end += 1) {
+      terms.add(tokens.slice(start, end).join(''));
+    }
+  }
+  return terms;
+}
+
+function coversTravel({ kind, travelFromMm, travelToMm }, travelMm) {
+  if (kind === 'shock' && travelFromMm === null) {
+    return false;
+  }
+  return (
+    travelMm >= (travelFromMm ?? MIN_FORK_TRAVEL_MM) &&
+    travelMm <= (travelToMm ?? MAX_FORK_TRAVEL_MM)
+  );
+}
+
+function filterByModel(searchIndex, model) {
+  const chartId = model.trim().toLowerCase();
+  const exactEntry = searchIndex.find(({ chart }) => chart.id === chartId);
+  if (exactEntry) {
+    return [exactEntry];
+  }
+  const words = model
+    .split(/\s+/)
+    .map(word => tokenizeText(word).join(''))
+    .filter(Boolean);
+  if (words.length === 0) {
+    return [];
+  }
+  return searchIndex.filter(({ chart, terms }) =>
+    words.every(
+      word =>
+        terms.has(word) || coversTravel(chart, Number(word.replace(/mm$/, ''))),
+    ),
+  );
+}
+
+/** A weight in a gap between bands takes the lighter band. Beyond the chart there is none. */
+function findBand(settings, weightKg) {
+  if (weightKg > (settings.at(-1)?.weightToKg ?? Infinity)) {
+    return undefined;
+  }
+  return settings.findLast(setting => (setting.weightFromKg ?? 0) <= weightKg);
+}
+
+export function buildSearchIndex({ charts, settings }) {
+  const settingsByChartId = groupBy(settings, setting => setting.chartId);
+  return charts.map(chart => ({
+    chart,
+    terms: listTerms(chart.name),
+    settings: settingsByChartId.get(chart.id) ?? [],
+  }));
+}
+
+/** Returns the rows of the charts that match `model`: all, or each chart's row for `weight` (kg). */
+export function searchSettings(searchIndex, { model, weight }) {
+  const entries =
+    model === undefined ? searchIndex : filterByModel(searchIndex, model);
+  return entries.flatMap(({ settings }) =>
+    weight === undefined ? settings : (findBand(settings, weight) ?? []),
+  );
+}
