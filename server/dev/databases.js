@@ -44,13 +44,13 @@ export async function prepareDatabase(
   return connection;
 }
 
-function buildDatabaseEnvironment(database) {
-  if (!process.env.DATABASE_URL) {
-    return { PGDATABASE: database };
-  }
-  const url = new URL(process.env.DATABASE_URL);
+function buildDatabaseUrl(database) {
+  const { connectionString, host, user } = resolveConnection(process.env);
+  const url = new URL(
+    connectionString ?? `postgres://?${new URLSearchParams({ host, user })}`,
+  );
   url.pathname = database;
-  return { DATABASE_URL: url.href };
+  return url.href;
 }
 
 /**
@@ -61,7 +61,7 @@ export async function createScratchDatabase() {
   const database = `stanchion_scratch_${randomBytes(6).toString('hex')}`;
   return {
     connection: await prepareDatabase(database),
-    environment: buildDatabaseEnvironment(database),
+    environment: { DATABASE_URL: buildDatabaseUrl(database) },
     drop: () =>
       queryMaintenanceDatabase(`DROP DATABASE ${database} WITH (FORCE)`),
   };

@@ -13,8 +13,8 @@ export const DEVELOPMENT_ENVIRONMENT = {
   SIGN_INS_PER_MINUTE: '1000000',
   TOKEN_ENCRYPTION_KEY: '0'.repeat(64),
   APPLE_BUNDLE_ID: 'app.stanchion',
-  APPLE_TEAM_ID: 'development',
-  APPLE_KEY_ID: 'development',
+  APPLE_TEAM_ID: 'development-team',
+  APPLE_KEY_ID: 'development-key',
   APPLE_PRIVATE_KEY: privateKey.export({ type: 'pkcs8', format: 'pem' }),
   GOOGLE_WEB_CLIENT_ID: 'development',
 };

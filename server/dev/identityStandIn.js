@@ -10,4 +10,6 @@ export const identityStandIn = {
     }
     return { subject: identityToken };
   },
+  exchangeAuthorizationCode: async () => 'development-refresh-token',
+  revokeRefreshToken: async () => {},
 };

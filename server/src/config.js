@@ -1,3 +1,6 @@
+import assert from 'node:assert/strict';
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 const requiredText = z.string({ error: 'Required' }).min(1);
@@ -25,6 +28,25 @@ function requireAllOrNone(names) {
   };
 }
 
+function parseApplePrivateKey(pem, context) {
+  try {
+    // Hosting dashboards store a PEM key on one line, with escaped newlines.
+    const key = createPrivateKey(pem.replaceAll('\\n', '\n'));
+    assert.equal(key.asymmetricKeyDetails.namedCurve, 'prime256v1');
+    return key;
+  } catch {
+    context.addIssue("Expected the P-256 private key in Apple's .p8 file");
+    return z.NEVER;
+  }
+}
+
+/** A variable left blank in an .env file or a dashboard counts as unset. */
+function omitBlankVariables(environment) {
+  return Object.fromEntries(
+    Object.entries(environment).filter(([, value]) => value !== ''),
+  );
+}
+
 const environmentSchema = z
   .object({
     DATABASE_URL: z.string({ error: 'Required' }).regex(/^postgres(ql)?:\/\//),
@@ -45,7 +67,7 @@ const environmentSchema = z
     APPLE_BUNDLE_ID: requiredText,
     APPLE_TEAM_ID: requiredText,
     APPLE_KEY_ID: requiredText,
-    APPLE_PRIVATE_KEY: requiredText,
+    APPLE_PRIVATE_KEY: requiredText.transform(parseApplePrivateKey),
     GOOGLE_WEB_CLIENT_ID: requiredText,
     STRAVA_CLIENT_ID: requiredText.optional(),
     STRAVA_CLIENT_SECRET: requiredText.optional(),
@@ -57,6 +79,8 @@ const environmentSchema = z
     AI_MODEL: requiredText.optional(),
     AI_API_KEY: requiredText.optional(),
     AI_DAILY_QUOTA: positiveInteger.default(20),
+    // The app abandons a request after 15 s.
+    AI_TIMEOUT_MS: positiveInteger.max(14_000).default(12_000),
   })
   .superRefine(requireAllOrNone(STRAVA_VARIABLES))
   .superRefine(requireAllOrNone(AI_VARIABLES));
@@ -66,7 +90,9 @@ const environmentSchema = z
  * `strava` and `ai` are undefined when their variables are not set.
  */
 export function parseConfig(environment) {
-  const { data: variables, error } = environmentSchema.safeParse(environment);
+  const { data: variables, error } = environmentSchema.safeParse(
+    omitBlankVariables(environment),
+  );
   if (error) {
     throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
   }
@@ -85,8 +111,7 @@ export function parseConfig(environment) {
       bundleId: variables.APPLE_BUNDLE_ID,
       teamId: variables.APPLE_TEAM_ID,
       keyId: variables.APPLE_KEY_ID,
-      // Hosting dashboards store a PEM key on one line, with escaped newlines.
-      privateKey: variables.APPLE_PRIVATE_KEY.replaceAll('\\n', '\n'),
+      privateKey: variables.APPLE_PRIVATE_KEY,
     },
     google: { webClientId: variables.GOOGLE_WEB_CLIENT_ID },
     strava: variables.STRAVA_CLIENT_ID && {
@@ -102,6 +127,7 @@ export function parseConfig(environment) {
       model: variables.AI_MODEL,
       apiKey: variables.AI_API_KEY,
       dailyQuota: variables.AI_DAILY_QUOTA,
+      timeoutMs: variables.AI_TIMEOUT_MS,
     },
   };
 }

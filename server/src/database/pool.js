@@ -2,6 +2,8 @@ import pg from 'pg';
 
 const MAX_CONNECTION_COUNT = 20;
 const CONNECT_TIMEOUT_MS = 10_000;
+// Releases a user's row lock when its instance is cut off mid-transaction.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** Creates a connection pool that survives dropped connections. */
 export function createPool(connection, logger) {
@@ -9,6 +11,7 @@ export function createPool(connection, logger) {
     ...connection,
     max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   });
   // An `error` event with no listener ends the process. The pool emits it for
   // idle clients, and a checked-out client emits its own.
@@ -28,7 +31,9 @@ export async function runTransaction(pool, operation) {
     await client.query('COMMIT');
     return result;
   } catch (error) {
-    await client.query('ROLLBACK');
+    // ROLLBACK fails only on a lost connection, which the pool discards. That
+    // failure must not replace `error`.
+    await client.query('ROLLBACK').catch(() => {});
     throw error;
   } finally {
     client.release();

@@ -4,13 +4,23 @@ import { HttpError } from '../HttpError.js';
 
 const WINDOW_MS = 60_000;
 
-/** Limits requests per user, or per IP address without a session. Each instance counts its own. */
-export function createRateLimiter(requestsPerMinute) {
+export function getAddressKey(request) {
+  return ipKeyGenerator(request.ip);
+}
+
+function getUserOrAddressKey(request) {
+  return request.session?.userId ?? getAddressKey(request);
+}
+
+/** Limits the requests that share a `getKey(request)`. Each server instance counts its own. */
+export function createRateLimiter(
+  requestsPerMinute,
+  getKey = getUserOrAddressKey,
+) {
   return rateLimit({
     windowMs: WINDOW_MS,
     limit: requestsPerMinute,
-    keyGenerator: request =>
-      request.session?.userId ?? ipKeyGenerator(request.ip),
+    keyGenerator: getKey,
     handler: (request, response, next) =>
       next(
         new HttpError(

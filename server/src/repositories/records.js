@@ -37,7 +37,7 @@ export async function upsertRecords(client, userId, changes) {
   if (changes.length === 0) {
     return;
   }
-  await client.query(
+  const { rows } = await client.query(
     `WITH upserted AS (
        INSERT INTO records (id, user_id, type, version, data)
        SELECT (change -> 'record' ->> 'id')::uuid, users.id, change ->> 'type',
@@ -51,7 +51,12 @@ export async function upsertRecords(client, userId, changes) {
      UPDATE users
      SET sync_version = sync_version + $3,
          record_count = record_count + (SELECT count(*) FROM upserted WHERE is_inserted)
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING (SELECT count(*) FROM upserted)::integer AS "upsertedCount"`,
     [userId, JSON.stringify(changes), changes.length],
   );
+  // Another user can insert the same id after the caller has checked ownership.
+  if (rows[0].upsertedCount !== changes.length) {
+    throw new Error('A record id in `changes` belongs to another user.');
+  }
 }

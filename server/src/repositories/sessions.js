@@ -26,3 +26,10 @@ export async function deleteSession(database, tokenHash) {
     tokenHash,
   ]);
 }
+
+export async function deleteExpiredSessions(database, userId) {
+  await database.query(
+    'DELETE FROM sessions WHERE user_id = $1 AND expires_at <= now()',
+    [userId],
+  );
+}

@@ -17,3 +17,8 @@ export async function lockUser(client, userId) {
   );
   return rows[0] ?? null;
 }
+
+/** Deletes the user and, through cascading foreign keys, every row that refers to them. */
+export async function deleteUser(database, userId) {
+  await database.query('DELETE FROM users WHERE id = $1', [userId]);
+}

@@ -1,11 +1,14 @@
 import { Router } from 'express';
 
-import { createRateLimiter } from '../middleware/rateLimiter.js';
+import { createRateLimiter, getAddressKey } from '../middleware/rateLimiter.js';
 import { createSession, revokeSession } from '../services/sessions.js';
 
 export function createSessionRouter(context) {
   const router = Router();
-  const signInLimiter = createRateLimiter(context.config.signInsPerMinute);
+  const signInLimiter = createRateLimiter(
+    context.config.signInsPerMinute,
+    getAddressKey,
+  );
 
   router.post('/auth/session', signInLimiter, async (request, response) => {
     response.json(await createSession(context, request.body));

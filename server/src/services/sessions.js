@@ -1,11 +1,14 @@
 import { hash, randomBytes } from 'node:crypto';
 
+import { runTransaction } from '../database/pool.js';
 import {
+  deleteExpiredSessions,
   deleteSession,
   findSession,
   insertSession,
 } from '../repositories/sessions.js';
 import { upsertUser } from '../repositories/users.js';
+import { storeAppleGrant } from './appleGrants.js';
 
 const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_DAYS = 365;
@@ -14,20 +17,30 @@ function hashToken(token) {
   return hash('sha256', token, 'buffer');
 }
 
+/** One transaction, so that a concurrent account deletion cannot remove the user before the insert. */
+function storeSession(pool, identity, token) {
+  return runTransaction(pool, async client => {
+    const userId = await upsertUser(client, identity);
+    await deleteExpiredSessions(client, userId);
+    await insertSession(client, {
+      tokenHash: hashToken(token),
+      userId,
+      lifetimeDays: SESSION_LIFETIME_DAYS,
+    });
+    return userId;
+  });
+}
+
 /** Verifies a platform credential and signs its user in, creating the user on first use. */
-export async function createSession({ pool, providers }, credential) {
+export async function createSession(context, credential) {
+  const { provider, authorizationCode } = credential;
   const { subject } =
-    await providers[credential.provider].verifyIdentity(credential);
-  const userId = await upsertUser(pool, {
-    provider: credential.provider,
-    subject,
-  });
+    await context.providers[provider].verifyIdentity(credential);
   const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
-  await insertSession(pool, {
-    tokenHash: hashToken(token),
-    userId,
-    lifetimeDays: SESSION_LIFETIME_DAYS,
-  });
+  const userId = await storeSession(context.pool, { provider, subject }, token);
+  if (provider === 'apple' && authorizationCode) {
+    await storeAppleGrant(context, userId, authorizationCode);
+  }
   return { token, userId };
 }
 

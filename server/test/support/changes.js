@@ -53,3 +53,34 @@ export function buildEdit({ type, record }, fields) {
 export function buildDeletion({ type, record }, deletedAt = LATER_TIME) {
   return { type, record: { id: record.id, updatedAt: deletedAt, deletedAt } };
 }
+
+/** Returns one change of every type that a push can write, keyed by type, parents first. */
+export function buildChangesByType(userId) {
+  const bike = buildBikeChange();
+  const bikeId = bike.record.id;
+  const setup = buildSetupChange(bikeId);
+  return {
+    profile: buildProfileChange(userId),
+    bike,
+    setup,
+    feedback: buildChange('feedback', {
+      bikeId,
+      setupId: setup.record.id,
+      frontRating: 4,
+      rearRating: 2,
+    }),
+    maintenanceTask: buildChange('maintenanceTask', {
+      bikeId,
+      type: 'Chain',
+      intervalDays: 30,
+      lastDoneAt: BASE_TIME,
+    }),
+    ride: buildChange('ride', {
+      bikeId,
+      startDate: BASE_TIME,
+      movingTimeS: 3600,
+      distanceM: 15_000,
+    }),
+    historyEntry: buildChange('historyEntry', { bikeId, kind: 'setup' }),
+  };
+}

@@ -11,7 +11,8 @@ import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
 import { startServer } from '../../src/startServer.js';
 
-function createRider(url, { token, userId }) {
+/** Returns a client of the instance at `url` for a session. */
+export function createRider(url, { token, userId }) {
   const api = supertest.agent(url).auth(token, { type: 'bearer' });
   return {
     api,
@@ -54,8 +55,7 @@ export async function startTestInstance(
   const url = `http://127.0.0.1:${server.port}`;
   const api = supertest(url);
 
-  async function signIn(login = randomUUID()) {
-    const credential = { provider: 'apple', identityToken: `dev:${login}` };
+  async function signInWithCredential(credential) {
     const { body } = await api
       .post('/auth/session')
       .send(credential)
@@ -63,12 +63,19 @@ export async function startTestInstance(
     return createRider(url, body);
   }
 
+  function signIn(login = randomUUID()) {
+    return signInWithCredential({
+      provider: 'apple',
+      identityToken: `dev:${login}`,
+    });
+  }
+
   async function stop() {
     await server.stop();
     await pool.end();
   }
 
-  return { api, context, pool, url, signIn, stop };
+  return { api, context, pool, url, signIn, signInWithCredential, stop };
 }
 
 /** Starts a server on a scratch database for one test file. Call it at the top level. */

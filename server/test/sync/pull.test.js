@@ -46,6 +46,17 @@ it('starts over when the cursor is ahead of the server', async () => {
   expect(changes).toHaveLength(1);
 });
 
+it('advances the cursor over versions that no record has', async () => {
+  await server.pool.query(
+    'UPDATE users SET sync_version = 1000 WHERE id = $1',
+    [rider.userId],
+  );
+
+  const page = await rider.pullChanges(1);
+
+  expect(page).toEqual({ changes: [], cursor: 1000, hasMore: false });
+});
+
 it('answers 401 without a session', async () => {
   const response = await server.api.get('/sync');
 

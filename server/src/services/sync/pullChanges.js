@@ -15,9 +15,12 @@ export async function pullChanges({ pool }, { userId, syncVersion }, cursor) {
     limit: PAGE_SIZE + 1,
   });
   const pageRows = rows.slice(0, PAGE_SIZE);
+  const hasMore = rows.length > PAGE_SIZE;
+  const lastVersion = pageRows.at(-1)?.version ?? version;
   return {
     changes: pageRows.map(({ type, record }) => ({ type, record })),
-    cursor: pageRows.at(-1)?.version ?? version,
-    hasMore: rows.length > PAGE_SIZE,
+    // `syncVersion` was read before the rows, so a last page covers it.
+    cursor: hasMore ? lastVersion : Math.max(lastVersion, syncVersion),
+    hasMore,
   };
 }
