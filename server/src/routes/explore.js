@@ -1,5 +1,24 @@
 import { Router } from 'express';
 
-export function createExploreRouter() {
-  return Router();
+import { getListing, searchListings } from '../services/explore/listings.js';
+import { createModerationRouter } from './moderation.js';
+import { createSharingRouter } from './sharing.js';
+
+export function createExploreRouter(context) {
+  const router = Router();
+
+  router.get('/explore', async (request, response) => {
+    response.json(
+      await searchListings(context, request.session.userId, request.query),
+    );
+  });
+
+  router.get('/explore/:bikeId', async (request, response) => {
+    response.json(
+      await getListing(context, request.session.userId, request.params.bikeId),
+    );
+  });
+
+  router.use(createSharingRouter(context), createModerationRouter(context));
+  return router;
 }

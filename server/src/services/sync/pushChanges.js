@@ -1,8 +1,11 @@
+import { deleteListings } from '../../repositories/listings.js';
+import { deleteBikePhotos } from '../../repositories/photos.js';
 import {
   listBikeChildren,
   listRecordsByIds,
   upsertRecords,
 } from '../../repositories/records.js';
+import { indexBike } from '../explore/sharing.js';
 import { runUserTransaction } from '../userTransaction.js';
 import { listReferencedIds, resolveChange } from './resolveChange.js';
 import { createTombstone } from './tombstones.js';
@@ -56,6 +59,16 @@ async function cascadeBikeDeletions(client, userId, writes) {
     userId,
     children.map(({ id, type }) => ({ type, record: createTombstone(id) })),
   );
+  await deleteBikePhotos(client, bikeIds);
+  await deleteListings(client, bikeIds);
+}
+
+async function indexSharedBikes(client, userId, writes) {
+  for (const { type, record } of writes) {
+    if (type === 'bike' && record.isPublic) {
+      await indexBike(client, userId, record);
+    }
+  }
 }
 
 /** Applies a push in one transaction and returns one result per change. */
@@ -73,6 +86,7 @@ export function pushChanges({ pool, config }, userId, pushedChanges) {
     });
     await upsertRecords(client, userId, writes);
     await cascadeBikeDeletions(client, userId, writes);
+    await indexSharedBikes(client, userId, writes);
     return results;
   });
 }
