@@ -1,0 +1,11 @@
+// Each platform links only its own sign-in provider.
+module.exports = {
+  dependencies: {
+    '@invertase/react-native-apple-authentication': {
+      platforms: { android: null },
+    },
+    '@react-native-google-signin/google-signin': {
+      platforms: { ios: null },
+    },
+  },
+};

@@ -1,0 +1,59 @@
+import {
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+
+import { keychain } from './keychain';
+
+jest.mock('react-native-keychain', () => ({
+  ACCESSIBLE: { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'thisDeviceOnly' },
+  getGenericPassword: jest.fn(),
+  resetGenericPassword: jest.fn(),
+  setGenericPassword: jest.fn(),
+}));
+
+const entries = new Map();
+
+beforeEach(() => {
+  entries.clear();
+  setGenericPassword.mockImplementation(
+    async (username, password, { service, accessible }) => {
+      entries.set(service, { username, password, accessible });
+      return { service };
+    },
+  );
+  getGenericPassword.mockImplementation(
+    async ({ service }) => entries.get(service) ?? false,
+  );
+  resetGenericPassword.mockImplementation(async ({ service }) =>
+    entries.delete(service),
+  );
+});
+
+test('reads the saved token', async () => {
+  await keychain.saveToken('token-1');
+
+  expect(await keychain.readToken()).toBe('token-1');
+});
+
+test('reads null after the token is cleared', async () => {
+  await keychain.saveToken('token-1');
+  await keychain.clearToken();
+
+  expect(await keychain.readToken()).toBeNull();
+});
+
+test('restricts the token to this device', async () => {
+  await keychain.saveToken('token-1');
+
+  expect([...entries.values()]).toMatchObject([
+    { accessible: 'thisDeviceOnly' },
+  ]);
+});
+
+test('rejects when the keychain does not store the token', async () => {
+  setGenericPassword.mockResolvedValue(false);
+
+  await expect(keychain.saveToken('token-1')).rejects.toThrow('did not store');
+});
