@@ -1,21 +1,20 @@
-import path from 'node:path';
-
-import { resolveConnection } from '../database/connection.js';
-import { createPool } from '../database/pool.js';
 import {
   DEFAULT_ARTICLE_DIRECTORY,
   importArticles,
 } from '../services/articles/importArticles.js';
-import { runCommand } from './runCommand.js';
+import { resolveArgumentPath, runEditorCommand } from './editorCommand.js';
 
-await runCommand(async () => {
-  // npm runs scripts in server/ and keeps the caller's directory in INIT_CWD.
-  const directory = path.resolve(
-    process.env.INIT_CWD ?? '.',
-    process.argv[2] ?? DEFAULT_ARTICLE_DIRECTORY,
+const USAGE = 'Usage: npm run articles:import --prefix server -- [DIRECTORY]';
+
+await runEditorCommand(async pool => {
+  const [directory = DEFAULT_ARTICLE_DIRECTORY, ...extraArguments] =
+    process.argv.slice(2);
+  if (extraArguments.length > 0) {
+    throw new Error(USAGE);
+  }
+  const articleCount = await importArticles(
+    { pool },
+    resolveArgumentPath(directory),
   );
-  const pool = createPool(resolveConnection(process.env), console);
-  const articleCount = await importArticles({ pool }, directory);
-  await pool.end();
   console.log(`Imported articles: ${articleCount}`);
 });

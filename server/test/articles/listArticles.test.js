@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 
 import { startTestServer } from '../support/testServer.js';
 
-const { api, pool } = await startTestServer();
+const { api, pool, url } = await startTestServer();
 
 async function insertArticle({
   id = 'sag',
@@ -77,6 +77,16 @@ it('answers 304 to a current ETag', async () => {
   const { status } = await api
     .get('/articles')
     .set('If-None-Match', headers.etag);
+
+  expect(status).toBe(304);
+});
+
+it('answers 304 to fetch, which adds "Cache-Control: no-cache"', async () => {
+  const { headers } = await api.get('/articles');
+
+  const { status } = await fetch(`${url}/articles`, {
+    headers: { 'If-None-Match': headers.etag },
+  });
 
   expect(status).toBe(304);
 });

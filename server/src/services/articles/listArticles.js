@@ -1,5 +1,10 @@
+import { hash } from 'node:crypto';
+
 import { findArticles } from '../../repositories/articles.js';
 
-export function listArticles({ pool }, kind) {
-  return findArticles(pool, kind);
+/** Reads the table on every call, so an edit in the database needs no cache invalidation. */
+export async function listArticles({ pool }, kind) {
+  const articles = await findArticles(pool, kind);
+  const contentHash = hash('sha256', JSON.stringify(articles), 'base64url');
+  return { articles, contentHash };
 }
