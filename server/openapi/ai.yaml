@@ -4,7 +4,7 @@ paths:
       operationId: suggestSettings
       summary: Ask the AI model for a starting point
       description: >-
-        Errors: 501 AI_NOT_CONFIGURED when the server has no AI provider; 429
+        Errors: 409 AI_NOT_CONFIGURED when the server has no AI provider; 429
         AI_QUOTA_EXCEEDED after the rider's daily quota, which resets at
         midnight UTC; 422 NO_RELIABLE_SUGGESTION when the provider fails, times
         out or refuses, or its answer is truncated, malformed, or outside 30 to
