@@ -76,8 +76,9 @@ paths:
       operationId: createStravaImport
       summary: Queue a read of the last 30 days, for pull-to-refresh
       description: >-
-        The read goes further back when a maintenance task needs older rides.
-        Answers 409 STRAVA_NOT_CONNECTED unless the state is connected.
+        Answers 409 STRAVA_NOT_CONNECTED unless the state is connected, and 429
+        RATE_LIMITED past 10 requests in a quarter hour. Older rides that a
+        maintenance task needs are imported when the task is pushed.
       responses:
         '202': { $ref: '#/components/responses/StravaConnection' }
         default: { $ref: '../openapi.yaml#/components/responses/Error' }

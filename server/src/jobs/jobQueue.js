@@ -1,7 +1,10 @@
 import { PgBoss } from 'pg-boss';
 
-/** Starts pg-boss on the server's pool, with the workers of every queue. */
-export async function startJobQueue({ pool, logger }) {
+import { createQueues } from './queues.js';
+import { startStravaWorkers } from './stravaWorkers.js';
+
+/** Starts pg-boss on the server's pool, with the workers of every configured provider. */
+export async function startJobQueue({ pool, config, providers, logger }) {
   const jobQueue = new PgBoss({
     db: { executeSql: (text, values) => pool.query(text, values) },
   });
@@ -9,5 +12,9 @@ export async function startJobQueue({ pool, logger }) {
     logger.error({ stack: error.stack }, 'Job queue failed'),
   );
   await jobQueue.start();
+  await createQueues(jobQueue);
+  if (providers.strava) {
+    await startStravaWorkers({ pool, config, providers, logger, jobQueue });
+  }
   return jobQueue;
 }

@@ -1,0 +1,47 @@
+import { sendRevocation } from '../services/strava/grantRevocation.js';
+import { requestRereads } from '../services/strava/importRequests.js';
+import { runImportJob } from '../services/strava/runImportJob.js';
+import {
+  STRAVA_IMPORT_QUEUE,
+  STRAVA_REREAD_QUEUE,
+  STRAVA_REVOCATION_QUEUE,
+} from './queues.js';
+
+const IMPORT_WORKER_OPTIONS = {
+  localConcurrency: 4,
+  pollingIntervalSeconds: 1,
+};
+const BACKGROUND_WORKER_OPTIONS = { pollingIntervalSeconds: 10 };
+
+// Strava sends no event for a change of gear, time or distance, and events can
+// be lost. Monday's full read includes that day's recent read. Times are UTC.
+const REREAD_SCHEDULES = [
+  { key: 'daily', cron: '0 2 * * 0,2-6', isFullRead: false },
+  { key: 'weekly', cron: '0 2 * * 1', isFullRead: true },
+];
+
+export async function startStravaWorkers(context) {
+  const { jobQueue } = context;
+  const startWorker = (queue, options, handleJob) =>
+    jobQueue.work(queue, options, ([job]) => handleJob(context, job.data));
+
+  await startWorker(STRAVA_IMPORT_QUEUE, IMPORT_WORKER_OPTIONS, runImportJob);
+  await startWorker(
+    STRAVA_REREAD_QUEUE,
+    BACKGROUND_WORKER_OPTIONS,
+    requestRereads,
+  );
+  await startWorker(
+    STRAVA_REVOCATION_QUEUE,
+    BACKGROUND_WORKER_OPTIONS,
+    sendRevocation,
+  );
+  for (const { key, cron, isFullRead } of REREAD_SCHEDULES) {
+    await jobQueue.schedule(
+      STRAVA_REREAD_QUEUE,
+      cron,
+      { isFullRead },
+      { key, missed: 'once' },
+    );
+  }
+}

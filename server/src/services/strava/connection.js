@@ -1,0 +1,73 @@
+import { endAuthorization } from '../../repositories/stravaAuthorizations.js';
+import {
+  deleteConnection,
+  insertConnection,
+} from '../../repositories/stravaConnections.js';
+import {
+  findImportState,
+  insertImportState,
+} from '../../repositories/stravaImports.js';
+import { runUserTransaction } from '../userTransaction.js';
+import { revokeOrQueue } from './grantRevocation.js';
+import { requestInitialImport } from './importRequests.js';
+import { deleteImportedRides } from './rides.js';
+
+/** Replaces the user's connection and starts its import. The rides stay if the athlete is the same. */
+export async function connectAthlete(context, userId, connection) {
+  const otherAthleteConnection = await runUserTransaction(
+    context.pool,
+    userId,
+    async client => {
+      const previousConnection = await deleteConnection(client, userId);
+      await insertConnection(client, userId, connection);
+      await insertImportState(client, userId);
+      if (previousConnection?.athleteId === connection.athleteId) {
+        return null;
+      }
+      await deleteImportedRides(client, userId);
+      return previousConnection;
+    },
+  );
+  await requestInitialImport(context, userId);
+  if (otherAthleteConnection) {
+    await revokeOrQueue(context, otherAthleteConnection);
+  }
+}
+
+/** Strava's terms require the imported data to go with the connection. */
+async function deleteStravaData(client, userId, { isRevoked }) {
+  await deleteImportedRides(client, userId);
+  await endAuthorization(client, userId, { isRevoked });
+  return deleteConnection(client, userId);
+}
+
+/** Deletes the connection with its rides and revokes the grant. */
+export async function disconnectAthlete(context, userId) {
+  const connection = await runUserTransaction(context.pool, userId, client =>
+    deleteStravaData(client, userId, { isRevoked: false }),
+  );
+  if (connection) {
+    await revokeOrQueue(context, connection);
+  }
+}
+
+/**
+ * Ends a connection whose grant Strava refused during the import `requestId`.
+ * A later request may come from a new grant, so its own job decides.
+ */
+export async function endRevokedConnection(context, { userId, requestId }) {
+  const connection = await runUserTransaction(
+    context.pool,
+    userId,
+    async client => {
+      const importState = await findImportState(client, userId);
+      return importState?.requestId === requestId
+        ? deleteStravaData(client, userId, { isRevoked: true })
+        : null;
+    },
+  );
+  // A grant that has only lost its activity scope still counts toward the athlete limit.
+  if (connection) {
+    await revokeOrQueue(context, connection);
+  }
+}
