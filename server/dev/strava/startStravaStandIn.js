@@ -1,3 +1,56 @@
-export async function startStravaStandIn() {
-  return { url: 'http://127.0.0.1:0', environment: {}, stop: async () => {} };
+import { once } from 'node:events';
+
+import express from 'express';
+
+import { createApiRouter } from './apiRouter.js';
+import { createAthleteStore } from './athletes.js';
+import { createControlRouter } from './controlRouter.js';
+import {
+  CLIENT_ID,
+  CLIENT_SECRET,
+  SUBSCRIPTION_ID,
+  WEBHOOK_SECRET,
+} from './credentials.js';
+import { handleFault } from './Fault.js';
+import { createOAuthRouter } from './oauthRouter.js';
+
+// A hundred times Strava's limits, so that a test run does not spend them.
+const DEFAULT_READ_LIMITS = [10_000, 100_000];
+
+/**
+ * Starts an in-memory Strava on a free loopback port. `environment` holds the
+ * variables that point the server at it. docs/strava.md lists its control routes.
+ */
+export async function startStravaStandIn({
+  readLimits = DEFAULT_READ_LIMITS,
+} = {}) {
+  const athleteStore = createAthleteStore();
+  const httpServer = express()
+    .use(express.json(), express.urlencoded())
+    .use('/oauth', createOAuthRouter(athleteStore))
+    .use('/api/v3', createApiRouter(athleteStore, readLimits))
+    .use('/control/athletes/:name', createControlRouter(athleteStore))
+    .use(handleFault)
+    .listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  const url = `http://127.0.0.1:${httpServer.address().port}`;
+
+  async function stop() {
+    httpServer.close();
+    httpServer.closeAllConnections();
+    await once(httpServer, 'close');
+  }
+
+  return {
+    url,
+    environment: {
+      STRAVA_CLIENT_ID: CLIENT_ID,
+      STRAVA_CLIENT_SECRET: CLIENT_SECRET,
+      STRAVA_WEBHOOK_SECRET: WEBHOOK_SECRET,
+      STRAVA_SUBSCRIPTION_ID: String(SUBSCRIPTION_ID),
+      STRAVA_API_URL: `${url}/api/v3`,
+      STRAVA_OAUTH_URL: `${url}/oauth`,
+    },
+    stop,
+  };
 }
