@@ -348,7 +348,10 @@ components:
           maxProperties: 40
           propertyNames: { maxLength: 40 }
           additionalProperties:
-            { type: [number, string, 'null'], maxLength: 10 }
+            type: [number, string, 'null']
+            minimum: -1000
+            maximum: 1000
+            maxLength: 10
           default: null
         forkPsi: *suspensionPsi
         forkSecondaryPsi: *suspensionPsi
