@@ -40,6 +40,7 @@ CREATE TABLE factory_charts (
   source_count integer CHECK (source_count BETWEEN 0 AND 99),
   source_url text CHECK (length(source_url) <= 1000 AND source_url ~* '^https?://\S+$'),
   CONSTRAINT name_length CHECK (length(concat_ws(' ', brand, model, variant, damper)) <= 120),
+  CONSTRAINT secondary_chamber_on_fork CHECK (kind = 'fork' OR secondary_chamber IS NULL),
   CONSTRAINT year_range CHECK (year_from <= year_to),
   CONSTRAINT travel_range CHECK (travel_from_mm <= travel_to_mm),
   CONSTRAINT sag_range CHECK (sag_from_percent <= sag_to_percent)

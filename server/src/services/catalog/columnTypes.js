@@ -5,13 +5,14 @@ import { z } from 'zod';
 const MAX_TEXT_LENGTH = 60;
 const MAX_ID_LENGTH = 120;
 const MAX_URL_LENGTH = 1000;
+const NUMBER_AND_UNIT_PATTERN = /^([+-]?[\d.,]+(?:e[+-]?\d+)?) ?(.*)$/i;
 
 /**
  * No decimal column reaches 1,000, so a comma is a decimal separator. Read as
  * a thousands separator, it would give a value that is out of range.
  */
 function parseNumber(text, unit) {
-  const match = /^([+-]?\d*[.,]?\d+) ?(.*)$/.exec(text.replace('−', '-'));
+  const match = NUMBER_AND_UNIT_PATTERN.exec(text.replace('−', '-'));
   const isValid = match !== null && ['', unit].includes(match[2].toLowerCase());
   return isValid ? Number(match[1].replace(',', '.')) : NaN;
 }

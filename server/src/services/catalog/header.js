@@ -3,6 +3,7 @@ import { TABLES } from './tables.js';
 export const MAX_HEADER_LINE = 50;
 // A title may contain a column name or two, such as "Brand" and "Model".
 const MIN_KNOWN_COLUMN_COUNT = 3;
+const NOTES_COLUMN_PATTERN = /^(note|comment|remark)/i;
 
 function normalizeName(name) {
   return name.toLowerCase().replace(/[^\p{Letter}\d]/gu, '');
@@ -34,12 +35,19 @@ export function findHeader(records) {
     );
 }
 
-/** An unknown column is a problem, since ignoring a misspelt one would lose its values. */
+/**
+ * An unknown column, other than the editor's notes, is a problem: ignoring a
+ * misspelt one would lose its values.
+ */
 export function* checkHeader(file, { table, line, cells, columns }) {
   for (const [index, value] of cells.entries()) {
     const location = { file, line, column: index + 1, value };
     const column = columns[index];
-    if (column === undefined && value !== '') {
+    if (
+      column === undefined &&
+      value !== '' &&
+      !NOTES_COLUMN_PATTERN.test(value)
+    ) {
       yield {
         ...location,
         message: `Unknown column. The ${table.name} table has: ${table.columnNames.join(', ')}.`,

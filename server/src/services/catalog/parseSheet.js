@@ -33,14 +33,21 @@ function listInvalidCells(table, row) {
     );
 }
 
-function listUnnamedCells(file, header, { line, cells }) {
-  const message =
-    'The column has no header. Quote a value that contains the delimiter.';
-  return cells.flatMap((value, index) =>
-    value !== '' && !header.cells[index]
-      ? [{ file, line, column: index + 1, value, message }]
-      : [],
-  );
+function* checkCellLayout(file, header, { line, cells }) {
+  // Even a blank extra cell can mean that the row's values have shifted.
+  if (cells.length > header.cells.length) {
+    yield {
+      file,
+      line,
+      message: `The row has ${cells.length} cells and the header ${header.cells.length}. Quote a value that contains the delimiter, or remove the extra cells.`,
+    };
+  }
+  for (const [index, value] of cells.entries()) {
+    if (value !== '' && header.cells[index] === '') {
+      const message = 'The column has no header.';
+      yield { file, line, column: index + 1, value, message };
+    }
+  }
 }
 
 /**
@@ -60,7 +67,9 @@ export function parseSheet({ file, records }) {
   const problems = [
     ...checkHeader(file, header),
     ...rows.flatMap(row => listInvalidCells(header.table, row)),
-    ...dataRecords.flatMap(record => listUnnamedCells(file, header, record)),
+    ...dataRecords.flatMap(record => [
+      ...checkCellLayout(file, header, record),
+    ]),
   ];
   return { file, table: header.table, rows, problems };
 }

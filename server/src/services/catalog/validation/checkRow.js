@@ -17,6 +17,13 @@ export function* checkChartRow(row) {
   yield* checkOrder(row, 'year_from', 'year_to');
   yield* checkOrder(row, 'travel_from_mm', 'travel_to_mm');
   yield* checkOrder(row, 'sag_from_percent', 'sag_to_percent');
+  if (row.values.kind === 'shock' && row.values.secondary_chamber) {
+    yield createProblem(
+      row,
+      'secondary_chamber',
+      'A setup stores a second chamber only for a fork.',
+    );
+  }
   if (formatChartName(row.values).length > MAX_CHART_NAME_LENGTH) {
     yield createProblem(
       row,
