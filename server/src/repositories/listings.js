@@ -21,9 +21,10 @@ const WINDOW_SCAN_QUERY = `
 // every listing by ordinal when two frequent terms never occur together.
 const INDEX_LOOKUP_QUERY = `
   WITH matches AS MATERIALIZED (
-    SELECT bike_id, ordinal FROM listings WHERE is_visible AND ${MATCHES_SEARCH}
+    SELECT bike_id, ordinal FROM listings
+    WHERE is_visible AND ordinal < $4 AND ${MATCHES_SEARCH}
   )
-  SELECT bike_id AS "bikeId", ordinal FROM matches WHERE ordinal < $4
+  SELECT bike_id AS "bikeId", ordinal FROM matches
   ORDER BY ordinal DESC LIMIT $5`;
 
 /**
