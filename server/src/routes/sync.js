@@ -1,15 +1,21 @@
+import compression from 'compression';
 import { Router } from 'express';
 
+import { requestImportForTasks } from '../services/strava/importRequests.js';
 import { pullChanges } from '../services/sync/pullChanges.js';
 import { pushChanges } from '../services/sync/pushChanges.js';
 
 export function createSyncRouter(context) {
   const router = Router();
 
-  router.get('/sync', async (request, response) => {
-    response.json(
-      await pullChanges(context, request.session, request.query.since),
+  router.get('/sync', compression(), async (request, response) => {
+    const page = await pullChanges(
+      context,
+      request.session,
+      request.query.since,
     );
+    // A phone's HTTP cache would keep the records after sign-out.
+    response.set('Cache-Control', 'no-store').json(page);
   });
 
   router.post('/sync', async (request, response) => {
@@ -18,6 +24,7 @@ export function createSyncRouter(context) {
       request.session.userId,
       request.body.changes,
     );
+    await requestImportForTasks(context, request.session.userId, results);
     response.json({ results });
   });
 

@@ -57,6 +57,24 @@ it('advances the cursor over versions that no record has', async () => {
   expect(page).toEqual({ changes: [], cursor: 1000, hasMore: false });
 });
 
+it('compresses a large page', async () => {
+  await rider.pushChanges(
+    ...Array.from({ length: 10 }, () => buildBikeChange()),
+  );
+
+  const { headers } = await rider.api
+    .get('/sync')
+    .set('Accept-Encoding', 'gzip');
+
+  expect(headers['content-encoding']).toBe('gzip');
+});
+
+it('forbids HTTP caches to store a page', async () => {
+  const { headers } = await rider.api.get('/sync');
+
+  expect(headers['cache-control']).toBe('no-store');
+});
+
 it('answers 401 without a session', async () => {
   const response = await server.api.get('/sync');
 
