@@ -1,4 +1,4 @@
 <resources>
     <color name="accent">#8FA8FF</color>
-    <color name="window_background">#0B0C0F</color>
+    <color name="launch_background">#1D2129</color>
 </resources>

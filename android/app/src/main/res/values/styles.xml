@@ -3,13 +3,13 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
-        <item name="android:windowBackground">@color/window_background</item>
+        <item name="android:windowBackground">@color/launch_background</item>
     </style>
 
     <!-- Android 12 and later ignore launch_screen and draw the launcher icon instead. -->
     <style name="LaunchTheme" parent="AppTheme">
         <item name="android:windowBackground">@drawable/launch_screen</item>
-        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/window_background</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/launch_background</item>
     </style>
 
 </resources>
