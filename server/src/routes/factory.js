@@ -3,18 +3,7 @@ import { Router } from 'express';
 
 import { createCatalogCache } from '../services/catalog/catalogCache.js';
 import { searchSettings } from '../services/catalog/searchSettings.js';
-
-/** Answers 304 before `body` is serialised, which Express's own ETag cannot do. */
-function sendUnlessCached(request, response, contentHash, body) {
-  response.set({ ETag: `W/"${contentHash}"`, 'Cache-Control': 'no-cache' });
-  // Not `request.fresh`: it is false under "Cache-Control: no-cache", which
-  // fetch adds to a request that sets If-None-Match.
-  if (request.get('If-None-Match')?.includes(`"${contentHash}"`)) {
-    response.status(304).end();
-  } else {
-    response.json(body);
-  }
-}
+import { sendUnlessCached } from './sendUnlessCached.js';
 
 export function createFactoryRouter({ pool }) {
   const router = Router();
