@@ -1,0 +1,78 @@
+import createClient from 'openapi-fetch';
+
+import { ApiError, ConnectionError } from './errors';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+/**
+ * Creates a client for the routes of server/openapi.yaml. Its methods take
+ * openapi-fetch's `params` and `body`, resolve to the response body, and
+ * reject with an ApiError or a ConnectionError.
+ */
+export function createApiClient({ baseUrl, fetch, token, onUnauthorized }) {
+  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  /** @type {import('openapi-fetch').Client<import('./generated/schema').paths>} */
+  const client = createClient({ baseUrl, fetch, headers });
+
+  async function sendWithTimeout(method, path, options) {
+    const controller = new AbortController();
+    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    try {
+      return await client.request(method, path, {
+        ...options,
+        signal: controller.signal,
+      });
+    } catch (error) {
+      throw new ConnectionError(`${method} ${path} failed: ${error.message}`, {
+        cause: error,
+      });
+    } finally {
+      clearTimeout(timer);
+    }
+  }
+
+  async function sendRequest(method, path, options) {
+    const { data, error, response } = await sendWithTimeout(
+      method,
+      path,
+      options,
+    );
+    if (response.ok || response.status === 304) {
+      return { data, response };
+    }
+    if (!error?.error?.code) {
+      throw new ConnectionError(
+        `${method} ${path} got status ${response.status} without an API error body`,
+      );
+    }
+    if (response.status === 401) {
+      onUnauthorized?.();
+    }
+    throw new ApiError(response.status, error.error);
+  }
+
+  function createMethod(method) {
+    return async (path, options) =>
+      (await sendRequest(method, path, options)).data;
+  }
+
+  /** Resolves to `{data, etag}`, or to null when `etag` is still current. */
+  async function getIfChanged(path, etag) {
+    const { data, response } = await sendRequest('GET', path, {
+      headers: { 'If-None-Match': etag },
+    });
+    return response.status === 304
+      ? null
+      : { data, etag: response.headers.get('ETag') };
+  }
+
+  return {
+    baseUrl,
+    headers,
+    get: createMethod('GET'),
+    post: createMethod('POST'),
+    put: createMethod('PUT'),
+    delete: createMethod('DELETE'),
+    getIfChanged,
+  };
+}

@@ -1,0 +1,92 @@
+import truncate from 'lodash/truncate';
+
+import { getFieldConstraints } from '../../domain/recordSchemas';
+import { applySetupValues, diffSetups } from '../../domain/setupChanges';
+import { getSetupValues } from '../../domain/setupFields';
+import { buildCreation, buildUpdate } from '../records/changes';
+
+const MAX_NAME_LENGTH = getFieldConstraints('setup', 'name').maxLength;
+const TEXT_FIELDS = ['name', 'notes'];
+
+/** Describes the history entry for an `event` of a setup. */
+export function buildSetupHistoryEntry(setup, fields) {
+  return buildCreation('historyEntry', {
+    bikeId: setup.bikeId,
+    kind: 'setup',
+    refId: setup.id,
+    summary: setup.name,
+    ...fields,
+  });
+}
+
+/**
+ * Describes a new active setup with `values`, and its history entry.
+ * `sourceName` says where the values came from, such as "Fox 36 and Float X".
+ */
+export function buildActiveSetupCreation(
+  dataStore,
+  { bikeId, name, source, sourceName, values, notes = '' },
+) {
+  const oldSetup = dataStore.getRecord(
+    'setup',
+    dataStore.getRecord('bike', bikeId).activeSetupId,
+  );
+  const fields = {
+    ...getSetupValues(values),
+    bikeId,
+    name: truncate(name, { length: MAX_NAME_LENGTH }),
+    source,
+    notes,
+  };
+  const creation = buildCreation('setup', fields);
+  return [
+    creation,
+    buildUpdate('bike', bikeId, { activeSetupId: creation.id }),
+    buildSetupHistoryEntry(
+      { ...fields, id: creation.id },
+      {
+        event: 'created',
+        setupSource: source,
+        sourceName,
+        changes: diffSetups(oldSetup, fields),
+      },
+    ),
+  ];
+}
+
+/** Saves a new setup, makes it the bike's active one and resolves to its id. */
+export async function createActiveSetup(dataStore, setup) {
+  const changes = buildActiveSetupCreation(dataStore, setup);
+  await dataStore.saveChanges(changes);
+  return changes[0].id;
+}
+
+/** Describes an edit of a setup with its history entry, or nothing when no field changes. */
+export function buildSetupUpdate(setup, values, event = 'edited') {
+  const newSetup = applySetupValues(setup, values);
+  const textChanges = TEXT_FIELDS.filter(
+    field => setup[field] !== newSetup[field],
+  ).map(field => ({
+    field,
+    oldValue: setup[field],
+    newValue: newSetup[field],
+  }));
+  const changes = [...diffSetups(setup, newSetup), ...textChanges];
+  if (changes.length === 0) {
+    return [];
+  }
+  const changedFields = Object.fromEntries(
+    changes.map(({ field, newValue }) => [field, newValue]),
+  );
+  return [
+    buildUpdate('setup', setup.id, changedFields),
+    buildSetupHistoryEntry(newSetup, { event, changes }),
+  ];
+}
+
+/** Sets `values` on a setup, as `applySetupValues` does, and records the changes in history. */
+export function updateSetup(dataStore, setupId, values, event) {
+  return dataStore.saveChanges(
+    buildSetupUpdate(dataStore.getRecord('setup', setupId), values, event),
+  );
+}

@@ -1,0 +1,3 @@
+export function useDueTaskCount() {
+  return 0;
+}

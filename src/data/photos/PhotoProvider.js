@@ -1,0 +1,3 @@
+export function PhotoProvider({ children }) {
+  return children;
+}
