@@ -1,0 +1,19 @@
+import Trash2 from 'lucide-react-native/icons/trash-2';
+
+import { t } from '../i18n';
+import { EmptyState } from './EmptyState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
+
+/** Replaces an open screen whose record was deleted, for example on another phone. */
+export function DeletedRecordScreen() {
+  return (
+    <Screen header={<ScreenHeader title={t('common.appName')} />}>
+      <EmptyState
+        icon={Trash2}
+        title={t('common.deleted.title')}
+        message={t('common.deleted.message')}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A Pressable with a role, and the app's pressed and disabled looks. */
+export function Touchable({
+  role = 'button',
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      disabled={isDisabled}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        isDisabled && styles.disabled,
+      ]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

@@ -1,0 +1,32 @@
+import times from 'lodash/times';
+import { memo } from 'react';
+import { View } from 'react-native';
+import Svg, { Circle, Path } from 'react-native-svg';
+
+import { useTheme } from '../../theme';
+import { formatPolarPoint } from './geometry';
+
+const SPOKES_PATH = times(
+  12,
+  index => `M0,0L${formatPolarPoint(13, index * 30)}`,
+).join('');
+
+export const TireIcon = memo(function TireIcon({ size = 40 }) {
+  const color = useTheme().colors.text;
+
+  return (
+    <View aria-hidden>
+      <Svg width={size} height={size} viewBox="-20 -20 40 40" fill="none">
+        <Circle
+          r={17}
+          stroke={color}
+          strokeWidth={2.4}
+          strokeDasharray="2.6 1.85"
+        />
+        <Circle r={14.6} stroke={color} strokeWidth={3.6} />
+        <Path d={SPOKES_PATH} stroke={color} strokeWidth={0.7} />
+        <Circle r={2.4} fill={color} />
+      </Svg>
+    </View>
+  );
+});

@@ -1,0 +1,17 @@
+import { Text } from '../Text';
+
+export function FieldError({ message }) {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text
+      role="alert"
+      aria-live="polite"
+      variant="captionStrong"
+      color="danger"
+    >
+      {message}
+    </Text>
+  );
+}

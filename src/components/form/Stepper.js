@@ -1,0 +1,126 @@
+import clamp from 'lodash/clamp';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useServices } from '../../data/AppProvider';
+import { stepValue } from '../../domain/units';
+import { t } from '../../i18n';
+import { formatMeasurement } from '../../i18n/format';
+import { sizes } from '../../theme';
+import { Text } from '../Text';
+import { RepeatButton } from './RepeatButton';
+import { TextInput } from './TextInput';
+import { useNumberInput } from './useNumberInput';
+
+const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+const REGULAR_LAYOUT = {
+  variant: 'numericSmall',
+  buttonSize: sizes.touchTarget,
+  inputWidth: 60,
+  maxFontScale: 2,
+};
+const LARGE_LAYOUT = {
+  variant: 'numericLarge',
+  buttonSize: 56,
+  inputWidth: 144,
+  maxFontScale: 1,
+};
+
+/**
+ * Edits a stored number in a display unit, by buttons or keypad. The buttons
+ * stay within `range` (`{min, max}`), and start an empty value at `startValue`.
+ */
+export function Stepper({
+  label,
+  value,
+  unit,
+  range,
+  startValue = 0,
+  isLarge = false,
+  hasError = false,
+  onChange,
+  ...inputProps
+}) {
+  const { haptics } = useServices();
+  const { fontScale } = useWindowDimensions();
+  const numberInputProps = useNumberInput({ value, unit, onChange });
+  const { variant, buttonSize, inputWidth, maxFontScale } = isLarge
+    ? LARGE_LAYOUT
+    : REGULAR_LAYOUT;
+  const hasValue = Number.isFinite(value);
+
+  function handleStep(direction) {
+    const nextValue = clamp(
+      hasValue ? stepValue(value, direction, unit) : startValue,
+      range.min,
+      range.max,
+    );
+    if (nextValue !== value) {
+      haptics.playTick();
+      onChange(nextValue);
+    }
+  }
+
+  return (
+    <View style={styles.stepper}>
+      <RepeatButton
+        icon={Minus}
+        size={buttonSize}
+        label={t('common.decrease', { label })}
+        onPress={() => handleStep(-1)}
+      />
+      <View>
+        <TextInput
+          role="slider"
+          aria-label={label}
+          aria-valuenow={hasValue ? Math.round(value / unit.factor) : 0}
+          aria-valuetext={
+            hasValue ? formatMeasurement(value, unit) : t('common.notSet')
+          }
+          accessibilityActions={ADJUST_ACTIONS}
+          onAccessibilityAction={event =>
+            handleStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
+          }
+          variant={variant}
+          color={hasError ? 'danger' : 'text'}
+          maxFontSizeMultiplier={maxFontScale}
+          placeholder={t('common.noValue')}
+          returnKeyType="done"
+          style={[
+            styles.input,
+            { width: inputWidth * clamp(fontScale, 1, maxFontScale) },
+          ]}
+          {...numberInputProps}
+          {...inputProps}
+        />
+        {isLarge && unit.symbol ? (
+          <Text
+            variant="bodyStrong"
+            color="textMuted"
+            align="center"
+            style={styles.symbol}
+          >
+            {unit.symbol}
+          </Text>
+        ) : null}
+      </View>
+      <RepeatButton
+        icon={Plus}
+        size={buttonSize}
+        label={t('common.increase', { label })}
+        onPress={() => handleStep(1)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  input: { minHeight: sizes.touchTarget, textAlign: 'center' },
+  symbol: { marginTop: -6 },
+});

@@ -1,0 +1,36 @@
+import { createContext, createElement, use } from 'react';
+import { TextInput as NativeTextInput } from 'react-native';
+
+import { typography, useTheme } from '../../theme';
+
+/** A sheet supplies its own input component, which keeps the sheet above the keyboard. */
+export const TextInputContext = createContext(NativeTextInput);
+
+export function TextInput({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...inputProps
+}) {
+  const { colors, isDark } = useTheme();
+  const { fontFamily, fontSize, letterSpacing } = typography[variant];
+
+  return createElement(use(TextInputContext), {
+    keyboardAppearance: isDark ? 'dark' : 'light',
+    maxFontSizeMultiplier: 2,
+    placeholderTextColor: colors.control,
+    selectionColor: colors.accentText,
+    style: [
+      {
+        fontFamily,
+        fontSize,
+        letterSpacing,
+        color: colors[color],
+        minWidth: 0,
+        padding: 0,
+      },
+      style,
+    ],
+    ...inputProps,
+  });
+}

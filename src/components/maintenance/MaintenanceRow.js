@@ -1,0 +1,3 @@
+export function MaintenanceRow() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CoverPhoto() {
+  return null;
+}

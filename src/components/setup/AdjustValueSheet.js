@@ -1,0 +1,3 @@
+export function AdjustValueSheet() {
+  return null;
+}

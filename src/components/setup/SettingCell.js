@@ -1,0 +1,110 @@
+import { View } from 'react-native';
+
+import { useUnits } from '../../data/hooks/records';
+import { getSetupField } from '../../domain/setupFields';
+import { t } from '../../i18n';
+import { formatChange, formatValue } from '../../i18n/format';
+import { createThemedStyles, radii, spacing } from '../../theme';
+import { Figure } from '../Figure';
+import { Text } from '../Text';
+import { FieldCell } from './FieldCell';
+import { FieldIcon } from './FieldIcon';
+import { MissingValue } from './MissingValue';
+
+function describeSetting({ fieldName, value, change, units }) {
+  const { parameter, quantity, damping } = getSetupField(fieldName);
+  const label = t(
+    damping ? `setup.parameters.${parameter}` : `setup.fields.${fieldName}`,
+  );
+  const symbol = damping
+    ? t('setup.clicks', { count: Math.abs(value) })
+    : units[quantity].symbol;
+
+  if (value === null) {
+    return { label, spokenValue: null };
+  }
+  if (!change) {
+    const figure = formatValue(value, units[quantity]);
+    return {
+      label,
+      figure,
+      suffix: symbol,
+      spokenValue: `${figure} ${symbol}`,
+    };
+  }
+  const { from, to } = formatChange(change, units);
+  const suffix = t('setup.was', { value: from });
+  return {
+    label: damping ? label : `${label}, ${symbol}`,
+    figure: to,
+    suffix,
+    spokenValue: `${to} ${symbol}, ${suffix}`,
+  };
+}
+
+/** A dial or tire on the setup card. With a `change`, it is tinted and says what the value was. */
+export function SettingCell({
+  fieldName,
+  setup,
+  limits,
+  change,
+  iconSize,
+  onPressField,
+}) {
+  const styles = useStyles();
+  const units = useUnits();
+  const { label, figure, suffix, spokenValue } = describeSetting({
+    fieldName,
+    value: setup[fieldName],
+    change,
+    units,
+  });
+  const captionColor = change ? 'wet' : 'textMuted';
+
+  return (
+    <FieldCell
+      fieldName={fieldName}
+      valueText={spokenValue}
+      onPressField={onPressField}
+      style={[styles.cell, change && styles.changed]}
+    >
+      <FieldIcon
+        fieldName={fieldName}
+        setup={setup}
+        limits={limits}
+        size={iconSize}
+      />
+      <View style={styles.text}>
+        <Text variant="caption" color={captionColor} numberOfLines={1}>
+          {label}
+        </Text>
+        {figure ? (
+          <Figure
+            value={figure}
+            suffix={suffix}
+            color={change ? 'wet' : 'text'}
+            suffixColor={captionColor}
+          />
+        ) : (
+          <MissingValue variant="subheading" canAdd={Boolean(onPressField)} />
+        )}
+      </View>
+    </FieldCell>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  cell: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginHorizontal: -spacing.small,
+    marginBottom: 3,
+    paddingLeft: 6,
+    paddingVertical: spacing.hair,
+    borderRadius: radii.tile,
+  },
+  changed: { backgroundColor: colors.wetTint },
+  text: { flex: 1 },
+}));

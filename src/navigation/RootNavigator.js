@@ -1,0 +1,45 @@
+import { useStore } from 'zustand';
+
+import { useSessionStore } from '../data/AppProvider';
+import { useDataState, useProfile } from '../data/hooks/records';
+import { PhotoProvider } from '../data/photos/PhotoProvider';
+import { RiderProvider } from '../data/RiderProvider';
+import { LaunchScreen } from '../screens/Launch/LaunchScreen';
+import { DueNotifications } from '../screens/Maintenance/DueNotifications';
+import { FIRST_RUN_ROUTES, GUEST_ROUTES, RIDER_ROUTES } from './routes';
+import { StackNavigator } from './StackNavigator';
+
+function RiderNavigator() {
+  const isLoaded = useDataState(state => state.isLoaded);
+  const profile = useProfile();
+
+  if (!isLoaded) {
+    return <LaunchScreen />;
+  }
+  if (!profile) {
+    return <StackNavigator routes={FIRST_RUN_ROUTES} />;
+  }
+  return (
+    <PhotoProvider>
+      <StackNavigator routes={RIDER_ROUTES}>
+        <DueNotifications />
+      </StackNavigator>
+    </PhotoProvider>
+  );
+}
+
+export function RootNavigator() {
+  const { isRestored, session } = useStore(useSessionStore());
+
+  if (!isRestored) {
+    return <LaunchScreen />;
+  }
+  if (!session) {
+    return <StackNavigator routes={GUEST_ROUTES} />;
+  }
+  return (
+    <RiderProvider key={session.token} session={session}>
+      <RiderNavigator />
+    </RiderProvider>
+  );
+}

@@ -1,0 +1,88 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { NeedsConnection } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { createProfile } from '../../data/actions/profile';
+import {
+  useServices,
+  useSession,
+  useSessionStore,
+} from '../../data/AppProvider';
+import { useDataState } from '../../data/hooks/records';
+import { useDataStore } from '../../data/RiderProvider';
+import { getRecordDefaults } from '../../domain/recordSchemas';
+import { guessUnits } from '../../domain/regionalUnits';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { ProfileForm } from './ProfileForm';
+
+function FirstSync() {
+  const dataStore = useDataStore();
+  const sessionStore = useSessionStore();
+  const hasFailed = useDataState(state => state.syncFailure !== null);
+  const isSyncing = useDataState(state => state.isSyncing);
+
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.garage')} />}>
+      {hasFailed ? (
+        <>
+          <NeedsConnection
+            message={t('profile.firstSyncFailed')}
+            isRetrying={isSyncing}
+            onRetry={dataStore.sync}
+          />
+          <Button
+            variant="plain"
+            label={t('profile.backToSignIn')}
+            onPress={sessionStore.endSession}
+          />
+        </>
+      ) : (
+        <Skeleton heights={[380, 100, 100]} />
+      )}
+    </Screen>
+  );
+}
+
+export function ProfileSetupScreen() {
+  const dataStore = useDataStore();
+  const session = useSession();
+  const { region } = useServices();
+  const hasSynced = useDataState(state => state.lastSyncedAt !== null);
+
+  // Until a pull has completed, the rider may have a profile that this form would overwrite.
+  if (!hasSynced) {
+    return <FirstSync />;
+  }
+
+  const initialProfile = {
+    ...getRecordDefaults('profile'),
+    ...guessUnits(region.getCountryCode()),
+    displayName: session.displayName ?? '',
+    riderWeightKg: null,
+  };
+
+  return (
+    <ProfileForm
+      header={<TabHeader title={t('profile.setupTitle')} />}
+      profile={initialProfile}
+      submitLabel={t('profile.continue')}
+      onSave={fields => createProfile(dataStore, session.userId, fields)}
+    >
+      <Text color="textMuted" style={styles.introduction}>
+        {t('profile.introduction')}
+      </Text>
+    </ProfileForm>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: {
+    marginHorizontal: spacing.tight,
+    marginBottom: spacing.tight,
+  },
+});

@@ -1,0 +1,11 @@
+/** A subscription whose events a test sends with `emit`. */
+export function createEventSource() {
+  const listeners = new Set();
+  return {
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    emit: value => listeners.forEach(listener => listener(value)),
+  };
+}

@@ -1,0 +1,71 @@
+import memoize from 'lodash/memoize';
+import moment from 'moment';
+import { TextInput } from 'react-native';
+
+import { Button } from '../../src/components/Button';
+import { createEventSource } from './eventSource';
+import { createMemoryStorage } from './memoryStorage';
+import { createFakeNotifications } from './notifications';
+import { createFakePhotoFiles } from './photoFiles';
+
+function SignInButton(props) {
+  return <Button label="Sign in with Apple" {...props} />;
+}
+
+/** Picks the date that is pasted into it as YYYY-MM-DD. */
+function DatePicker({ label, onChange, onClose }) {
+  function handleChangeText(text) {
+    onChange(moment(text).toDate());
+    onClose();
+  }
+  return (
+    <TextInput aria-label={`${label} picker`} onChangeText={handleChangeText} />
+  );
+}
+
+/** One phone's services, connected to an in-memory `server`. They keep their state across app restarts. */
+export function createFakeServices(server, login = 'rider') {
+  let token = null;
+  return {
+    config: {
+      apiUrl: 'http://api.test',
+      appVersion: '1.0.0',
+      supportEmail: 'support@stanchion.example',
+    },
+    fetch: server.fetch,
+    createStorage: memoize(() => createMemoryStorage()),
+    keychain: {
+      readToken: async () => token,
+      async saveToken(newToken) {
+        token = newToken;
+      },
+      async clearToken() {
+        token = null;
+      },
+    },
+    identity: {
+      SignInButton,
+      requestCredential: jest.fn(async () => ({
+        credential: { provider: 'apple', identityToken: login },
+        displayName: null,
+      })),
+    },
+    connectivity: createEventSource(),
+    backButton: createEventSource(),
+    haptics: { playTick: jest.fn() },
+    region: { getCountryCode: jest.fn(() => 'GB') },
+    links: {
+      openUrl: jest.fn(async () => {}),
+      openSystemSettings: jest.fn(async () => {}),
+    },
+    shareSheet: { shareText: jest.fn(async () => {}) },
+    authBrowser: { openAuthSession: jest.fn(async () => {}) },
+    notifications: createFakeNotifications(),
+    photoPicker: {
+      pickPhotos: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
+    },
+    photoFiles: createFakePhotoFiles(),
+    DatePicker,
+    SheetTextInput: TextInput,
+  };
+}

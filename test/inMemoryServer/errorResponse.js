@@ -1,0 +1,3 @@
+export function createErrorResponse(status, code) {
+  return Response.json({ error: { code, message: code } }, { status });
+}

@@ -1,0 +1,52 @@
+import sortBy from 'lodash/sortBy';
+import upperFirst from 'lodash/upperFirst';
+
+import { findSchemaViolation } from './contract';
+
+const PAGE_SIZE = 500;
+
+function resolveChange(server, user, { type, record }) {
+  const violation =
+    server.refusals.get(record.id) ??
+    findSchemaViolation(
+      record.deletedAt ? 'Tombstone' : upperFirst(type),
+      record,
+    );
+  if (violation) {
+    return {
+      status: 'rejected',
+      error: { code: 'INVALID_RECORD', message: violation },
+    };
+  }
+  const storedRecord = user.getRecord(record.id);
+  if (
+    storedRecord?.deletedAt ||
+    (!record.deletedAt && storedRecord?.updatedAt >= record.updatedAt)
+  ) {
+    return { status: 'stale', record: storedRecord };
+  }
+  user.putRecord(type, record);
+  return { status: 'applied' };
+}
+
+export const syncRoutes = {
+  'GET /sync': ({ user, query }) => {
+    const since = Number(query.since ?? 0);
+    const rows = sortBy([...user.rows.values()], 'version').filter(
+      row => row.version > since,
+    );
+    const pageRows = rows.slice(0, PAGE_SIZE);
+    return {
+      changes: pageRows.map(({ type, record }) => ({ type, record })),
+      cursor: pageRows.at(-1)?.version ?? since,
+      hasMore: rows.length > PAGE_SIZE,
+    };
+  },
+  'POST /sync': ({ server, user, body }) => ({
+    results: body.changes.map(change => ({
+      type: change.type,
+      id: change.record.id,
+      ...resolveChange(server, user, change),
+    })),
+  }),
+};

@@ -1,0 +1,75 @@
+import {
+  act,
+  configure,
+  render,
+  screen,
+  userEvent,
+} from '@testing-library/react-native';
+
+import { App } from '../src/App';
+import { createFakeServices } from './fakes/services';
+import { createInMemoryServer } from './inMemoryServer';
+import { listChanges } from './records';
+
+// The default of one second is too short on a busy machine.
+configure({ asyncUtilTimeout: 10_000 });
+
+/** Launches the app signed out, as on a fresh install. */
+export async function renderApp({
+  server = createInMemoryServer(),
+  services = createFakeServices(server),
+} = {}) {
+  await render(<App services={services} />);
+
+  return {
+    server,
+    services,
+    async restartApp() {
+      await screen.unmount();
+      await render(<App services={services} />);
+    },
+    async setOffline(isOffline) {
+      server.isOffline = isOffline;
+      await act(() => services.connectivity.emit(!isOffline));
+    },
+  };
+}
+
+/** Waits for a control and presses it. */
+export async function pressControl(role, name) {
+  await userEvent.press(await screen.findByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+/** Replaces the text of the input with this label. */
+export async function fillField(label, text) {
+  await userEvent.paste(await screen.findByLabelText(label), text);
+}
+
+/**
+ * Puts records by type (see `buildGarage`) on the server, signs in and waits
+ * for the Garage. `account` reads and writes the rider's records on the server.
+ */
+export async function renderSignedIn(
+  recordsByType,
+  { server = createInMemoryServer(), services } = {},
+) {
+  const account = server.getUser();
+  listChanges(recordsByType, account.id).forEach(({ type, record }) =>
+    account.putRecord(type, record),
+  );
+  const app = await renderApp({ server, services });
+  await pressButton('Sign in with Apple');
+  await screen.findByRole('button', { name: 'Add bike' });
+  return { ...app, account };
+}
+
+/** Like `renderSignedIn`, then opens the first bike. */
+export async function renderBikeDetail(recordsByType, options) {
+  const app = await renderSignedIn(recordsByType, options);
+  await userEvent.press(screen.getByText(recordsByType.bike[0].name));
+  return app;
+}
