@@ -16,8 +16,9 @@ CREATE TABLE listings (
 
 CREATE INDEX listings_user_index ON listings (user_id);
 CREATE INDEX listings_ordinal_index ON listings (ordinal) WHERE is_visible;
--- With fastupdate, every search would also scan the index's pending list.
-CREATE INDEX listings_search_index ON listings USING gin (search_terms)
+-- The second key lets a search read only some buckets of 1,000 ordinals. With
+-- fastupdate, every search would also scan the index's pending list.
+CREATE INDEX listings_search_index ON listings USING gin (search_terms, (ARRAY[ordinal / 1000]))
   WITH (fastupdate = off) WHERE is_visible;
 
 CREATE TABLE listing_reports (

@@ -128,16 +128,19 @@ describe('paging', () => {
     );
   });
 
-  it('finds a match that is older than 3,000 other listings', async () => {
-    await addSharedBike(owner, { name: 'Oldest', brand: 'Nicolai' });
-    await server.pool.query(
-      `INSERT INTO listings (bike_id, user_id, is_shared, search_terms)
-       SELECT gen_random_uuid(), $1, true, '' FROM generate_series(1, 3000)`,
-      [owner.userId],
-    );
+  it.each([1000, 12_000])(
+    'finds a match that is older than %i other listings',
+    async listingCount => {
+      await addSharedBike(owner, { name: 'Oldest', brand: 'Nicolai' });
+      await server.pool.query(
+        `INSERT INTO listings (bike_id, user_id, is_shared, search_terms)
+       SELECT gen_random_uuid(), $1, true, '' FROM generate_series(1, $2)`,
+        [owner.userId, listingCount],
+      );
 
-    expect(await searchBikeNames(viewer, { brand: 'nicolai' })).toEqual([
-      'Oldest',
-    ]);
-  });
+      expect(await searchBikeNames(viewer, { brand: 'nicolai' })).toEqual([
+        'Oldest',
+      ]);
+    },
+  );
 });

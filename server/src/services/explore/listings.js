@@ -1,8 +1,9 @@
 import { HttpError } from '../../HttpError.js';
+import { listVisibleListings } from '../../repositories/listings.js';
 import {
+  getEndOrdinal,
   listMatches,
-  listVisibleListings,
-} from '../../repositories/listings.js';
+} from '../../repositories/listingSearch.js';
 import { findOwnRecord } from '../ownRecords.js';
 import { buildPublicListing } from './publicListing.js';
 import { buildTierQueries } from './searchQueries.js';
@@ -13,7 +14,7 @@ function formatCursor({ tierIndex, ordinal }) {
   return `${tierIndex}-${ordinal}`;
 }
 
-function parseCursor(cursor = `0-${Number.MAX_SAFE_INTEGER}`) {
+function parseCursor(cursor) {
   const [tierIndex, ordinal] = cursor.split('-').map(Number);
   return { tierIndex, ordinal };
 }
@@ -24,7 +25,10 @@ async function collectMatches(
   { viewerId, excludedBikeId, tierQueries, cursor },
 ) {
   const matches = [];
-  let { tierIndex, ordinal: beforeOrdinal } = parseCursor(cursor);
+  const endOrdinal = await getEndOrdinal(pool);
+  let { tierIndex, ordinal: beforeOrdinal } = cursor
+    ? parseCursor(cursor)
+    : { tierIndex: 0, ordinal: endOrdinal };
 
   while (tierIndex < tierQueries.length && matches.length <= PAGE_SIZE) {
     const rows = await listMatches(pool, {
@@ -36,7 +40,7 @@ async function collectMatches(
     });
     matches.push(...rows.map(row => ({ ...row, tierIndex })));
     tierIndex += 1;
-    beforeOrdinal = Number.MAX_SAFE_INTEGER;
+    beforeOrdinal = endOrdinal;
   }
   return matches;
 }
