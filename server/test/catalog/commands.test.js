@@ -1,27 +1,15 @@
-import { spawnSync } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { expect, test } from 'vitest';
 
+import { createScriptRunner } from '../support/runScript.js';
 import { BAND_HEADER, createCatalogFixture } from './support.js';
 
 const { database, listRows, writeFiles } = await createCatalogFixture();
+const runScript = createScriptRunner(database);
 
-const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 const SHOCK_EDIT = { 'edit.csv': [BAND_HEADER, 'shock-b,150,150,lb,155'] };
-
-function runScript(workingDirectory, command) {
-  return spawnSync(
-    'npm',
-    ['--silent', '--prefix', SERVER_DIRECTORY, 'run', ...command.split(' ')],
-    {
-      cwd: workingDirectory,
-      encoding: 'utf8',
-      env: { ...process.env, ...database.environment },
-    },
-  );
-}
 
 test('catalog:import resolves a path from where npm was run', async () => {
   runScript(await writeFiles(SHOCK_EDIT), 'catalog:import -- edit.csv');
