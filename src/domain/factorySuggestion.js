@@ -1,0 +1,150 @@
+import clamp from 'lodash/clamp';
+import findLast from 'lodash/findLast';
+import round from 'lodash/round';
+import sortBy from 'lodash/sortBy';
+
+const WEIGHT_DECIMALS = 2;
+
+/** Returns a chart's rows, lightest first. */
+export function listChartRows(factoryChart) {
+  return sortBy(factoryChart.settings, row => row.weightFromKg ?? -Infinity);
+}
+
+/** Returns the `{low, high}` that a row prints for a parameter, or null when it prints none. */
+export function getPrintedRange(row, parameter) {
+  const low = row[parameter] ?? null;
+  return low === null ? null : { low, high: row[`${parameter}To`] ?? low };
+}
+
+/** Returns the weight by which a chart is read: with gear, unless the maker goes by body weight. */
+export function getChartWeightKg(
+  factoryChart,
+  { riderWeightKg, gearWeightKg },
+) {
+  const addedKg = factoryChart.weightBasis === 'body' ? 0 : gearWeightKg;
+  return round(riderWeightKg + addedKg, WEIGHT_DECIMALS);
+}
+
+function findRow(rows, weightKg) {
+  if (weightKg > round(rows.at(-1)?.weightToKg ?? Infinity, WEIGHT_DECIMALS)) {
+    return undefined;
+  }
+  return findLast(
+    rows,
+    row => round(row.weightFromKg ?? 0, WEIGHT_DECIMALS) <= weightKg,
+  );
+}
+
+function isOpenEnded(row) {
+  return row.weightFromKg === null || row.weightToKg === null;
+}
+
+function getMidpoint({ low, high }) {
+  return (low + high) / 2;
+}
+
+/** Returns the `{weightKg, psi}` points of a chart's pressure curve, lightest first. */
+function listCurvePoints(rows, parameter) {
+  return rows.flatMap((row, index) => {
+    const { weightFromKg, weightToKg } = row;
+    const range = getPrintedRange(row, parameter);
+    const lowPoint = { weightKg: weightFromKg, psi: range.low };
+    const highPoint = { weightKg: weightToKg, psi: range.high };
+
+    if (isOpenEnded(row)) {
+      return weightFromKg === null ? [highPoint] : [lowPoint];
+    }
+    return [
+      ...(index === 0 ? [lowPoint] : []),
+      { weightKg: (weightFromKg + weightToKg) / 2, psi: getMidpoint(range) },
+      ...(index === rows.length - 1 ? [highPoint] : []),
+    ];
+  });
+}
+
+function interpolatePressure(points, weightKg) {
+  const lower = findLast(points, point => point.weightKg <= weightKg);
+  const upper = points.find(point => point.weightKg > weightKg);
+  if (!lower || !upper) {
+    return (lower ?? upper).psi;
+  }
+  const fraction =
+    (weightKg - lower.weightKg) / (upper.weightKg - lower.weightKg);
+  return lower.psi + fraction * (upper.psi - lower.psi);
+}
+
+function readPressure({ rows, row, weightKg }, parameter) {
+  const range = getPrintedRange(row, parameter);
+  if (range === null) {
+    return null;
+  }
+  if (isOpenEnded(row)) {
+    return getMidpoint(range);
+  }
+  const points = listCurvePoints(
+    rows.filter(chartRow => getPrintedRange(chartRow, parameter)),
+    parameter,
+  );
+  const psi = interpolatePressure(points, weightKg);
+  const isSingleWeight = row.weightFromKg === row.weightToKg;
+  return isSingleWeight ? psi : clamp(psi, range.low, range.high);
+}
+
+function readClicks(row, parameter) {
+  const range = getPrintedRange(row, parameter);
+  return range && Math.round(getMidpoint(range));
+}
+
+function getPressureBound(row) {
+  const { low, high } = getPrintedRange(row, 'psi');
+  if (!isOpenEnded(row) || low !== high) {
+    return null;
+  }
+  return row.weightFromKg === null ? 'orLess' : 'orMore';
+}
+
+/**
+ * Reads a maker's chart for one rider and bike. Returns null off the chart, or
+ * `{psi, secondaryPsi, tokens, rebound, hsr, lsc, hsc, compressionOrigin}`,
+ * with null for what the maker does not publish, and with:
+ * - `weightKg` and `row`: the weight that was looked up, and its row
+ * - `pressureBound`: 'orLess' or 'orMore' for an open-ended row's one figure
+ * - `ebikeOffsetPsi`: what was added for an e-MTB, else 0
+ */
+export function calculateFactorySuggestion(
+  factoryChart,
+  { riderWeightKg, gearWeightKg, bikeType, travelMm },
+) {
+  const rows = listChartRows(factoryChart);
+  const weightKg = getChartWeightKg(factoryChart, {
+    riderWeightKg,
+    gearWeightKg,
+  });
+  const row = findRow(rows, weightKg);
+  if (!row) {
+    return null;
+  }
+
+  const ebikeOffsetPsi =
+    bikeType === 'emtb' ? (factoryChart.ebikeOffsetPsi ?? 0) : 0;
+  const psi = readPressure({ rows, row, weightKg }, 'psi') + ebikeOffsetPsi;
+  const secondaryPsi = readPressure({ rows, row, weightKg }, 'secondaryPsi');
+  const spacers = factoryChart.spacers.find(
+    spacer => spacer.travelMm === travelMm,
+  );
+
+  return {
+    psi: Math.min(Math.round(psi), Math.floor(factoryChart.maxPsi ?? Infinity)),
+    secondaryPsi: secondaryPsi && Math.round(secondaryPsi),
+    tokens: spacers?.stockCount ?? null,
+    rebound: readClicks(row, 'rebound'),
+    hsr: readClicks(row, 'hsr'),
+    lsc: readClicks(row, 'lsc'),
+    hsc: readClicks(row, 'hsc'),
+    compressionOrigin: factoryChart.compressionOrigin,
+    weightKg,
+    row,
+    pressureBound: getPressureBound(row),
+    ebikeOffsetPsi,
+  };
+}
