@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { Config } from 'react-native-config';
 
@@ -40,5 +41,6 @@ export function createNativeServices(environment = Config) {
     photoPicker,
     photoFiles,
     DatePicker,
+    SheetTextInput: BottomSheetTextInput,
   };
 }
