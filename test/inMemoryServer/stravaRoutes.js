@@ -1,1 +1,44 @@
-export const stravaRoutes = {};
+import { createErrorResponse } from './errorResponse';
+
+const NO_CONNECTION = {
+  state: 'disconnected',
+  hasPartialScopes: false,
+  lastOutcome: null,
+  importStatus: 'idle',
+  importResumesAt: null,
+  lastImportAt: null,
+};
+
+function listImportedRides(user) {
+  return user.listRecords('ride').filter(ride => ride.source === 'strava');
+}
+
+/** Tests set the fields that differ from NO_CONNECTION in `user.stravaConnection`. */
+function getConnection({ user }) {
+  return {
+    ...NO_CONNECTION,
+    importedRideCount: listImportedRides(user).length,
+    ...user.stravaConnection,
+  };
+}
+
+export const stravaRoutes = {
+  'GET /strava/connection': getConnection,
+  'DELETE /strava/connection': ({ user }) => {
+    const deletedAt = new Date().toISOString();
+    listImportedRides(user).forEach(({ id }) =>
+      user.putRecord('ride', { id, updatedAt: deletedAt, deletedAt }),
+    );
+    user.stravaConnection = NO_CONNECTION;
+  },
+  'POST /strava/authorization': () => ({ url: 'http://strava.test/authorize' }),
+  /** Imports the ride records that a test has put in `user.ridesOnStrava`. */
+  'POST /strava/imports': ({ user }) => {
+    const connection = getConnection({ user });
+    if (connection.state !== 'connected') {
+      return createErrorResponse(409, 'STRAVA_NOT_CONNECTED');
+    }
+    user.ridesOnStrava?.forEach(ride => user.putRecord('ride', ride));
+    return { ...connection, importStatus: 'importing' };
+  },
+};

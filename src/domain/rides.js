@@ -1,0 +1,86 @@
+import groupBy from 'lodash/groupBy';
+import sumBy from 'lodash/sumBy';
+import uniq from 'lodash/uniq';
+
+const SECONDS_PER_MINUTE = 60;
+const MINUTES_PER_HOUR = 60;
+
+function findLinkedBike(gearId, bikes) {
+  return gearId ? bikes.find(bike => bike.stravaGearId === gearId) : undefined;
+}
+
+/** Returns the bike that the rider chose for a ride, else the bike with its Strava gear, else null. */
+export function findRideBike(ride, bikes) {
+  return (
+    bikes.find(bike => bike.id === ride.bikeId) ??
+    findLinkedBike(ride.stravaGearId, bikes) ??
+    null
+  );
+}
+
+/** Lists the rides that count for a bike, in their given order. */
+export function listBikeRides(bikeId, rides, bikes) {
+  return rides.filter(
+    ride => !ride.isIgnored && findRideBike(ride, bikes)?.id === bikeId,
+  );
+}
+
+export function sumRides(rides) {
+  return {
+    movingTimeS: sumBy(rides, ride => ride.movingTimeS ?? 0),
+    distanceM: sumBy(rides, ride => ride.distanceM ?? 0),
+  };
+}
+
+/** Splits a duration into `{hours, minutes}`, to the nearest minute. */
+export function splitDuration(durationS) {
+  const totalMinutes = Math.round(durationS / SECONDS_PER_MINUTE);
+  return {
+    hours: Math.floor(totalMinutes / MINUTES_PER_HOUR),
+    minutes: totalMinutes % MINUTES_PER_HOUR,
+  };
+}
+
+/** Returns whole seconds. Either part may be null or fractional. */
+export function joinDuration({ hours, minutes }) {
+  const totalMinutes = (hours ?? 0) * MINUTES_PER_HOUR + (minutes ?? 0);
+  return Math.round(totalMinutes * SECONDS_PER_MINUTE);
+}
+
+function isUnmatchedRide(ride, bikes) {
+  return (
+    ride.source === 'strava' && !ride.isIgnored && !findRideBike(ride, bikes)
+  );
+}
+
+/** Lists the imported rides that have no gear and no bike yet. */
+export function listRidesWithoutGear(rides, bikes) {
+  return rides.filter(
+    ride => !ride.stravaGearId && isUnmatchedRide(ride, bikes),
+  );
+}
+
+function findCommonBike(rides, bikes) {
+  const rideBikes = uniq(rides.map(ride => findRideBike(ride, bikes)));
+  return rideBikes.length === 1 ? rideBikes[0] : null;
+}
+
+/**
+ * Lists the Strava gears of `rides` as `{id, name, rides, bike, isUnmatched}`.
+ * An unmatched gear has rides that wait for the rider to choose a bike.
+ */
+export function listGears(rides, bikes, ignoredGearIds) {
+  const ridesByGearId = groupBy(
+    rides.filter(ride => ride.stravaGearId),
+    'stravaGearId',
+  );
+  return Object.entries(ridesByGearId).map(([id, gearRides]) => ({
+    id,
+    name: gearRides.find(ride => ride.stravaGearName)?.stravaGearName ?? null,
+    rides: gearRides,
+    bike: findLinkedBike(id, bikes) ?? findCommonBike(gearRides, bikes),
+    isUnmatched:
+      !ignoredGearIds.includes(id) &&
+      gearRides.some(ride => isUnmatchedRide(ride, bikes)),
+  }));
+}
