@@ -1,0 +1,89 @@
+import ImagePlus from 'lucide-react-native/icons/image-plus';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { BikeTile } from '../../components/drawings/BikeTile';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { SectionLabel } from '../../components/SectionLabel';
+import { SyncBanner } from '../../components/SyncBanner';
+import { Text } from '../../components/Text';
+import { useBikePhotos } from '../../data/photos/useBikePhotos';
+import { MAX_PHOTOS_PER_BIKE } from '../../domain/photos';
+import { t } from '../../i18n';
+import { withBike } from '../../navigation/withBike';
+import { spacing } from '../../theme';
+import { PhotoGrid } from './PhotoGrid';
+import { GalleryDeniedNotice, RejectedUploadNotice } from './photoNotices';
+import { usePhotoActions } from './usePhotoActions';
+
+export const PhotosScreen = withBike(function Photos({ bike }) {
+  const photos = useBikePhotos(bike);
+  const actions = usePhotoActions(bike);
+
+  const max = MAX_PHOTOS_PER_BIKE;
+  const freeSlotCount = max - photos.length;
+
+  const footer =
+    freeSlotCount > 0 ? (
+      <Button
+        icon={ImagePlus}
+        label={t('photos.add')}
+        isBusy={actions.isAdding}
+        onPress={() => actions.addPhotos(freeSlotCount)}
+      />
+    ) : (
+      <Text variant="caption" color="textMuted" align="center">
+        {t('photos.limitReached', { max })}
+      </Text>
+    );
+
+  return (
+    <Screen header={<ScreenHeader title={t('photos.title')} />} footer={footer}>
+      <SyncBanner />
+      {actions.isGalleryDenied ? <GalleryDeniedNotice /> : null}
+      {photos.map((photo, index) =>
+        photo.status === 'rejected' ? (
+          <RejectedUploadNotice
+            key={photo.id}
+            photo={photo}
+            index={index}
+            onRetry={() => actions.retryUpload(photo)}
+            onRemove={() => actions.removePhoto(photo)}
+          />
+        ) : null,
+      )}
+      {photos.length > 0 ? (
+        <>
+          <SectionLabel
+            label={t('photos.count', {
+              name: bike.name,
+              count: photos.length,
+              max,
+            })}
+          />
+          <PhotoGrid
+            photos={photos}
+            onMakeCover={actions.makeCover}
+            onRemove={actions.removePhoto}
+          />
+        </>
+      ) : (
+        <EmptyState
+          illustration={<BikeTile bike={bike} style={styles.illustration} />}
+          title={t('photos.empty.title')}
+          message={t('photos.empty.message', { max })}
+        />
+      )}
+      <Text variant="caption" color="textMuted" style={styles.hint}>
+        {t(bike.isPublic ? 'photos.publicHint' : 'photos.privateHint')}
+      </Text>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  illustration: { alignSelf: 'stretch', height: 190 },
+  hint: { marginHorizontal: spacing.tight },
+});
