@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useServices } from '../../data/AppProvider';
 import { stepValue } from '../../domain/units';
@@ -14,6 +14,14 @@ import { TextInput } from './TextInput';
 import { useNumberInput } from './useNumberInput';
 
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+// The decimal keypad has no minus sign.
+const SIGNED_KEYPAD_PROPS = {
+  inputMode: undefined,
+  keyboardType: Platform.select({
+    ios: 'numbers-and-punctuation',
+    default: 'numeric',
+  }),
+};
 const REGULAR_LAYOUT = {
   variant: 'numericSmall',
   buttonSize: sizes.touchTarget,
@@ -92,6 +100,7 @@ export function Stepper({
             { width: inputWidth * clamp(fontScale, 1, maxFontScale) },
           ]}
           {...numberInputProps}
+          {...(range.min < 0 && SIGNED_KEYPAD_PROPS)}
           {...inputProps}
         />
         {isLarge && unit.symbol ? (

@@ -1,28 +1,38 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { Text } from '../Text';
+import { Touchable } from '../Touchable';
 import { FieldError } from './FieldError';
+import { LabelText } from './LabelText';
 import { Stepper } from './Stepper';
 
-/** A Stepper with its title, hint and error, laid out as a row of a ListCard. */
+/**
+ * A Stepper with its title, hint and error, laid out as a row of a ListCard.
+ * With `onPressLabel`, the text is a link to an explanation.
+ */
 export function StepperRow({
   label,
   hint,
   hintColor = 'textMuted',
   error,
   leading,
+  onPressLabel,
   ...stepperProps
 }) {
   const isStacked = useIsLargeText();
+  const LabelContainer = onPressLabel ? Touchable : View;
 
   return (
     <View style={[styles.container, !isStacked && styles.row]}>
-      <View style={[styles.row, !isStacked && styles.fill]}>
+      <LabelContainer
+        style={[styles.row, !isStacked && styles.fill]}
+        {...(onPressLabel && { role: 'link', onPress: onPressLabel })}
+      >
         {leading}
         <View style={styles.fill}>
-          <Text variant="bodyStrong">{label}</Text>
+          <LabelText label={label} isLink={Boolean(onPressLabel)} />
           <FieldError message={error} />
           {hint && !error ? (
             <Text variant="caption" color={hintColor}>
@@ -30,7 +40,7 @@ export function StepperRow({
             </Text>
           ) : null}
         </View>
-      </View>
+      </LabelContainer>
       <Stepper label={label} hasError={Boolean(error)} {...stepperProps} />
     </View>
   );
@@ -38,6 +48,11 @@ export function StepperRow({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.small, paddingVertical: spacing.gap },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   fill: { flex: 1 },
 });

@@ -8,7 +8,8 @@ import { validateNumber, validateText } from './validation';
 // Each field takes the `form` of react-hook-form's useForm, a field `name`, and
 // `constraints` from getFieldConstraints. Return moves on to the field `nextName`.
 
-function useFormField({ form, name, nextName }, validate) {
+/** Registers an input. `validate` is omitted when the form has a resolver. */
+export function useFormField({ form, name, nextName }, validate) {
   const { field, fieldState } = useController({
     control: form.control,
     name,

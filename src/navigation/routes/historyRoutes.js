@@ -1,1 +1,5 @@
-export const HISTORY_ROUTES = [];
+import { SetupEditorScreen } from '../../screens/SetupEditor/SetupEditorScreen';
+
+export const HISTORY_ROUTES = [
+  { name: 'SetupEditor', component: SetupEditorScreen, isModal: true },
+];

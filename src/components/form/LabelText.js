@@ -1,0 +1,26 @@
+import Info from 'lucide-react-native/icons/info';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, useTheme } from '../../theme';
+import { Text } from '../Text';
+
+const ICON_SIZE = 13;
+
+/** A field's label. `isLink` adds the mark of a label that opens an explanation. */
+export function LabelText({ label, isLink, ...textProps }) {
+  const { colors } = useTheme();
+
+  return (
+    <View style={styles.row}>
+      <Text variant="bodyStrong" style={styles.label} {...textProps}>
+        {label}
+      </Text>
+      {isLink ? <Info size={ICON_SIZE} color={colors.control} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  label: { flexShrink: 1 },
+});
