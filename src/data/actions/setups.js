@@ -25,7 +25,7 @@ export function buildSetupHistoryEntry(setup, fields) {
  */
 export function buildActiveSetupCreation(
   dataStore,
-  { bikeId, name, source, sourceName, values, notes = '' },
+  { bikeId, name, source, sourceName, values, notes = '', condition = 'dry' },
 ) {
   const oldSetup = dataStore.getRecord(
     'setup',
@@ -37,6 +37,7 @@ export function buildActiveSetupCreation(
     name: truncate(name, { length: MAX_NAME_LENGTH }),
     source,
     notes,
+    condition,
   };
   const creation = buildCreation('setup', fields);
   return [
