@@ -11,6 +11,7 @@ const VARIANTS = {
     boxShadow: shadows.accent,
   },
   wet: { background: 'wet', foreground: 'textInverse' },
+  strava: { background: 'strava', foreground: 'onStrava' },
   inverse: { background: 'text', foreground: 'textInverse' },
   secondary: { background: 'surfaceMuted', foreground: 'text' },
   destructive: { background: 'dangerTint', foreground: 'danger' },

@@ -6,6 +6,8 @@ const sharedColors = {
   warningFill: '#F0A020',
   dangerFill: '#D92D20',
   chartHighlight: '#5C80FF',
+  strava: '#FC5200',
+  onStrava: '#14161B',
 };
 
 export const lightColors = {
@@ -83,4 +85,5 @@ export const TONES = {
   success: { foreground: 'success', background: 'successTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   danger: { foreground: 'danger', background: 'dangerTint' },
+  dangerSolid: { foreground: 'onAccent', background: 'dangerFill' },
 };
