@@ -18,11 +18,14 @@ export function findRideBike(ride, bikes) {
   );
 }
 
+/** Whether a ride counts for a bike. */
+export function isBikeRide(ride, bikeId, bikes) {
+  return !ride.isIgnored && findRideBike(ride, bikes)?.id === bikeId;
+}
+
 /** Lists the rides that count for a bike, in their given order. */
 export function listBikeRides(bikeId, rides, bikes) {
-  return rides.filter(
-    ride => !ride.isIgnored && findRideBike(ride, bikes)?.id === bikeId,
-  );
+  return rides.filter(ride => isBikeRide(ride, bikeId, bikes));
 }
 
 export function sumRides(rides) {
@@ -66,8 +69,8 @@ function findCommonBike(rides, bikes) {
 }
 
 /**
- * Lists the Strava gears of `rides` as `{id, name, rides, bike, isUnmatched}`.
- * An unmatched gear has rides that wait for the rider to choose a bike.
+ * Lists the Strava gears of `rides` as `{id, name, rides, bike, unmatchedRideCount}`.
+ * Unmatched rides wait for the rider to choose a bike.
  */
 export function listGears(rides, bikes, ignoredGearIds) {
   const ridesByGearId = groupBy(
@@ -79,8 +82,8 @@ export function listGears(rides, bikes, ignoredGearIds) {
     name: gearRides.find(ride => ride.stravaGearName)?.stravaGearName ?? null,
     rides: gearRides,
     bike: findLinkedBike(id, bikes) ?? findCommonBike(gearRides, bikes),
-    isUnmatched:
-      !ignoredGearIds.includes(id) &&
-      gearRides.some(ride => isUnmatchedRide(ride, bikes)),
+    unmatchedRideCount: ignoredGearIds.includes(id)
+      ? 0
+      : gearRides.filter(ride => isUnmatchedRide(ride, bikes)).length,
   }));
 }
