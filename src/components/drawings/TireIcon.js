@@ -11,8 +11,11 @@ const SPOKES_PATH = times(
   index => `M0,0L${formatPolarPoint(13, index * 30)}`,
 ).join('');
 
-export const TireIcon = memo(function TireIcon({ size = 40 }) {
-  const color = useTheme().colors.text;
+export const TireIcon = memo(function TireIcon({
+  size = 40,
+  colorName = 'text',
+}) {
+  const color = useTheme().colors[colorName];
 
   return (
     <View aria-hidden>
