@@ -1,6 +1,7 @@
 import xor from 'lodash/xor';
 
 import { useUnits } from '../../data/hooks/records';
+import { isAdjustment } from '../../domain/setupChanges';
 import { t } from '../../i18n';
 import { describeAdjustment } from '../../i18n/describeAdjustment';
 import { Checkbox } from '../Checkbox';
@@ -9,8 +10,8 @@ import { ListRow } from '../ListRow';
 import { ValueChange } from './ValueChange';
 
 /**
- * Lists what to pump, turn or fit for `changes` (`diffSetups` filtered by
- * `isAdjustment`). With `checkedFields`, each row has a tick, and
+ * Lists `changes` (from `diffSetups`) with what to pump, turn or fit for each
+ * adjustment. With `checkedFields`, each row has a tick, and
  * `onCheckedFieldsChange` gets the new array of field names.
  */
 export function ChangeChecklist({
@@ -37,7 +38,9 @@ export function ChangeChecklist({
         <ListRow
           key={change.field}
           title={t(`setup.fields.${change.field}`)}
-          subtitle={describeAdjustment(change, units)}
+          subtitle={
+            isAdjustment(change) ? describeAdjustment(change, units) : null
+          }
           trailing={<ValueChange change={change} />}
           {...(checkedFields && getCheckboxProps(change.field))}
         />

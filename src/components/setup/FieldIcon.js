@@ -4,7 +4,7 @@ import { Dial } from '../drawings/Dial';
 import { TireIcon } from '../drawings/TireIcon';
 
 /** The dial or tire of a setup field, and nothing for any other field. */
-export function FieldIcon({ fieldName, setup, limits, size }) {
+export function FieldIcon({ fieldName, setup, limits, size, tireColor }) {
   const { damping, parameter } = getSetupField(fieldName);
 
   if (damping) {
@@ -18,5 +18,7 @@ export function FieldIcon({ fieldName, setup, limits, size }) {
       />
     );
   }
-  return parameter === 'tirePsi' ? <TireIcon size={size} /> : null;
+  return parameter === 'tirePsi' ? (
+    <TireIcon size={size} colorName={tireColor} />
+  ) : null;
 }

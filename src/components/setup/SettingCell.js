@@ -1,10 +1,10 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useUnits } from '../../data/hooks/records';
 import { getSetupField } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatChange, formatValue } from '../../i18n/format';
-import { createThemedStyles, radii, spacing } from '../../theme';
+import { radii, spacing, TONES, useTheme } from '../../theme';
 import { Figure } from '../Figure';
 import { Text } from '../Text';
 import { FieldCell } from './FieldCell';
@@ -42,16 +42,17 @@ function describeSetting({ fieldName, value, change, units }) {
   };
 }
 
-/** A dial or tire on the setup card. With a `change`, it is tinted and says what the value was. */
+/** A dial or tire on the setup card. With a `change`, it is tinted in `tone` and says what the value was. */
 export function SettingCell({
   fieldName,
   setup,
   limits,
   change,
+  tone,
   iconSize,
   onPressField,
 }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   const units = useUnits();
   const { label, figure, suffix, spokenValue } = describeSetting({
     fieldName,
@@ -59,20 +60,23 @@ export function SettingCell({
     change,
     units,
   });
-  const captionColor = change ? 'wet' : 'textMuted';
+  const { foreground, background } = TONES[tone];
+  const valueColor = change ? foreground : 'text';
+  const captionColor = change ? foreground : 'textMuted';
 
   return (
     <FieldCell
       fieldName={fieldName}
       valueText={spokenValue}
       onPressField={onPressField}
-      style={[styles.cell, change && styles.changed]}
+      style={[styles.cell, change && { backgroundColor: colors[background] }]}
     >
       <FieldIcon
         fieldName={fieldName}
         setup={setup}
         limits={limits}
         size={iconSize}
+        tireColor={valueColor}
       />
       <View style={styles.text}>
         <Text variant="caption" color={captionColor} numberOfLines={1}>
@@ -82,7 +86,7 @@ export function SettingCell({
           <Figure
             value={figure}
             suffix={suffix}
-            color={change ? 'wet' : 'text'}
+            color={valueColor}
             suffixColor={captionColor}
           />
         ) : (
@@ -93,7 +97,7 @@ export function SettingCell({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   cell: {
     minHeight: 48,
     flexDirection: 'row',
@@ -105,6 +109,5 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.hair,
     borderRadius: radii.tile,
   },
-  changed: { backgroundColor: colors.wetTint },
   text: { flex: 1 },
-}));
+});

@@ -6,13 +6,14 @@ import { useUnits } from '../../data/hooks/records';
 import {
   getFieldName,
   getFieldValue,
+  getSpringField,
   getSpringType,
   listBikeFields,
   listPositions,
   POSITIONS,
 } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { formatMeasurement, joinDetails } from '../../i18n/format';
+import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { Columns } from '../Columns';
 import { Text } from '../Text';
@@ -22,18 +23,22 @@ import { SpringSummary } from './SpringSummary';
 const MINOR_PARAMETERS = ['hsr', 'hsc', 'tokens', 'secondaryPsi'];
 const NARROW_SCREEN_WIDTH = 360;
 
-function describeMinorValues({ bike, setup, position, units }) {
+function describeMinorValues({ bike, setup, position, changesByField, units }) {
   const fields = listBikeFields(bike).filter(
     field => field.position === position && setup[field.name] !== null,
   );
   const descriptions = MINOR_PARAMETERS.flatMap(parameter =>
     fields.filter(field => field.parameter === parameter),
-  ).map(({ name, parameter, quantity }) =>
-    t(`setup.card.${parameter}`, {
+  ).map(({ name, parameter, quantity }) => {
+    const description = t(`setup.card.${parameter}`, {
       count: setup[name],
       value: formatMeasurement(setup[name], units[quantity]),
-    }),
-  );
+    });
+    const oldValue = changesByField[name]?.oldValue ?? null;
+    return oldValue === null
+      ? description
+      : `${description}, ${t('setup.was', { value: formatValue(oldValue, units[quantity]) })}`;
+  });
   return joinDetails(...descriptions);
 }
 
@@ -53,9 +58,15 @@ function HardtailNote() {
 
 /**
  * The two columns of the setup card. `changes` (from `diffSetups`) are
- * highlighted, and `onPressField(fieldName)` makes each value a button.
+ * highlighted in `tone`, and `onPressField(fieldName)` makes each value a button.
  */
-export function SetupValues({ bike, setup, changes = [], onPressField }) {
+export function SetupValues({
+  bike,
+  setup,
+  changes = [],
+  tone = 'accent',
+  onPressField,
+}) {
   const units = useUnits();
   const limits = useSetupLimits(bike);
   const iconSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 28 : 40;
@@ -71,7 +82,13 @@ export function SetupValues({ bike, setup, changes = [], onPressField }) {
     const fieldNames = [...(isRigid ? [] : dialParameters), 'tirePsi'].map(
       parameter => getFieldName(position, parameter),
     );
-    const minorValues = describeMinorValues({ bike, setup, position, units });
+    const minorValues = describeMinorValues({
+      bike,
+      setup,
+      position,
+      changesByField,
+      units,
+    });
 
     return (
       <View key={position}>
@@ -82,6 +99,8 @@ export function SetupValues({ bike, setup, changes = [], onPressField }) {
             bike={bike}
             setup={setup}
             position={position}
+            change={changesByField[getSpringField(bike, position).name]}
+            tone={tone}
             onPressField={onPressField}
           />
         )}
@@ -92,6 +111,7 @@ export function SetupValues({ bike, setup, changes = [], onPressField }) {
             setup={setup}
             limits={limits}
             change={changesByField[fieldName]}
+            tone={tone}
             iconSize={iconSize}
             onPressField={onPressField}
           />

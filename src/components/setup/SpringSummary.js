@@ -9,27 +9,44 @@ import {
   getSpringField,
 } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
-import { sizes, spacing, typography } from '../../theme';
+import { formatChange, formatValue, joinDetails } from '../../i18n/format';
+import { sizes, spacing, TONES, typography } from '../../theme';
 import { Figure } from '../Figure';
 import { Text } from '../Text';
 import { FieldCell } from './FieldCell';
 import { MissingValue } from './MissingValue';
 import { SagGauge } from './SagGauge';
 
-function SpringCell({ bike, setup, position, onPressField }) {
+function describeSpring({ value, change, unit, units }) {
+  if (!change || change.oldValue === null) {
+    return { figure: formatValue(value, unit), suffix: unit.symbol };
+  }
+  const { from, to } = formatChange(change, units);
+  return {
+    figure: to,
+    suffix: `${unit.symbol}, ${t('setup.was', { value: from })}`,
+  };
+}
+
+function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   const chart = useFactoryChart(getFieldValue(bike, position, 'chartId'));
   const { name, quantity } = getSpringField(bike, position);
-  const unit = useUnits()[quantity];
+  const units = useUnits();
   const partName = chart
     ? `${chart.brand} ${chart.model}`
     : getFieldValue(bike, position, 'model');
   const value = setup[name];
+  const { figure, suffix } = describeSpring({
+    value,
+    change,
+    unit: units[quantity],
+    units,
+  });
 
   return (
     <FieldCell
       fieldName={name}
-      valueText={value === null ? null : formatMeasurement(value, unit)}
+      valueText={value === null ? null : `${figure} ${suffix}`}
       onPressField={onPressField}
     >
       <Text variant="label" color="textMuted" numberOfLines={1}>
@@ -41,8 +58,9 @@ function SpringCell({ bike, setup, position, onPressField }) {
         ) : (
           <Figure
             variant="numeric"
-            value={formatValue(value, unit)}
-            suffix={unit.symbol}
+            value={figure}
+            suffix={suffix}
+            color={change ? TONES[tone].foreground : 'text'}
           />
         )}
       </View>

@@ -1,8 +1,76 @@
+import { diffSetups } from '../../domain/setupChanges';
 import { getSetupValues } from '../../domain/setupFields';
 import { appendNameSuffix } from '../../domain/setupNames';
+import { findReplacementSetup, findWetCopy } from '../../domain/setupVersions';
+import { calculateWetSetup } from '../../domain/wetAdjustment';
 import { t } from '../../i18n';
-import { buildCreation } from '../records/changes';
+import { buildCreation, buildDeletion, buildUpdate } from '../records/changes';
 import { buildSetupHistoryEntry } from './setups';
+
+function getActiveSetup(dataStore, bikeId) {
+  const { activeSetupId } = dataStore.getRecord('bike', bikeId);
+  return dataStore.getRecord('setup', activeSetupId);
+}
+
+function buildCopy(setup, nameSuffix, fields) {
+  return buildCreation('setup', {
+    ...getSetupValues(setup),
+    bikeId: setup.bikeId,
+    name: appendNameSuffix(setup.name, nameSuffix),
+    source: 'copied',
+    condition: setup.condition,
+    notes: setup.notes,
+    ...fields,
+  });
+}
+
+function buildActivation(oldSetup, newSetup, event = 'activated') {
+  return [
+    buildUpdate('bike', newSetup.bikeId, { activeSetupId: newSetup.id }),
+    buildSetupHistoryEntry(newSetup, {
+      event,
+      changes: diffSetups(oldSetup, newSetup),
+    }),
+  ];
+}
+
+/** Makes a setup its bike's active one, and records in history what changes on the bike. */
+export async function activateSetup(dataStore, setupId) {
+  const setup = dataStore.getRecord('setup', setupId);
+  const activeSetup = getActiveSetup(dataStore, setup.bikeId);
+  if (setup !== activeSetup) {
+    await dataStore.saveChanges(buildActivation(activeSetup, setup));
+  }
+}
+
+/** Calculates a dry setup's wet values, stores them in its one wet copy and activates that. */
+export function saveWetCopy(dataStore, drySetupId, limits) {
+  const drySetup = dataStore.getRecord('setup', drySetupId);
+  const { bikeId } = drySetup;
+  const activeSetup = getActiveSetup(dataStore, bikeId);
+  const oldCopy = findWetCopy(
+    drySetup,
+    dataStore.listRecords('setup', bikeId),
+    activeSetup?.id,
+  );
+  const values = {
+    ...getSetupValues(calculateWetSetup(drySetup, limits)),
+    baseValues: getSetupValues(drySetup),
+  };
+  const change = oldCopy
+    ? buildUpdate('setup', oldCopy.id, values)
+    : buildCopy(drySetup, t('setups.wetSuffix'), {
+        ...values,
+        condition: 'wet',
+        baseSetupId: drySetupId,
+      });
+  const wetCopy = { ...oldCopy, ...change.fields, id: change.id };
+
+  return dataStore.saveChanges([
+    change,
+    ...buildActivation(activeSetup, wetCopy, 'wetCopySaved'),
+  ]);
+}
 
 /**
  * Saves an inactive copy of a setup and resolves to its id. The copy of a wet
@@ -10,14 +78,7 @@ import { buildSetupHistoryEntry } from './setups';
  */
 export async function copySetup(dataStore, setupId) {
   const setup = dataStore.getRecord('setup', setupId);
-  const creation = buildCreation('setup', {
-    ...getSetupValues(setup),
-    bikeId: setup.bikeId,
-    name: appendNameSuffix(setup.name, t('setups.copySuffix')),
-    source: 'copied',
-    condition: setup.condition,
-    notes: setup.notes,
-  });
+  const creation = buildCopy(setup, t('setups.copySuffix'));
   await dataStore.saveChanges([
     creation,
     buildSetupHistoryEntry(
@@ -26,4 +87,26 @@ export async function copySetup(dataStore, setupId) {
     ),
   ]);
   return creation.id;
+}
+
+/** Deletes a setup. If it is the active one, the result of `findReplacementSetup` becomes active. */
+export function deleteSetup(dataStore, setupId) {
+  const setup = dataStore.getRecord('setup', setupId);
+  const { bikeId } = setup;
+  const changes = [
+    buildDeletion('setup', setupId),
+    buildSetupHistoryEntry(setup, { event: 'deleted' }),
+  ];
+  if (setup === getActiveSetup(dataStore, bikeId)) {
+    const replacement = findReplacementSetup(
+      setup,
+      dataStore.listRecords('setup', bikeId),
+    );
+    changes.push(
+      ...(replacement
+        ? buildActivation(setup, replacement)
+        : [buildUpdate('bike', bikeId, { activeSetupId: null })]),
+    );
+  }
+  return dataStore.saveChanges(changes);
 }

@@ -1,0 +1,120 @@
+import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
+import { buildGarageWithSetups } from '../../test/setupRecords';
+import { test } from '../support/screenshotFixtures';
+
+const LONG_NAME = 'Whistler Bike Park and Squamish Enduro 1';
+
+test('from dry to wet and back', async ({ phone, openBike, captureScreen }) => {
+  await openBike(buildGarage());
+  await captureScreen('bike-detail');
+  await phone.getText('Share').scrollIntoViewIfNeeded();
+  await captureScreen('bike-detail-scrolled');
+  await phone.getText('Active setup').scrollIntoViewIfNeeded();
+  await phone.pressControl('radio', 'Wet');
+  await captureScreen('bike-detail-wet');
+  await phone.pressButton('Show the 6 changes');
+  await phone.pressControl('checkbox', /Front tire/);
+  await phone.pressControl('checkbox', /Rear tire/);
+  await captureScreen('wet-checklist');
+  await phone.pressButton('Close');
+  await captureScreen('wet-checklist-unsaved');
+  await phone.setOffline(true);
+  await phone.pressButton('Save as wet copy');
+  await captureScreen('wet-copy-offline');
+  await phone.pressControl('radio', 'Dry');
+  await captureScreen('dry-preview');
+  await phone.pressButton('Show the 6 changes');
+  await captureScreen('dry-checklist');
+});
+
+test('a hardtail at its limits, with long names', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await openBike(
+    buildGarage({
+      bike: { ...HARDTAIL.bike, name: LONG_NAME },
+      setup: {
+        ...HARDTAIL.setup,
+        name: `${LONG_NAME}, race day`,
+        forkLsc: 16,
+        frontTirePsi: 15,
+        rearTirePsi: 16,
+      },
+    }),
+  );
+  await phone.pressControl('radio', 'Wet');
+  await captureScreen('wet-hardtail-limits');
+  await phone.pressButton('Show the 2 changes');
+  await captureScreen('wet-checklist-limits');
+});
+
+test('a coil e-MTB in bar, with missing values', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await openBike(
+    buildGarage({
+      profile: { pressureUnit: 'bar' },
+      bike: { ...COIL_SHOCK.bike, type: 'emtb' },
+      setup: {
+        ...COIL_SHOCK.setup,
+        forkCompressionOrigin: 'middle',
+        forkLsc: 0,
+        forkHsc: -1,
+        shockSagMm: null,
+        shockLsc: null,
+      },
+    }),
+  );
+  await captureScreen('bike-detail-coil-bar');
+  await phone.pressControl('radio', 'Wet');
+  await captureScreen('wet-coil-bar');
+  await phone.pressButton('Show the 5 changes');
+  await captureScreen('wet-checklist-bar');
+});
+
+test('a wet copy with tweaks', async ({ phone, openBike, captureScreen }) => {
+  await openBike(
+    buildGarageWithSetups({ wetCopy: { shockPsi: 180, forkHsc: 6 } }),
+  );
+  await phone.pressControl('radio', 'Wet');
+  await captureScreen('wet-copy-tweaked');
+});
+
+test('an outdated wet copy', async ({ phone, openBike, captureScreen }) => {
+  await openBike(
+    buildGarageWithSetups({
+      isWet: true,
+      setup: { rearTirePsi: 26 },
+      wetCopy: { baseValues: { rearTirePsi: 24 } },
+    }),
+  );
+  await captureScreen('wet-copy-outdated');
+  await phone.pressButton('Show the change');
+  await captureScreen('wet-checklist-update');
+});
+
+test('a wet setup without a base', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await openBike(
+    buildGarageWithSetups({ isWet: true, wetCopy: { baseSetupId: null } }),
+  );
+  await phone.pressControl('radio', 'Dry');
+  await captureScreen('dry-preview-no-base');
+});
+
+test('a bike without a setup', async ({ openBike, captureScreen }) => {
+  await openBike(buildGarage({ setup: null }));
+  await captureScreen('bike-detail-no-setup');
+});
+
+test('a bike without an active setup', async ({ openBike, captureScreen }) => {
+  await openBike(buildGarage({ bike: { activeSetupId: null } }));
+  await captureScreen('bike-detail-no-active-setup');
+});

@@ -1,0 +1,122 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { useServices } from '../../data/AppProvider';
+import { useActiveSetup } from '../../data/hooks/records';
+import { getSetupField } from '../../domain/setupFields';
+import { listAdjustments } from '../../domain/setupVersions';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { describeClickOrigins } from '../../i18n/format';
+import { Badge } from '../Badge';
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+import { useConfirm } from '../overlays/DialogProvider';
+import { Sheet } from '../overlays/Sheet';
+import { Text } from '../Text';
+import { ChangeChecklist } from './ChangeChecklist';
+
+/**
+ * The steps from the bike's active setup to `setup`, with a tick for each.
+ * `onConfirm` saves the switch. Closing with ticks asks whether to save, since
+ * the bike has changed. `variant` is that of the main button.
+ */
+export function ChecklistSheet({
+  bike,
+  setup,
+  title,
+  subtitle,
+  variant,
+  confirmLabel,
+  onConfirm,
+  onClose,
+  children,
+}) {
+  const { haptics } = useServices();
+  const confirm = useConfirm();
+  const activeSetup = useActiveSetup(bike);
+  const [checkedFields, setCheckedFields] = useState([]);
+  const [saveSwitch] = useAction(onConfirm);
+
+  const changes = listAdjustments(bike, activeSetup, setup);
+  const totalCount = changes.length;
+  const checkedCount = changes.filter(({ field }) =>
+    checkedFields.includes(field),
+  ).length;
+  const tone = variant === 'wet' ? 'wet' : 'accent';
+
+  function handleCheck(fields) {
+    haptics.playTick();
+    setCheckedFields(fields);
+  }
+
+  function askToSave() {
+    const messageKey = checkedCount < totalCount ? 'partialMessage' : 'message';
+    return confirm({
+      title: t('setups.checklist.unsaved.title'),
+      message: t(`setups.checklist.unsaved.${messageKey}`, {
+        checkedCount,
+        totalCount,
+      }),
+      confirmLabel,
+      cancelLabel: t('setups.checklist.unsaved.cancel'),
+      isDestructive: variant === 'destructive',
+    });
+  }
+
+  async function handleClose() {
+    onClose();
+    if (checkedCount > 0 && (await askToSave())) {
+      await saveSwitch();
+    }
+  }
+
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      accessory={
+        totalCount > 0 ? (
+          <Badge
+            tone={checkedCount === totalCount ? 'success' : tone}
+            label={t('setups.checklist.progress', { checkedCount, totalCount })}
+          />
+        ) : null
+      }
+      onClose={handleClose}
+    >
+      <View>
+        {totalCount > 0 ? (
+          <ChangeChecklist
+            changes={changes}
+            checkedFields={checkedFields}
+            onCheckedFieldsChange={handleCheck}
+            tone={tone}
+          />
+        ) : (
+          <Notice
+            icon={CircleCheck}
+            tone="success"
+            title={t('setups.checklist.noChanges')}
+          />
+        )}
+        {changes.some(({ field }) => getSetupField(field).damping) ? (
+          <Text variant="caption" color="textMuted">
+            {describeClickOrigins(setup)}
+          </Text>
+        ) : null}
+      </View>
+      {children}
+      <View>
+        <Button variant={variant} label={confirmLabel} onPress={saveSwitch} />
+        <Button
+          isCompact
+          variant="plain"
+          label={t('common.close')}
+          onPress={handleClose}
+        />
+      </View>
+    </Sheet>
+  );
+}
