@@ -1,5 +1,6 @@
 import truncate from 'lodash/truncate';
 
+import { findLatestFeedback, isTrialActive } from '../../domain/bracketRun';
 import { getFieldConstraints } from '../../domain/recordSchemas';
 import { applySetupValues, diffSetups } from '../../domain/setupChanges';
 import { getSetupValues } from '../../domain/setupFields';
@@ -85,9 +86,27 @@ export function buildSetupUpdate(setup, values, event = 'edited') {
   ];
 }
 
+/** Describes the end of the setup's bracketing run, if `values` change the field that it tunes. */
+function buildRunInterruption(dataStore, setup, values) {
+  const feedback = findLatestFeedback(
+    dataStore.listRecords('feedback', setup.bikeId),
+    setup,
+  );
+  const isInterrupted =
+    isTrialActive(feedback, setup) &&
+    diffSetups(setup, applySetupValues(setup, values)).some(
+      ({ field }) => field === feedback.bracketParam,
+    );
+  return isInterrupted
+    ? [buildUpdate('feedback', feedback.id, { bracketEnd: 'edited' })]
+    : [];
+}
+
 /** Sets `values` on a setup, as `applySetupValues` does, and records the changes in history. */
 export function updateSetup(dataStore, setupId, values, event) {
-  return dataStore.saveChanges(
-    buildSetupUpdate(dataStore.getRecord('setup', setupId), values, event),
-  );
+  const setup = dataStore.getRecord('setup', setupId);
+  return dataStore.saveChanges([
+    ...buildSetupUpdate(setup, values, event),
+    ...buildRunInterruption(dataStore, setup, values),
+  ]);
 }
