@@ -1,1 +1,5 @@
-export const FEEDBACK_ROUTES = [];
+import { FeedbackScreen } from '../../screens/Feedback/FeedbackScreen';
+
+export const FEEDBACK_ROUTES = [
+  { name: 'Feedback', component: FeedbackScreen, isModal: true },
+];

@@ -1,0 +1,99 @@
+import { buildChangedGarage } from '../../test/feedbackRecords';
+import { COIL_SHOCK } from '../../test/records';
+import { test } from '../support/screenshotFixtures';
+
+const LONG_NAME = 'Long weekend at the bike park, race runs';
+
+async function rateBothEnds(phone, frontRating, rearRating) {
+  await phone.pressControl('radio', `Front ${frontRating} of 5`);
+  await phone.pressControl('radio', `Rear ${rearRating} of 5`);
+}
+
+function waitForToastToHide(phone) {
+  return phone.page.getByRole('status').waitFor({ state: 'hidden' });
+}
+
+test('a bracketing run', async ({ phone, openGarage, captureScreen }) => {
+  await openGarage(buildChangedGarage());
+  await phone.getButton('Rate this setup').scrollIntoViewIfNeeded();
+  await captureScreen('feedback-prompt');
+  await phone.pressButton('Rate this setup');
+  await captureScreen('feedback-unrated');
+  await rateBothEnds(phone, 5, 5);
+  await captureScreen('feedback-nothing-to-change');
+  await rateBothEnds(phone, 4, 2);
+  await captureScreen('feedback-symptoms');
+  await phone.pressControl('checkbox', 'Harsh');
+  await captureScreen('feedback-recommendation');
+  await phone.pressButton('Set compression to 9');
+  await captureScreen('feedback-trial');
+  await phone.pressControl('radio', 'Rear 4 of 5');
+  await waitForToastToHide(phone);
+  await captureScreen('feedback-next-trial');
+  await phone.pressButton('Set compression to 5');
+  await phone.pressButton('Rate it after the ride');
+  await waitForToastToHide(phone);
+  await captureScreen('feedback-prompt-trial');
+  await phone.pressButton('Rate this run');
+  await phone.pressButton('Stop tuning');
+  await captureScreen('feedback-stop');
+  await phone.pressButton('Keep tuning');
+  for (const rating of [1, 5]) {
+    await phone.pressControl('radio', `Rear ${rating} of 5`);
+    await phone.pressButton(/^Set compression/);
+    await phone.getButton('Rate it after the ride').waitFor();
+  }
+  await phone.pressControl('radio', 'Rear 3 of 5');
+  await waitForToastToHide(phone);
+  await captureScreen('feedback-last-trial');
+  await phone.pressButton('Settle on 10');
+  await captureScreen('feedback-settled');
+});
+
+test('a setting that is not the cause, in bar with long names', async ({
+  phone,
+  openGarage,
+  captureScreen,
+}) => {
+  await openGarage(
+    buildChangedGarage({
+      profile: { pressureUnit: 'bar' },
+      bike: { name: LONG_NAME, shockChartId: null },
+      setup: { name: LONG_NAME },
+    }),
+  );
+  await phone.getButton('Rate this setup').scrollIntoViewIfNeeded();
+  await captureScreen('feedback-prompt-long-name');
+  await phone.pressButton('Rate this setup');
+  await rateBothEnds(phone, 4, 2);
+  await phone.pressControl('checkbox', 'Unused travel');
+  await captureScreen('feedback-air-in-bar');
+  await phone.pressControl('checkbox', 'Bottoms out');
+  await captureScreen('feedback-spacer');
+  for (const rating of [1, 2, 2]) {
+    await phone.pressButton(/^Set air/);
+    await phone.getButton('Rate it after the ride').waitFor();
+    await phone.pressControl('radio', `Rear ${rating} of 5`);
+  }
+  await phone.pressButton(/^Settle on/);
+  await waitForToastToHide(phone);
+  await captureScreen('feedback-not-the-cause');
+});
+
+test('advice without a trial', async ({ phone, openGarage, captureScreen }) => {
+  await openGarage(
+    buildChangedGarage({
+      bike: COIL_SHOCK.bike,
+      setup: { ...COIL_SHOCK.setup, shockRebound: null, forkPsi: 120 },
+    }),
+  );
+  await phone.pressButton('Rate this setup');
+  await rateBothEnds(phone, 4, 2);
+  await phone.pressControl('checkbox', 'Bouncy');
+  await captureScreen('feedback-missing-value');
+  await phone.pressControl('checkbox', 'Bottoms out');
+  await captureScreen('feedback-coil');
+  await phone.pressControl('radio', 'Front 1 of 5');
+  await phone.pressControl('checkbox', 'Bottoms out');
+  await captureScreen('feedback-at-limit');
+});

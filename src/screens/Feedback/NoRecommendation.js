@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+
+import { ListCard } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { t } from '../../i18n';
+
+/** Says why there is no recommendation: a rating or a symptom is missing, or no `position` needs tuning. */
+export function NoRecommendation({ isRated, position }) {
+  const navigation = useNavigation();
+
+  if (!isRated) {
+    return (
+      <ListCard>
+        <ListRow
+          icon={BookOpen}
+          title={t('feedback.advice.intro.title')}
+          subtitle={t('feedback.advice.intro.message')}
+          onPress={() =>
+            navigation.navigate('Article', { articleId: 'tune-by-bracketing' })
+          }
+        />
+      </ListCard>
+    );
+  }
+
+  return position ? (
+    <Notice
+      icon={Info}
+      tone="neutral"
+      title={t('feedback.advice.noSymptom.title')}
+      message={t('feedback.advice.noSymptom.message')}
+    />
+  ) : (
+    <Notice
+      icon={CircleCheck}
+      tone="success"
+      title={t('feedback.advice.perfect.title')}
+      message={t('feedback.advice.perfect.message')}
+    />
+  );
+}
