@@ -1,3 +1,30 @@
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { ScreenFrame } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { t } from '../../i18n';
+import { FilterBar } from './FilterBar';
+import { FilterSheet } from './FilterSheet';
+import { ListingResults } from './ListingResults';
+import { useExploreFilters } from './useExploreFilters';
+
 export function ExploreScreen() {
-  return null;
+  const filters = useExploreFilters();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  function openSheet() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  return (
+    <ScreenFrame header={<TabHeader title={t('common.tabs.explore')} />}>
+      <FilterBar filters={filters} onOpenSheet={openSheet} />
+      <ListingResults filters={filters} />
+      {isSheetOpen ? (
+        <FilterSheet filters={filters} onClose={() => setIsSheetOpen(false)} />
+      ) : null}
+    </ScreenFrame>
+  );
 }

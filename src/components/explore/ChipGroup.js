@@ -1,0 +1,32 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Chip } from '../Chip';
+import { Text } from '../Text';
+
+/** Picks one of `options`, each `{value, label}`, from chips that wrap. */
+export function ChipGroup({ label, options, value, onChange }) {
+  return (
+    <View style={styles.group}>
+      <Text variant="label" color="textMuted">
+        {label}
+      </Text>
+      <View role="radiogroup" aria-label={label} style={styles.chips}>
+        {options.map(option => (
+          <Chip
+            key={String(option.value)}
+            role="radio"
+            label={option.label}
+            isSelected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.small, marginBottom: spacing.small },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
+});

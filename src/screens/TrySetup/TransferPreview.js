@@ -1,0 +1,77 @@
+import union from 'lodash/union';
+import without from 'lodash/without';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { createActiveSetup } from '../../data/actions/setups';
+import { useActiveDrySetup, useActiveSetup } from '../../data/hooks/records';
+import { useDataStore } from '../../data/RiderProvider';
+import { diffSetups, isAdjustment } from '../../domain/setupChanges';
+import { listPositions } from '../../domain/setupFields';
+import { transferSetup } from '../../domain/setupTransfer';
+import { useAction } from '../../hooks/useAction';
+import { usePressureConfirmation } from '../../hooks/usePressureConfirmation';
+import { t } from '../../i18n';
+import { getListingTitle, getOwnerName } from '../../i18n/formatListing';
+import { PositionCard, TiresCard } from './ChangeCards';
+
+/** Shows what `listing` would change on `bike`, below `children`. `onSaved` gets those changes. */
+export function TransferPreview({ header, listing, bike, onSaved, children }) {
+  const dataStore = useDataStore();
+  const activeSetup = useActiveSetup(bike);
+  const drySetup = useActiveDrySetup(bike);
+  const confirmPressures = usePressureConfirmation(bike);
+  const [keptPositions, setKeptPositions] = useState([]);
+
+  const values = transferSetup({
+    shared: listing,
+    own: { bike, setup: drySetup },
+    keptPositions,
+  });
+  const changes = diffSetups(activeSetup, values).filter(isAdjustment);
+
+  function handleKeepChange(position, isKept) {
+    setKeptPositions(
+      isKept
+        ? union(keptPositions, [position])
+        : without(keptPositions, position),
+    );
+  }
+
+  const [saveSetup] = useAction(async () => {
+    if (!(await confirmPressures(values))) {
+      return;
+    }
+    await createActiveSetup(dataStore, {
+      bikeId: bike.id,
+      name: t('explore.try.setupName', { owner: getOwnerName(listing) }),
+      source: 'explore',
+      sourceName: getListingTitle(listing),
+      condition: listing.setup.condition,
+      values,
+    });
+    onSaved(changes);
+  });
+
+  return (
+    <Screen
+      header={header}
+      footer={<Button label={t('explore.try.save')} onPress={saveSetup} />}
+    >
+      {children}
+      {listPositions(bike).map(position => (
+        <PositionCard
+          key={position}
+          position={position}
+          ownBike={bike}
+          sharedBike={listing.bike}
+          changes={changes}
+          isKept={keptPositions.includes(position)}
+          onKeepChange={isKept => handleKeepChange(position, isKept)}
+        />
+      ))}
+      <TiresCard changes={changes} />
+    </Screen>
+  );
+}
