@@ -8,16 +8,16 @@ import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { usePreference, useRecords } from '../../data/hooks/records';
+import { useRecords } from '../../data/hooks/records';
+import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
 import { t } from '../../i18n';
 import { BikeHero } from './BikeHero';
 import { BikeRow } from './BikeRow';
 
 export function GarageScreen({ navigation }) {
   const bikes = useRecords('bike');
-  const lastOpenedBikeId = usePreference('lastOpenedBikeId');
+  const heroBike = useLastOpenedBike();
 
-  const heroBike = bikes.find(bike => bike.id === lastOpenedBikeId) ?? bikes[0];
   const otherBikes = bikes.filter(bike => bike !== heroBike);
 
   const addBike = () => navigation.navigate('BikeForm');
