@@ -22,15 +22,14 @@ const SIGNED_KEYPAD_PROPS = {
     default: 'numeric',
   }),
 };
+const LARGE_BUTTON_SIZE = 56;
 const REGULAR_LAYOUT = {
   variant: 'numericSmall',
-  buttonSize: sizes.touchTarget,
   inputWidth: 60,
   maxFontScale: 2,
 };
 const LARGE_LAYOUT = {
   variant: 'numericLarge',
-  buttonSize: 56,
   inputWidth: 144,
   maxFontScale: 1,
 };
@@ -38,6 +37,7 @@ const LARGE_LAYOUT = {
 /**
  * Edits a stored number in a display unit, by buttons or keypad. The buttons
  * stay within `range` (`{min, max}`), and start an empty value at `startValue`.
+ * A large stepper shows `caption` under its number.
  */
 export function Stepper({
   label,
@@ -46,6 +46,8 @@ export function Stepper({
   range,
   startValue = 0,
   isLarge = false,
+  buttonSize = isLarge ? LARGE_BUTTON_SIZE : sizes.touchTarget,
+  caption = unit.symbol,
   hasError = false,
   onChange,
   ...inputProps
@@ -53,7 +55,7 @@ export function Stepper({
   const { haptics } = useServices();
   const { fontScale } = useWindowDimensions();
   const numberInputProps = useNumberInput({ value, unit, onChange });
-  const { variant, buttonSize, inputWidth, maxFontScale } = isLarge
+  const { variant, inputWidth, maxFontScale } = isLarge
     ? LARGE_LAYOUT
     : REGULAR_LAYOUT;
   const hasValue = Number.isFinite(value);
@@ -103,14 +105,14 @@ export function Stepper({
           {...(range.min < 0 && SIGNED_KEYPAD_PROPS)}
           {...inputProps}
         />
-        {isLarge && unit.symbol ? (
+        {isLarge && caption ? (
           <Text
             variant="bodyStrong"
             color="textMuted"
             align="center"
             style={styles.symbol}
           >
-            {unit.symbol}
+            {caption}
           </Text>
         ) : null}
       </View>

@@ -1,4 +1,8 @@
-import { getClickEffect } from '../../domain/clicks';
+import {
+  describeDirections,
+  describeEffect,
+  describeExcess,
+} from '../../components/setup/describeSetting';
 import {
   calculateSagPercent,
   getSagBand,
@@ -7,7 +11,7 @@ import {
 import { getSetupField } from '../../domain/setupFields';
 import { getClickOrigin, getPartLimit } from '../../domain/setupLimits';
 import { t } from '../../i18n';
-import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
+import { formatValue, joinDetails } from '../../i18n/format';
 
 /** Whether a dial kept its saved count through a change of origin. */
 export function needsRecount(fieldName, { setup, draft }) {
@@ -49,23 +53,17 @@ function getDialHint(field, context) {
     return { text: t('editor.hints.checkCount'), color: 'warning' };
   }
   const origin = getClickOrigin(name, draft);
-  const describeEffect = clickDelta =>
-    t(`editor.effects.${getClickEffect(damping, clickDelta, origin)}`);
   const isTurned =
     [setup[name], draft[name]].every(Number.isInteger) &&
     setup[name] !== draft[name] &&
     origin === getClickOrigin(name, setup);
 
   if (!isTurned) {
-    const text = t('editor.hints.directions', {
-      decrease: describeEffect(-1),
-      increase: describeEffect(1),
-    });
-    return { text, color: 'textMuted' };
+    return { text: describeDirections(damping, origin), color: 'textMuted' };
   }
   const clickDelta = draft[name] - setup[name];
   const text = joinDetails(
-    `${Math.abs(clickDelta)} ${describeEffect(clickDelta)}`,
+    `${Math.abs(clickDelta)} ${describeEffect(damping, clickDelta, origin)}`,
     describeSavedValue(field, context),
   );
   return { text, color: 'accentText' };
@@ -94,13 +92,9 @@ function getAmountHint(field, context) {
  */
 export function getSettingHint(fieldName, context) {
   const field = getSetupField(fieldName);
-  const limit = getPartLimit(fieldName, context.limits);
-  if (limit !== null && context.draft[fieldName] > limit) {
-    const value = formatMeasurement(limit, context.units[field.quantity]);
-    return {
-      text: t('editor.hints.aboveMaximum', { value }),
-      color: 'warning',
-    };
+  const excess = describeExcess(field, context);
+  if (excess) {
+    return { text: excess, color: 'warning' };
   }
   if (field.parameter === 'sagMm') {
     return getSagHint(field, context);

@@ -1,0 +1,70 @@
+import upperFirst from 'lodash/upperFirst';
+import Check from 'lucide-react-native/icons/check';
+import { StyleSheet, View } from 'react-native';
+
+import { useProfile, useUnits } from '../../data/hooks/records';
+import { getSagBand, getSagStatus } from '../../domain/sag';
+import { getTravelMm } from '../../domain/setupFields';
+import { t } from '../../i18n';
+import { formatMeasurement } from '../../i18n/format';
+import { spacing } from '../../theme';
+import { Badge } from '../Badge';
+import { Figure } from '../Figure';
+import { Text } from '../Text';
+import { SagGauge } from './SagGauge';
+
+function StatusBadge({ status }) {
+  const isInRange = status === 'inRange';
+  return (
+    <Badge
+      icon={isInRange ? Check : undefined}
+      tone={isInRange ? 'success' : 'warning'}
+      label={upperFirst(t(`setup.sagStatus.${status}`))}
+    />
+  );
+}
+
+/** A position's `sagPercent`, which may be null, against the rider's target. */
+export function SagReading({ bike, position, sagPercent }) {
+  const { style } = useProfile();
+  const units = useUnits();
+  const band = getSagBand(style, position);
+
+  return (
+    <View style={styles.reading}>
+      <View style={styles.row}>
+        <Figure
+          value={t('setup.percent', {
+            value: sagPercent ?? t('common.noValue'),
+          })}
+          suffix={t('editor.sheet.ofTravel', {
+            travel: formatMeasurement(
+              getTravelMm(bike, position),
+              units.length,
+            ),
+          })}
+        />
+        {sagPercent === null ? null : (
+          <StatusBadge status={getSagStatus(sagPercent, band)} />
+        )}
+      </View>
+      <SagGauge sagPercent={sagPercent} band={band} />
+      <Text variant="caption" color="textMuted" align="center">
+        {t('editor.sheet.sagTarget', {
+          ...band,
+          style: t(`setup.styles.${style}`),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { gap: spacing.small },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,58 @@
+import { applySetupValues, diffSetups } from './setupChanges';
+import { getSetupField, listBikeFields } from './setupFields';
+import { getClickOrigin } from './setupLimits';
+
+// The changes of any other event compare two setups.
+const EDIT_EVENTS = ['edited', 'undone', 'trialApplied', 'settled', 'stopped'];
+
+/** Whether a history entry's changes were made to one setup. */
+export function isSetupEdit({ kind, event }) {
+  return kind === 'setup' && EDIT_EVENTS.includes(event);
+}
+
+function isSagChange({ field }) {
+  return getSetupField(field)?.parameter === 'sagMm';
+}
+
+function isInEffect({ field, newValue, newOrigin }, setup) {
+  return (
+    setup[field] === newValue &&
+    (!newOrigin || newOrigin === getClickOrigin(field, setup))
+  );
+}
+
+function isOnBike({ field }, bike) {
+  const setupField = getSetupField(field);
+  return !setupField || listBikeFields(bike).includes(setupField);
+}
+
+function canRevert(changes, setup, bike) {
+  // A cleared sag follows from a change of spring or travel, and may have been measured again since.
+  const deliberateChanges = changes.filter(
+    change => !isSagChange(change) || change.newValue !== null,
+  );
+  return (
+    deliberateChanges.length > 0 &&
+    deliberateChanges.every(change => isInEffect(change, setup)) &&
+    changes.every(change => isOnBike(change, bike))
+  );
+}
+
+/**
+ * Returns the values that undo a history entry, or null when it cannot be
+ * undone: `setup` is deleted, or it or the bike has changed in the same fields.
+ */
+export function getUndoValues(entry, setup, bike) {
+  if (!setup || !isSetupEdit(entry) || !canRevert(entry.changes, setup, bike)) {
+    return null;
+  }
+  const values = Object.fromEntries(
+    entry.changes.map(({ field, oldValue }) => [field, oldValue]),
+  );
+  // Restoring an origin would clear a count that was entered later under the new one.
+  const clearsLaterValue = diffSetups(
+    setup,
+    applySetupValues(setup, values),
+  ).some(change => !(change.field in values) && !isSagChange(change));
+  return clearsLaterValue ? null : values;
+}
