@@ -5,52 +5,32 @@ import YAML from 'yaml';
 
 import { upsertUser } from '../../src/repositories/users.js';
 import { setSharing } from '../../src/services/explore/sharing.js';
-import { pushChanges } from '../../src/services/sync/pushChanges.js';
+import { pushSeedRecords } from './pushSeedRecords.js';
 
 const PUBLIC_BIKES_URL = new URL('publicBikes.yaml', import.meta.url);
 
-function buildChanges({ userId, bikeId }, { displayName, bike, setup }) {
-  const setupId = randomUUID();
-  const recordsByType = {
-    profile: {
-      id: userId,
-      displayName,
-      riderWeightKg: 75,
-      hasAcceptedCommunityRules: true,
-    },
-    bike: { id: bikeId, activeSetupId: setupId, ...bike },
-    setup: {
-      id: setupId,
-      bikeId,
-      name: 'Home trails',
-      source: 'manual',
-      ...setup,
-    },
-  };
-  return Object.entries(recordsByType).map(([type, record]) => ({
-    type,
-    record: { ...record, updatedAt: new Date().toISOString() },
-  }));
-}
-
-async function seedPublicBike(context, publicBike) {
-  const login = publicBike.displayName.toLowerCase().replaceAll(' ', '-');
+async function seedPublicBike(context, { displayName, bike, setup }) {
+  const login = displayName.toLowerCase().replaceAll(' ', '-');
   const userId = await upsertUser(context.pool, {
     provider: 'apple',
     subject: `dev:${login}`,
   });
   const bikeId = randomUUID();
-  const results = await pushChanges(
-    context,
-    userId,
-    buildChanges({ userId, bikeId }, publicBike),
-  );
-  const rejection = results.find(result => result.error);
-  if (rejection) {
-    throw new Error(
-      `publicBikes.yaml, ${publicBike.displayName}: ${rejection.error.message}`,
-    );
-  }
+  const setupId = randomUUID();
+  await pushSeedRecords(context, userId, {
+    profile: [
+      {
+        id: userId,
+        displayName,
+        riderWeightKg: 75,
+        hasAcceptedCommunityRules: true,
+      },
+    ],
+    bike: [{ id: bikeId, activeSetupId: setupId, ...bike }],
+    setup: [
+      { id: setupId, bikeId, name: 'Home trails', source: 'manual', ...setup },
+    ],
+  });
   await setSharing(context, userId, { bikeId, isPublic: true });
 }
 
