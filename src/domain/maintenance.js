@@ -105,6 +105,10 @@ export function trackTasks(tasks, bikeRides, now) {
   );
 }
 
+export function isTaskDue(trackedTask) {
+  return trackedTask.progress.state === 'due';
+}
+
 /** Returns the `{usage, usageKind}` that a task had reached at `doneAt`, or null when it had none. */
 export function calculateUsageAt(task, bikeRides, doneAt) {
   const earlierRides = bikeRides.filter(
@@ -116,4 +120,13 @@ export function calculateUsageAt(task, bikeRides, doneAt) {
     doneAt,
   ).leadingCounter;
   return used > 0 ? { usage: used, usageKind: kind } : null;
+}
+
+/** Finds the history entry of the Mark done that started the task's current cycle. */
+export function findDoneEntry(task, historyEntries) {
+  return historyEntries.find(
+    ({ refId, changes }) =>
+      refId === task.id &&
+      changes.some(({ newValue }) => newValue === task.lastDoneAt),
+  );
 }

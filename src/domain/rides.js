@@ -69,7 +69,7 @@ function findCommonBike(rides, bikes) {
 }
 
 /**
- * Lists the Strava gears of `rides` as `{id, name, rides, bike, unmatchedRideCount}`.
+ * Lists the Strava gears of `rides` as `{id, name, rides, bike, isIgnored, unmatchedRideCount}`.
  * Unmatched rides wait for the rider to choose a bike.
  */
 export function listGears(rides, bikes, ignoredGearIds) {
@@ -82,6 +82,7 @@ export function listGears(rides, bikes, ignoredGearIds) {
     name: gearRides.find(ride => ride.stravaGearName)?.stravaGearName ?? null,
     rides: gearRides,
     bike: findLinkedBike(id, bikes) ?? findCommonBike(gearRides, bikes),
+    isIgnored: ignoredGearIds.includes(id),
     unmatchedRideCount: ignoredGearIds.includes(id)
       ? 0
       : gearRides.filter(ride => isUnmatchedRide(ride, bikes)).length,

@@ -48,7 +48,7 @@ export function formatCounter({ kind, used, interval }, units) {
 }
 
 /** Formats what is left of a counter that is not due, which never rounds to zero. */
-export function formatRemainingUsage({ kind, used, interval }, units) {
+function formatRemainingUsage({ kind, used, interval }, units) {
   const { factor, decimals } = getUsageUnit(kind, units);
   const smallestUsage = factor / 10 ** decimals;
   return formatUsage(Math.max(interval - used, smallestUsage), kind, units);
@@ -60,6 +60,17 @@ export function describeDueState({ state, leadingCounter }, units) {
     ? t('maintenance.dueNow')
     : t('maintenance.dueIn', {
         remaining: formatRemainingUsage(leadingCounter, units),
+      });
+}
+
+/** Returns "Brake pads due" or "Chain check in 310 km". */
+export function describeNextTask({ task, progress }, units) {
+  const name = formatTaskName(task.type);
+  return progress.state === 'due'
+    ? t('maintenance.taskDue', { name })
+    : t('maintenance.taskDueIn', {
+        name,
+        remaining: formatRemainingUsage(progress.leadingCounter, units),
       });
 }
 
@@ -82,6 +93,14 @@ export function describeIntervalSource(task, bike) {
   return suggestion.maker
     ? t('maintenance.intervalSources.maker', { maker: suggestion.maker })
     : t('maintenance.intervalSources.default');
+}
+
+/** Returns "200 h · RockShox interval". */
+export function describeInterval(task, bike, units) {
+  return joinDetails(
+    formatInterval(task, units),
+    describeIntervalSource(task, bike),
+  );
 }
 
 /** Returns "Sep 14", with the year when it is not the current one. */

@@ -1,3 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useServices, useSessionStore } from '../../data/AppProvider';
+import { useGarageTasks } from '../../data/hooks/maintenance';
+import { useDataState, useUnits } from '../../data/hooks/records';
+import { useDataStore } from '../../data/RiderProvider';
+import { createTaskNotifier } from '../../data/taskNotifier';
+import { t } from '../../i18n';
+import { formatInterval, formatTaskName } from '../../i18n/formatMaintenance';
+
+function buildContent({ bike, task }, units) {
+  return {
+    title: t('maintenance.taskDue', { name: formatTaskName(task.type) }),
+    body: t('maintenance.notification.body', {
+      bike: bike.name,
+      interval: formatInterval(task, units),
+    }),
+    data: { bikeId: bike.id, taskId: task.id },
+    channelName: t('maintenance.notification.channel'),
+  };
+}
+
+/** Notifies the rider of due tasks, and opens a task when its notification is pressed. */
 export function DueNotifications() {
+  const navigation = useNavigation();
+  const { notifications } = useServices();
+  const sessionStore = useSessionStore();
+  const dataStore = useDataStore();
+  const trackedTasks = useGarageTasks();
+  const units = useUnits();
+  const isSyncing = useDataState(state => state.isSyncing);
+  const [notifier] = useState(() =>
+    createTaskNotifier({ dataStore, notifications }),
+  );
+
+  useEffect(() => {
+    // Partway through a sync, a task can look due although a later page marks it done.
+    if (trackedTasks && !isSyncing) {
+      notifier
+        .updateNotifications(trackedTasks, trackedTask =>
+          buildContent(trackedTask, units),
+        )
+        .catch(error => console.warn('Updating notifications failed', error));
+    }
+  }, [notifier, trackedTasks, units, isSyncing]);
+
+  useEffect(
+    () =>
+      notifications.subscribeToPresses(({ bikeId, taskId }) => {
+        if (taskId) {
+          navigation.navigate('Maintenance', { bikeId, taskId });
+        }
+      }),
+    [notifications, navigation],
+  );
+
+  // Whoever signs in next must not get this rider's reminders.
+  useEffect(
+    () =>
+      sessionStore.subscribe(({ session }) => {
+        if (!session) {
+          notifications.cancelAllNotifications();
+        }
+      }),
+    [sessionStore, notifications],
+  );
+
   return null;
 }

@@ -1,0 +1,124 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Columns } from '../../components/Columns';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
+import { DateField } from '../../components/form/DateField';
+import { FormNumberField } from '../../components/form/formFields';
+import { ListCard } from '../../components/List';
+import { RecordForm } from '../../components/maintenance/RecordForm';
+import { createRide, deleteRide, updateRides } from '../../data/actions/rides';
+import { useRecord, useUnits } from '../../data/hooks/records';
+import { useDataStore } from '../../data/RiderProvider';
+import { getFieldConstraints } from '../../domain/recordSchemas';
+import { joinDuration, splitDuration } from '../../domain/rides';
+import { UNITS } from '../../domain/units';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { BikeField } from './BikeField';
+
+// Together these stay within the limit of `movingTimeS`, and still allow "90 minutes".
+const MAX_HOURS = 99;
+const MAX_MINUTES = 999;
+
+function getDefaultValues(ride, bikeId) {
+  if (!ride) {
+    const startDate = new Date().toISOString();
+    return { bikeId, startDate, hours: null, minutes: null, distanceM: null };
+  }
+  return {
+    bikeId: ride.bikeId,
+    startDate: ride.startDate,
+    ...splitDuration(ride.movingTimeS),
+    distanceM: ride.distanceM || null,
+  };
+}
+
+/** Edits `ride`, or without one logs a ride on the bike `bikeId`. */
+export function ManualRideForm({ ride, bikeId }) {
+  const dataStore = useDataStore();
+  const units = useUnits();
+  const [defaultValues] = useState(() => getDefaultValues(ride, bikeId));
+  const form = useForm({ defaultValues });
+  const values = useWatch({ control: form.control });
+  const bike = useRecord('bike', values.bikeId);
+
+  const hasHours = values.hours > 0;
+
+  function setValue(name, value) {
+    form.setValue(name, value, { shouldDirty: true });
+  }
+
+  function saveRide({ hours, minutes, distanceM, ...otherValues }) {
+    const fields = {
+      ...otherValues,
+      movingTimeS: joinDuration({ hours, minutes }),
+      distanceM: distanceM ?? 0,
+    };
+    return ride
+      ? updateRides(dataStore, [ride], fields)
+      : createRide(dataStore, fields);
+  }
+
+  if (!bike) {
+    return <DeletedRecordScreen />;
+  }
+
+  return (
+    <RecordForm
+      form={form}
+      recordId={ride?.id}
+      keyPrefix="maintenance.ride"
+      onSave={saveRide}
+      onDelete={() => deleteRide(dataStore, ride.id)}
+    >
+      <ListCard>
+        <Columns gap={spacing.large}>
+          <FormNumberField
+            form={form}
+            name="hours"
+            nextName="minutes"
+            constraints={{ min: 0, max: MAX_HOURS }}
+            unit={UNITS.count}
+            label={t('maintenance.ride.hours')}
+            placeholder={t('common.noValue')}
+            onChange={() => form.clearErrors('minutes')}
+          />
+          <FormNumberField
+            form={form}
+            name="minutes"
+            nextName="distanceM"
+            constraints={{
+              min: hasHours ? 0 : 1,
+              max: MAX_MINUTES,
+              isRequired: !hasHours,
+            }}
+            unit={UNITS.count}
+            label={t('maintenance.ride.minutes')}
+            placeholder={t('common.noValue')}
+          />
+        </Columns>
+        <FormNumberField
+          form={form}
+          name="distanceM"
+          constraints={{
+            ...getFieldConstraints('ride', 'distanceM'),
+            isRequired: false,
+          }}
+          unit={units.distance}
+          label={t('maintenance.counters.km')}
+          placeholder={t('maintenance.form.optional')}
+          hint={t('maintenance.ride.distanceHint')}
+        />
+      </ListCard>
+      <ListCard>
+        <DateField
+          label={t('maintenance.ride.date')}
+          value={values.startDate}
+          onChange={startDate => setValue('startDate', startDate)}
+        />
+        <BikeField bike={bike} onChange={id => setValue('bikeId', id)} />
+      </ListCard>
+    </RecordForm>
+  );
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import EyeOff from 'lucide-react-native/icons/eye-off';
+import Mountain from 'lucide-react-native/icons/mountain';
+
+import { Badge } from '../../components/Badge';
+import { ListCard } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
+import { useIgnoredRides, useRidesWithoutGear } from '../../data/hooks/rides';
+import { t } from '../../i18n';
+import { GearList } from './GearList';
+
+/** Where the imported rides count. It reads local data only, so it works offline. */
+export function RideMatching() {
+  const navigation = useNavigation();
+  const unmatchedCount = useRidesWithoutGear().length;
+  const ignoredCount = useIgnoredRides().length;
+
+  return (
+    <>
+      <GearList />
+      {unmatchedCount + ignoredCount > 0 ? (
+        <ListCard>
+          {unmatchedCount > 0 ? (
+            <ListRow
+              icon={Mountain}
+              tone="neutral"
+              title={t('strava.unmatched.title')}
+              subtitle={t('strava.rideCount', { count: unmatchedCount })}
+              trailing={<Badge tone="accent" label={t('strava.whichBike')} />}
+              onPress={() => navigation.navigate('UnmatchedRides')}
+            />
+          ) : null}
+          {ignoredCount > 0 ? (
+            <ListRow
+              icon={EyeOff}
+              tone="neutral"
+              title={t('strava.ignored.title')}
+              subtitle={t('strava.rideCount', { count: ignoredCount })}
+              onPress={() => navigation.navigate('IgnoredRides')}
+            />
+          ) : null}
+        </ListCard>
+      ) : null}
+    </>
+  );
+}
