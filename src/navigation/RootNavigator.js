@@ -6,6 +6,7 @@ import { PhotoProvider } from '../data/photos/PhotoProvider';
 import { RiderProvider } from '../data/RiderProvider';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
 import { DueNotifications } from '../screens/Maintenance/DueNotifications';
+import { StravaUpdates } from '../screens/Strava/StravaUpdates';
 import { FIRST_RUN_ROUTES, GUEST_ROUTES, RIDER_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 
@@ -23,6 +24,7 @@ function RiderNavigator() {
     <PhotoProvider>
       <StackNavigator routes={RIDER_ROUTES}>
         <DueNotifications />
+        <StravaUpdates />
       </StackNavigator>
     </PhotoProvider>
   );

@@ -4,6 +4,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { FeedbackPrompt } from '../../components/feedback/FeedbackPrompt';
 import { IconButton } from '../../components/IconButton';
 import { InvitationCard } from '../../components/InvitationCard';
+import { UnmatchedRidesNotice } from '../../components/maintenance/UnmatchedRidesNotice';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -43,6 +44,7 @@ export function GarageScreen({ navigation }) {
       }
     >
       <SyncBanner />
+      <UnmatchedRidesNotice />
       {heroBike ? (
         <BikeHero bike={heroBike} onPress={() => openBike(heroBike)} />
       ) : (
