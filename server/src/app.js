@@ -1,11 +1,11 @@
 import express from 'express';
-import helmet from 'helmet';
 import pino from 'pino';
 
 import { createContractValidator } from './middleware/contractValidator.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
 import { createRateLimiter } from './middleware/rateLimiter.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { createSecurityHeaders } from './middleware/securityHeaders.js';
 import { createSessionLoader } from './middleware/sessionLoader.js';
 import { createAccountRouter } from './routes/account.js';
 import { createAiRouter } from './routes/ai.js';
@@ -45,9 +45,10 @@ export function createApp({
   const context = { pool, config, providers, jobQueue, logger };
   const app = express();
 
+  app.disable('x-powered-by');
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLogger(logger));
-  app.use(helmet());
+  app.use(createSecurityHeaders());
   app.use(createSessionLoader(context));
   app.use(createRateLimiter(config.requestsPerMinute));
   app.use(express.json({ limit: MAX_JSON_BODY_SIZE }));

@@ -21,13 +21,18 @@ export function createRateLimiter(
     windowMs: WINDOW_MS,
     limit: requestsPerMinute,
     keyGenerator: getKey,
-    handler: (request, response, next) =>
+    // Only a refused request gets a rate limit header.
+    legacyHeaders: false,
+    handler: (request, response, next) => {
+      const remainingMs = Math.max(request.rateLimit.resetTime - Date.now(), 0);
+      response.set('Retry-After', Math.ceil(remainingMs / 1000));
       next(
         new HttpError(
           429,
           'RATE_LIMITED',
           `The limit is ${requestsPerMinute} requests per minute.`,
         ),
-      ),
+      );
+    },
   });
 }

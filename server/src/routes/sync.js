@@ -2,13 +2,22 @@ import compression from 'compression';
 import { Router } from 'express';
 
 import { requestImportForTasks } from '../services/strava/importRequests.js';
-import { pullChanges } from '../services/sync/pullChanges.js';
+import { hasChangesSince, pullChanges } from '../services/sync/pullChanges.js';
 import { pushChanges } from '../services/sync/pushChanges.js';
+
+/** Most pulls are empty, and skip the cost of wrapping the response. */
+function createPageCompression() {
+  const compressResponse = compression();
+  return (request, response, next) =>
+    hasChangesSince(request.session, request.query.since)
+      ? compressResponse(request, response, next)
+      : next();
+}
 
 export function createSyncRouter(context) {
   const router = Router();
 
-  router.get('/sync', compression(), async (request, response) => {
+  router.get('/sync', createPageCompression(), async (request, response) => {
     const page = await pullChanges(
       context,
       request.session,

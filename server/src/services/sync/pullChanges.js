@@ -2,11 +2,16 @@ import { listChangesSince } from '../../repositories/records.js';
 
 const PAGE_SIZE = 500;
 
+export function hasChangesSince({ syncVersion }, cursor) {
+  return cursor !== syncVersion;
+}
+
 /** Returns the page of the user's changes that follows `cursor`. */
-export async function pullChanges({ pool }, { userId, syncVersion }, cursor) {
-  if (cursor === syncVersion) {
+export async function pullChanges({ pool }, session, cursor) {
+  if (!hasChangesSince(session, cursor)) {
     return { changes: [], cursor, hasMore: false };
   }
+  const { userId, syncVersion } = session;
   // A cursor ahead of the server was issued before a restore from backup.
   const version = cursor > syncVersion ? 0 : cursor;
   const rows = await listChangesSince(pool, {
