@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-
 import express from 'express';
 
+import { listenOnLoopback } from '../listenOnLoopback.js';
 import { createApiRouter } from './apiRouter.js';
 import { createAthleteStore } from './athletes.js';
 import { createControlRouter } from './controlRouter.js';
@@ -25,21 +24,13 @@ export async function startStravaStandIn({
   readLimits = DEFAULT_READ_LIMITS,
 } = {}) {
   const athleteStore = createAthleteStore();
-  const httpServer = express()
+  const app = express()
     .use(express.json(), express.urlencoded())
     .use('/oauth', createOAuthRouter(athleteStore))
     .use('/api/v3', createApiRouter(athleteStore, readLimits))
     .use('/control/athletes/:name', createControlRouter(athleteStore))
-    .use(handleFault)
-    .listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  const url = `http://127.0.0.1:${httpServer.address().port}`;
-
-  async function stop() {
-    httpServer.close();
-    httpServer.closeAllConnections();
-    await once(httpServer, 'close');
-  }
+    .use(handleFault);
+  const { url, stop } = await listenOnLoopback(app);
 
   return {
     url,
