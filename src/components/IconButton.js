@@ -23,7 +23,10 @@ export function IconButton({
       ]}
       {...touchableProps}
     >
-      <Icon size={sizes.icon} color={colors[color]} />
+      <Icon
+        size={(size * sizes.icon) / sizes.touchTarget}
+        color={colors[color]}
+      />
     </Touchable>
   );
 }
