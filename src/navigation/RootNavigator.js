@@ -1,5 +1,6 @@
 import { useStore } from 'zustand';
 
+import { SuggestionBaselines } from '../components/factory/SuggestionBaselines';
 import { useSessionStore } from '../data/AppProvider';
 import { useDataState, useProfile } from '../data/hooks/records';
 import { PhotoProvider } from '../data/photos/PhotoProvider';
@@ -24,6 +25,7 @@ function RiderNavigator() {
     <PhotoProvider>
       <StackNavigator routes={RIDER_ROUTES}>
         <DueNotifications />
+        <SuggestionBaselines />
         <StravaUpdates />
       </StackNavigator>
     </PhotoProvider>
