@@ -39,7 +39,11 @@ function isOpenEnded(row) {
   return row.weightFromKg === null || row.weightToKg === null;
 }
 
-function getMidpoint({ low, high }) {
+export function isSingleWeight(row) {
+  return row.weightFromKg === row.weightToKg;
+}
+
+export function getMidpoint({ low, high }) {
   return (low + high) / 2;
 }
 
@@ -86,8 +90,7 @@ function readPressure({ rows, row, weightKg }, parameter) {
     parameter,
   );
   const psi = interpolatePressure(points, weightKg);
-  const isSingleWeight = row.weightFromKg === row.weightToKg;
-  return isSingleWeight ? psi : clamp(psi, range.low, range.high);
+  return isSingleWeight(row) ? psi : clamp(psi, range.low, range.high);
 }
 
 function readClicks(row, parameter) {
@@ -95,7 +98,8 @@ function readClicks(row, parameter) {
   return range && Math.round(getMidpoint(range));
 }
 
-function getPressureBound(row) {
+/** Returns 'orLess' or 'orMore' for an open-ended row that prints one pressure, else null. */
+export function getPressureBound(row) {
   const { low, high } = getPrintedRange(row, 'psi');
   if (!isOpenEnded(row) || low !== high) {
     return null;

@@ -1,0 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
+
+import { useRecords } from '../../data/hooks/records';
+import { useSuggestionChanges } from './useSuggestionChanges';
+
+function SuggestionBaseline({ bike }) {
+  const { needsBaseline, markAsSeen } = useSuggestionChanges(bike);
+  const storeBaseline = useEffectEvent(markAsSeen);
+
+  useEffect(() => {
+    if (needsBaseline) {
+      storeBaseline();
+    }
+  }, [needsBaseline]);
+
+  return null;
+}
+
+/** Stores each bike's first factory suggestions on this phone, so that a later change can be noticed. */
+export function SuggestionBaselines() {
+  return useRecords('bike').map(bike => (
+    <SuggestionBaseline key={bike.id} bike={bike} />
+  ));
+}

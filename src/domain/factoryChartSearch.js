@@ -1,0 +1,147 @@
+import compact from 'lodash/compact';
+import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
+import isEqual from 'lodash/isEqual';
+import memoize from 'lodash/memoize';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+
+import { getTravelDistance, getYearDistance } from './chartCoverage';
+import { buildVocabulary, parsePartQuery, splitWords } from './partQuery';
+
+const indexesByCatalog = new WeakMap();
+
+/** Returns the name that a model's charts share, such as "Fox 36". */
+export function getModelName({ brand, model }) {
+  return `${brand} ${model}`;
+}
+
+function getDetailName({ variant, damper }) {
+  return compact([variant, damper]).join(' ');
+}
+
+function buildIndex(factoryCharts) {
+  const getWords = memoize(splitWords);
+  const chartGroups = groupBy(
+    factoryCharts,
+    chart => `${chart.kind} ${getModelName(chart)}`,
+  );
+  const models = Object.values(chartGroups).map(charts => {
+    const [{ kind, brand, model }] = charts;
+    const name = getModelName({ brand, model });
+    return {
+      kind,
+      brand,
+      model,
+      name,
+      charts,
+      words: uniq([
+        ...getWords(name),
+        getWords(name).join(''),
+        getWords(model).join(''),
+        ...charts.flatMap(chart => getWords(getDetailName(chart))),
+      ]),
+    };
+  });
+
+  return {
+    getWords,
+    models: sortBy(models, ({ name }) => getWords(name).join(' ')),
+    // "Fox FLOAT" is a model, and also the start of "Fox FLOAT X".
+    familyNames: new Set(models.map(({ name }) => name.replace(/ \S+$/, ''))),
+    vocabulary: buildVocabulary([
+      ...compact(factoryCharts.flatMap(chart => [chart.variant, chart.damper])),
+      ...models.flatMap(({ name, brand, model }) => [name, brand, model]),
+    ]),
+  };
+}
+
+function getIndex(factoryCharts) {
+  if (!indexesByCatalog.has(factoryCharts)) {
+    indexesByCatalog.set(factoryCharts, buildIndex(factoryCharts));
+  }
+  return indexesByCatalog.get(factoryCharts);
+}
+
+/**
+ * Compares a parsed query with a model. Returns null when the query may mean
+ * another model, else `{model, rank}`. A rank's fields are in order of priority.
+ */
+function matchModel(
+  model,
+  { words, requiredWords, isUncertain },
+  { getWords, familyNames },
+) {
+  const isNamed = name => getWords(name).every(word => words.includes(word));
+  const wholeName = model.model.split('/').find(isNamed);
+  const unknownWords = requiredWords.filter(
+    word => !model.words.some(modelWord => modelWord.startsWith(word)),
+  );
+  // An unknown word can turn a number or a family into another model: "Era 36", "Float DPX2".
+  const isDistinctive = /^\d+$/.test(model.model)
+    ? isNamed(model.brand)
+    : !familyNames.has(model.name);
+  const isMatch = wholeName
+    ? unknownWords.length === 0 ||
+      (isDistinctive && !unknownWords.includes('coil'))
+    : unknownWords.length === 0 && !isUncertain;
+
+  if (!isMatch) {
+    return null;
+  }
+  const rank = {
+    unknownWordCount: unknownWords.length,
+    isPartialName: !wholeName,
+    nameWordCount: intersection(getWords(model.model), words).length,
+  };
+  return { model, rank };
+}
+
+function listMatches(index, parsedQuery, kind) {
+  const matches = index.models
+    .filter(model => !kind || model.kind === kind)
+    .map(model => matchModel(model, parsedQuery, index));
+  return sortBy(
+    compact(matches),
+    ({ rank }) => rank.unknownWordCount,
+    ({ rank }) => rank.isPartialName,
+    ({ rank }) => -rank.nameWordCount,
+  );
+}
+
+/**
+ * Lists the models that a query names or could go on to name, best first, as
+ * `{name, brand, model, charts}`. An empty query lists all, in name order.
+ */
+export function searchFactoryModels(factoryCharts, { query = '', kind }) {
+  const index = getIndex(factoryCharts);
+  return listMatches(index, parsePartQuery(query, index.vocabulary), kind).map(
+    match => match.model,
+  );
+}
+
+/**
+ * Lists the charts of the model that a query names, best first. `year` and
+ * `travelMm` only rank them, and give way to a year or travel in the query.
+ */
+export function searchFactoryCharts(
+  factoryCharts,
+  { query = '', kind, year, travelMm },
+) {
+  const index = getIndex(factoryCharts);
+  const parsedQuery = parsePartQuery(query, index.vocabulary);
+  const matches = listMatches(index, parsedQuery, kind);
+  const bestMatches = matches.filter(({ rank }) =>
+    isEqual(rank, matches[0].rank),
+  );
+  const getDetailWords = chart => index.getWords(getDetailName(chart));
+
+  return sortBy(
+    bestMatches.flatMap(match => match.model.charts),
+    chart => -intersection(getDetailWords(chart), parsedQuery.words).length,
+    chart => getYearDistance(chart, parsedQuery.year ?? year),
+    chart => getTravelDistance(chart, parsedQuery.travelMm ?? travelMm),
+    chart => getDetailWords(chart).length,
+    chart => -chart.yearFrom,
+  );
+}

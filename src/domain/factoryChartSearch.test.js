@@ -1,0 +1,145 @@
+import uniq from 'lodash/uniq';
+
+import { loadFactoryCharts } from '../../test/catalog';
+import {
+  getModelName,
+  searchFactoryCharts,
+  searchFactoryModels,
+} from './factoryChartSearch';
+
+const CHARTS = loadFactoryCharts();
+
+function findModelNames(query, kind) {
+  return uniq(searchFactoryCharts(CHARTS, { query, kind }).map(getModelName));
+}
+
+function findBestChartId(criteria) {
+  return searchFactoryCharts(CHARTS, criteria)[0].id;
+}
+
+describe('searchFactoryCharts', () => {
+  it.each([
+    ['fox36 factory', 'Fox 36'],
+    ['FOX 36 Performance Elite 29" 160mm 44mm offset', 'Fox 36'],
+    ['36 fox kashima', 'Fox 36'],
+    ['Fox 36 in orange', 'Fox 36'],
+    ['Fox 36SL', 'Fox 36 SL'],
+    ['Fox 34', 'Fox 34'],
+    ['Rock Shox Lyric Ultimate 2024', 'RockShox Lyrik'],
+    ['lyirk', 'RockShox Lyrik'],
+    ['RS Pike Select+ 27.5', 'RockShox Pike'],
+    ['pyke', 'RockShox Pike'],
+    ['rockshocks boxer', 'RockShox BoXXer'],
+    ['ZEB Ultimate Charger 3.1 RC2 38mm', 'RockShox ZEB'],
+    ['SID World Cup', 'RockShox SID'],
+    ['sid luxe', 'RockShox SIDLuxe'],
+    ['Deluxe Select', 'RockShox Deluxe'],
+    ['superdeluxe ultimate 230x62.5', 'RockShox Super Deluxe'],
+    ['Super Delux', 'RockShox Super Deluxe'],
+    ['ohlins rxf 38', 'Öhlins RXF38'],
+    ['ÖHLINS RXF36 M.2', 'Öhlins RXF36'],
+    ['Oehlins rxf38', 'Öhlins RXF38'],
+    ['Onyx 38', 'DVO Onyx 38'],
+    ['Fox Float X 210 x 55', 'Fox FLOAT X'],
+    ['Float X 2-pos', 'Fox FLOAT X'],
+    ['floatx2', 'Fox FLOAT X2'],
+    ['Fox X2 Factory', 'Fox FLOAT X2'],
+    ['marzochi z1', 'Marzocchi Bomber Z1'],
+    ['Suntour Durolux', 'SR Suntour Durolux38'],
+    ['xfusion sweep HLR', 'X-Fusion Sweep / Slide / Slant'],
+  ])('reads "%s" as only the %s', (query, expectedName) => {
+    expect(findModelNames(query)).toEqual([expectedName]);
+  });
+
+  it.each([
+    'MRP Ribbon',
+    'EXT Era 36',
+    'Fox 49',
+    'Fox DHX2',
+    'Fox Float DPX2',
+    'Öhlins RXF34',
+    'RockShox Psylo',
+    'RockShox Rudy',
+    'Suntour Axon',
+    'Formula Selva C',
+    'Super Deluxe Coil',
+    'вилка',
+  ])('offers no other model for "%s"', query => {
+    expect(findModelNames(query)).toEqual([]);
+  });
+
+  it('finds every chart by its own name, and no other model', () => {
+    const missedCharts = CHARTS.filter(
+      chart =>
+        findModelNames(chart.name, chart.kind).join() !== getModelName(chart),
+    );
+
+    expect(missedCharts.map(chart => chart.name)).toEqual([]);
+  });
+
+  it('keeps to the kind', () => {
+    expect(findModelNames('Lyrik', 'shock')).toEqual([]);
+  });
+
+  it.each([
+    [2024, 'rockshox-lyrik-d1-d2-debonair-plus-2023-150'],
+    [2027, 'rockshox-lyrik-e1-linear-xl-2027-160'],
+  ])('ranks by the travel and the year %d', (year, expectedId) => {
+    expect(findBestChartId({ query: 'lyrik', year, travelMm: 160 })).toBe(
+      expectedId,
+    );
+  });
+
+  it('prefers the year and travel in the query to those of the bike', () => {
+    expect(
+      findBestChartId({ query: 'lyrik 2027 150', year: 2023, travelMm: 160 }),
+    ).toBe('rockshox-lyrik-e1-linear-xl-2027-150');
+  });
+
+  it('ranks a named damper first', () => {
+    expect(findBestChartId({ query: 'fox 36 grip 2', year: 2023 })).toBe(
+      'fox-36-float-grip2-2021',
+    );
+  });
+
+  it('keeps the charts that fit neither the year nor the travel', () => {
+    expect(
+      searchFactoryCharts(CHARTS, {
+        query: 'lyrik',
+        year: 2015,
+        travelMm: 200,
+      }),
+    ).toHaveLength(6);
+  });
+});
+
+describe('searchFactoryModels', () => {
+  function listNames(query, kind) {
+    return searchFactoryModels(CHARTS, { query, kind }).map(({ name }) => name);
+  }
+
+  it('lists the named model before those that extend its name', () => {
+    expect(listNames('float x', 'shock')).toEqual([
+      'Fox FLOAT X',
+      'Fox FLOAT X2',
+    ]);
+  });
+
+  it.each([
+    ['rock shox lyrik ultimate 2024', 'fork', 'RockShox Lyrik'],
+    ['fox 36 factory grip2 160', 'fork', 'Fox 36'],
+    ['superdeluxe', 'shock', 'RockShox Super Deluxe'],
+  ])('lists the model at every keystroke of "%s"', (text, kind, name) => {
+    const queries = [...text].map((_character, index) =>
+      text.slice(0, index + 1),
+    );
+
+    expect(
+      queries.filter(query => !listNames(query, kind).includes(name)),
+    ).toEqual([]);
+  });
+
+  it('lists all 60 models for an empty query', () => {
+    expect(listNames('')).toHaveLength(60);
+  });
+});

@@ -1,0 +1,153 @@
+import compact from 'lodash/compact';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { HeroCard } from '../../components/Card';
+import { Figure } from '../../components/Figure';
+import { Text } from '../../components/Text';
+import { useProfile, useUnits } from '../../data/hooks/records';
+import {
+  getChartWeightKg,
+  isSingleWeight,
+  listChartRows,
+} from '../../domain/factorySuggestion';
+import { getFieldValue, getTravelMm } from '../../domain/setupFields';
+import { t } from '../../i18n';
+import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
+import { formatChartYears, formatMeasuredRange } from '../../i18n/formatChart';
+import { spacing } from '../../theme';
+import { PressureChart } from './PressureChart';
+
+function listNotes({ chart, suggestion, suggestedValues, position }, unit) {
+  const { brand, psiPerLb } = chart;
+  const { row, weightKg, ebikeOffsetPsi } = suggestion;
+  const psi = getFieldValue(suggestedValues, position, 'psi');
+  const isInterpolated = isSingleWeight(row) && weightKg !== row.weightFromKg;
+
+  return compact([
+    psiPerLb && t('factory.hero.startRule', { brand, psiPerLb }),
+    !psiPerLb && isInterpolated && t('factory.hero.interpolated'),
+    ebikeOffsetPsi &&
+      t('factory.hero.ebikeOffset', {
+        brand,
+        pressure: formatMeasurement(ebikeOffsetPsi, unit),
+      }),
+    psi < suggestion.psi &&
+      t('factory.hero.capped', { pressure: formatMeasurement(psi, unit) }),
+  ]);
+}
+
+function SuggestedPressure({
+  offer: { chart, suggestion, suggestedValues, position, maxPsi },
+}) {
+  const { suspensionPressure: unit, weight: weightUnit } = useUnits();
+  const { pressureBound, weightKg } = suggestion;
+
+  return (
+    <View accessible>
+      <Figure
+        variant="numericLarge"
+        value={formatValue(
+          getFieldValue(suggestedValues, position, 'psi'),
+          unit,
+        )}
+        suffix={
+          pressureBound
+            ? t(`factory.bounds.${pressureBound}`, { value: unit.symbol })
+            : unit.symbol
+        }
+      />
+      <Text variant="caption" color="textMuted">
+        {joinDetails(
+          t(`factory.hero.${chart.weightBasis}`, {
+            weight: formatMeasurement(weightKg, weightUnit),
+          }),
+          maxPsi &&
+            t('factory.hero.maximum', {
+              pressure: formatMeasurement(maxPsi, unit),
+            }),
+        )}
+      </Text>
+    </View>
+  );
+}
+
+function OffChartMessage({ chart, weightKg }) {
+  const unit = useUnits().weight;
+  const rows = listChartRows(chart);
+
+  return (
+    <View style={styles.offChart}>
+      <Text role="heading" variant="heading">
+        {t('factory.offChart.title')}
+      </Text>
+      <Text color="textMuted">
+        {t(`factory.offChart.${chart.weightBasis}`, {
+          weights: formatMeasuredRange(
+            rows[0].weightFromKg,
+            rows.at(-1).weightToKg,
+            unit,
+          ),
+          weight: formatMeasurement(weightKg, unit),
+        })}
+      </Text>
+    </View>
+  );
+}
+
+export function ChartHero({ bike, offer }) {
+  const { chart, suggestion, position } = offer;
+  const units = useUnits();
+  const weightKg = getChartWeightKg(chart, useProfile());
+
+  const travelMm = getTravelMm(bike, position);
+  const details = joinDetails(
+    formatChartYears(chart),
+    travelMm && formatMeasurement(travelMm, units.length),
+  );
+  const notes = suggestion ? listNotes(offer, units.suspensionPressure) : [];
+
+  return (
+    <HeroCard>
+      <View style={styles.header}>
+        <View style={styles.title}>
+          <Text role="heading" variant="subheading">
+            {chart.name}
+          </Text>
+          {details ? (
+            <Text variant="caption" color="textMuted">
+              {details}
+            </Text>
+          ) : null}
+        </View>
+        {suggestion ? <Badge label={t('factory.suggestion')} /> : null}
+      </View>
+      {suggestion ? (
+        <SuggestedPressure offer={offer} />
+      ) : (
+        <OffChartMessage chart={chart} weightKg={weightKg} />
+      )}
+      <PressureChart
+        chart={chart}
+        riderRow={suggestion?.row}
+        weightKg={weightKg}
+      />
+      {notes.map(note => (
+        <Text key={note} variant="caption" color="accentText">
+          {note}
+        </Text>
+      ))}
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-start',
+    gap: spacing.small,
+  },
+  title: { flexGrow: 1, flexBasis: 130 },
+  offChart: { gap: spacing.tight },
+});

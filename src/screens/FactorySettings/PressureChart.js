@@ -1,0 +1,148 @@
+import max from 'lodash/max';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Text } from '../../components/Text';
+import { useUnits } from '../../data/hooks/records';
+import {
+  getMidpoint,
+  getPrintedRange,
+  isSingleWeight,
+  listChartRows,
+} from '../../domain/factorySuggestion';
+import { t } from '../../i18n';
+import { formatMeasurement } from '../../i18n/format';
+import {
+  formatMeasuredRange,
+  formatRowPressure,
+  getBandUnit,
+} from '../../i18n/formatChart';
+import { createThemedStyles, spacing } from '../../theme';
+
+const MAX_BAR_HEIGHT = 68;
+const LABEL_CHARACTER_WIDTH = 7.5;
+const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.large);
+
+function Bars({ rows, riderIndex }) {
+  const styles = useStyles();
+  const unit = useUnits().suspensionPressure;
+  const columnWidth =
+    (useWindowDimensions().width - HORIZONTAL_INSET) / rows.length;
+
+  const pressures = rows.map(row => getMidpoint(getPrintedRange(row, 'psi')));
+  const labels = rows.map(row => formatRowPressure(row, unit));
+  const labelWidth =
+    max(labels.map(label => label.length)) * LABEL_CHARACTER_WIDTH;
+  // Where labels are wider than bars, every nth is shown, counted from the rider's.
+  const labelInterval = Math.ceil(labelWidth / columnWidth);
+
+  return (
+    <View style={styles.bars}>
+      {rows.map((row, index) => {
+        const isRiderRow = index === riderIndex;
+        const height = (MAX_BAR_HEIGHT * pressures[index]) / max(pressures);
+        return (
+          <View key={row.id} style={styles.column}>
+            {(index - riderIndex) % labelInterval === 0 ? (
+              <Text
+                variant={isRiderRow ? 'captionStrong' : 'micro'}
+                color={isRiderRow ? 'text' : 'textMuted'}
+                align="center"
+                allowFontScaling={false}
+                style={{ width: 2 * labelWidth }}
+              >
+                {labels[index]}
+              </Text>
+            ) : null}
+            <View
+              style={[styles.bar, isRiderRow && styles.riderBar, { height }]}
+            />
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+function describeRiderWeight(riderRow, weightKg, weightUnit) {
+  const weight =
+    riderRow && !isSingleWeight(riderRow)
+      ? formatMeasuredRange(
+          riderRow.weightFromKg,
+          riderRow.weightToKg,
+          getBandUnit(weightUnit),
+        )
+      : formatMeasurement(weightKg, weightUnit);
+  return t('factory.hero.you', { weight });
+}
+
+/** The maker's pressures as one bar per row, with `riderRow` highlighted when the rider is on the chart. */
+export function PressureChart({ chart, riderRow, weightKg }) {
+  const styles = useStyles();
+  const units = useUnits();
+
+  const rows = listChartRows(chart);
+  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
+  const riderIndex = rows.indexOf(riderRow);
+  const bandUnit = getBandUnit(units.weight);
+  const riderLabel = describeRiderWeight(riderRow, weightKg, units.weight);
+  const description = t('factory.hero.chart', {
+    brand: chart.brand,
+    pressures: formatMeasuredRange(
+      firstRow.psi,
+      getPrintedRange(lastRow, 'psi').high,
+      units.suspensionPressure,
+    ),
+    rider: riderLabel,
+  });
+
+  return (
+    <View accessible role="img" aria-label={description} style={styles.chart}>
+      <Bars rows={rows} riderIndex={riderIndex} />
+      <View style={styles.axis}>
+        {riderRow === firstRow ? null : (
+          <Text variant="caption" color="textMuted">
+            {formatMeasuredRange(
+              firstRow.weightFromKg,
+              firstRow.weightFromKg ?? firstRow.weightToKg,
+              bandUnit,
+            )}
+          </Text>
+        )}
+        {riderRow ? (
+          <>
+            <View style={{ flexGrow: riderIndex ** 2 }} />
+            <Text variant="captionStrong">{riderLabel}</Text>
+            <View style={{ flexGrow: (rows.length - 1 - riderIndex) ** 2 }} />
+          </>
+        ) : null}
+        {riderRow === lastRow ? null : (
+          <Text variant="caption" color="textMuted">
+            {formatMeasuredRange(
+              lastRow.weightToKg ?? lastRow.weightFromKg,
+              lastRow.weightToKg,
+              bandUnit,
+            )}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  chart: { gap: spacing.small },
+  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.tight },
+  column: { flex: 1, alignItems: 'center', gap: spacing.tight },
+  bar: {
+    alignSelf: 'stretch',
+    borderRadius: 6,
+    backgroundColor: colors.surfaceMuted,
+  },
+  riderBar: { backgroundColor: colors.chartHighlight },
+  axis: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.tight,
+  },
+}));
