@@ -17,18 +17,26 @@ import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { ListRow } from '../ListRow';
 
-function describeStatus({ setup, run, change }, limits) {
-  if (!run) {
-    return t('feedback.prompt.change.status', {
+function describeChangePrompt({ setup, change }) {
+  return {
+    icon: MessageSquareText,
+    title: t('feedback.prompt.change.title', { name: setup.name }),
+    status: t('feedback.prompt.change.status', {
       timeAgo: moment(change.createdAt).fromNow(),
-    });
-  }
+    }),
+    actionLabel: t('feedback.prompt.change.action'),
+  };
+}
+
+function describeTrialPrompt({ setup, run }, limits) {
   const { roundNumber, roundCount } = planActiveRun(run, { setup, limits });
-  return t('feedback.prompt.trial.status', {
-    field: t(`setup.fields.${run.remedy.fieldName}`),
-    roundNumber,
-    roundCount,
-  });
+  const field = t(`setup.fields.${run.remedy.fieldName}`).toLowerCase();
+  return {
+    icon: SlidersHorizontal,
+    title: t('feedback.prompt.trial.title', { field, name: setup.name }),
+    status: t('feedback.prompt.trial.status', { roundNumber, roundCount }),
+    actionLabel: t('feedback.prompt.trial.action'),
+  };
 }
 
 /** A dismissible card that asks how the bike's active setup rode. */
@@ -43,14 +51,16 @@ export function FeedbackPrompt({ bike }) {
   }
 
   const { name } = prompt.setup;
-  const kind = prompt.run ? 'trial' : 'change';
+  const { icon, title, status, actionLabel } = prompt.run
+    ? describeTrialPrompt(prompt, limits)
+    : describeChangePrompt(prompt);
 
   return (
     <Card style={styles.card}>
       <ListRow
-        icon={prompt.run ? SlidersHorizontal : MessageSquareText}
-        title={t(`feedback.prompt.${kind}.title`, { name })}
-        subtitle={joinDetails(bike.name, describeStatus(prompt, limits))}
+        icon={icon}
+        title={title}
+        subtitle={joinDetails(bike.name, status)}
         trailing={
           <View style={styles.dismiss}>
             <IconButton
@@ -66,7 +76,7 @@ export function FeedbackPrompt({ bike }) {
       <Button
         isCompact
         variant="secondary"
-        label={t(`feedback.prompt.${kind}.action`)}
+        label={actionLabel}
         onPress={() => navigation.navigate('Feedback', { bikeId: bike.id })}
       />
     </Card>

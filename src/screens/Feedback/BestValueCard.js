@@ -1,8 +1,12 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
 import { HeroCard } from '../../components/Card';
-import { Figure } from '../../components/Figure';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../data/hooks/records';
+import { isRuledOut } from '../../domain/bracketing';
 import { t } from '../../i18n';
+import { spacing } from '../../theme';
 import { createFieldFormatter } from './fieldFormatter';
 import { FieldHeading } from './FieldHeading';
 
@@ -27,14 +31,25 @@ export function BestValueCard({
         setup={setup}
         limits={limits}
       />
-      <Figure
-        variant="numericLarge"
-        value={formatter.formatFigure(best.value)}
-        suffix={t('feedback.result.rating', { rating: best.rating })}
-      />
+      <View style={styles.result}>
+        <Text variant="numericLarge">{formatter.formatFigure(best.value)}</Text>
+        <Badge
+          tone={isRuledOut(best) ? 'warning' : 'success'}
+          label={t('feedback.result.rating', { rating: best.rating })}
+        />
+      </View>
       <Text variant="captionStrong">
         {formatter.describeInstruction(oldValue, best.value)}
       </Text>
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.gutter,
+  },
+});

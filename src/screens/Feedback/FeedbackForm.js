@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
+import { MaxPressureNotice } from '../../components/feedback/MaxPressureNotice';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { TextButton } from '../../components/TextButton';
 import { saveFeedback } from '../../data/actions/feedback';
@@ -118,8 +119,16 @@ export function FeedbackForm({ bike, setup, limits }) {
           limits={limits}
         />
       ) : (
-        <NoRecommendation isRated={isRated} position={position} />
+        <NoRecommendation
+          bike={bike}
+          setup={setup}
+          isRated={isRated}
+          position={position}
+        />
       )}
+      {remedy?.parameter === 'psi' ? (
+        <MaxPressureNotice bike={bike} position={position} />
+      ) : null}
       {trial ? (
         <TextButton
           label={t('feedback.saveOnly')}

@@ -3,27 +3,40 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 
+import { HeroCard } from '../../components/Card';
+import { BikeScene } from '../../components/drawings/BikeScene';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { KeyFigures } from '../../components/setup/KeyFigures';
+import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 
 /** Says why there is no recommendation: a rating or a symptom is missing, or no `position` needs tuning. */
-export function NoRecommendation({ isRated, position }) {
+export function NoRecommendation({ bike, setup, isRated, position }) {
   const navigation = useNavigation();
 
   if (!isRated) {
     return (
-      <ListCard>
-        <ListRow
-          icon={BookOpen}
-          title={t('feedback.advice.intro.title')}
-          subtitle={t('feedback.advice.intro.message')}
-          onPress={() =>
-            navigation.navigate('Article', { articleId: 'tune-by-bracketing' })
-          }
-        />
-      </ListCard>
+      <>
+        <HeroCard>
+          <BikeScene bike={bike} condition={setup.condition} height={190} />
+          <Text variant="subheading">{setup.name}</Text>
+          <KeyFigures bike={bike} setup={setup} />
+        </HeroCard>
+        <ListCard>
+          <ListRow
+            icon={BookOpen}
+            title={t('feedback.advice.intro.title')}
+            subtitle={t('feedback.advice.intro.message')}
+            onPress={() =>
+              navigation.navigate('Article', {
+                articleId: 'tune-by-bracketing',
+              })
+            }
+          />
+        </ListCard>
+      </>
     );
   }
 

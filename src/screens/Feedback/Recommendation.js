@@ -87,6 +87,7 @@ export function Recommendation({ recommendation, setup, limits }) {
         <RoundCard
           fieldName={fieldName}
           plan={plan}
+          oldValue={setup[fieldName]}
           setup={setup}
           limits={limits}
           message={describeReason(recommendation, setup)}

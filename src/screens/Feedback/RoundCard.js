@@ -20,8 +20,18 @@ function getTileKind(result, plan, currentValue) {
   return result === plan.baseline ? 'start' : 'tried';
 }
 
-/** The current round of an unsettled `plan`: its baseline and its trials, with the next one highlighted. */
-export function RoundCard({ fieldName, plan, setup, limits, message }) {
+/**
+ * The current round of an unsettled `plan`: its baseline and its trials. The
+ * next one is highlighted, with its step from `oldValue`, the last value ridden.
+ */
+export function RoundCard({
+  fieldName,
+  plan,
+  oldValue,
+  setup,
+  limits,
+  message,
+}) {
   const formatter = createFieldFormatter(fieldName, setup, useUnits());
   const { baseline, trials, nextValue, roundNumber, roundCount } = plan;
   const results = [baseline, ...trials];
@@ -30,6 +40,16 @@ export function RoundCard({ fieldName, plan, setup, limits, message }) {
     ({ value }) =>
       formatter.formatFigure(value).length > MAX_LARGE_FIGURE_LENGTH,
   );
+
+  function describeResult({ value, rating }) {
+    if (rating !== null) {
+      return t('feedback.rating.given', { rating });
+    }
+    return formatter.describeStep(
+      value === nextValue ? oldValue : baseline.value,
+      value,
+    );
+  }
 
   return (
     <HeroCard aria-live="polite">
@@ -52,11 +72,7 @@ export function RoundCard({ fieldName, plan, setup, limits, message }) {
               `feedback.round.${getTileKind(result, plan, setup[fieldName])}`,
             )}
             figure={formatter.formatFigure(result.value)}
-            caption={
-              result.rating === null
-                ? formatter.describeStep(baseline.value, result.value)
-                : t('feedback.rating.given', { rating: result.rating })
-            }
+            caption={describeResult(result)}
             isHighlighted={result.value === nextValue}
             isCompact={hasLongFigure}
           />

@@ -12,8 +12,8 @@ import { spacing } from '../../theme';
 const TAG_DISPLAY_ORDER = [
   'harsh',
   'bottomsOut',
-  'dives',
   'bouncy',
+  'dives',
   'packsDown',
   'unusedTravel',
   'lowGrip',

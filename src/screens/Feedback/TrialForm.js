@@ -40,6 +40,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
   useDiscardGuard(isRated);
 
   const currentValue = setup[fieldName];
+  const oldValue = isRated ? currentValue : bracketValue;
   const plan = planActiveRun(run, {
     setup,
     limits,
@@ -51,7 +52,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
     if (!end) {
       await applyTrial(ratings, { runId: bracketRunId, fieldName, nextValue });
     } else if (await endRun({ end, best, ratings: isRated ? ratings : null })) {
-      onEnd({ end, best, results, remedy: run.remedy, oldValue: currentValue });
+      onEnd({ end, best, results, remedy: run.remedy, oldValue });
     }
   });
 
@@ -89,7 +90,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
           label={t('feedback.trial.lastRun')}
           fieldName={fieldName}
           best={best}
-          oldValue={currentValue}
+          oldValue={oldValue}
           setup={setup}
           limits={limits}
         />
@@ -97,18 +98,18 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
         <RoundCard
           fieldName={fieldName}
           plan={plan}
+          oldValue={oldValue}
           setup={setup}
           limits={limits}
-          message={formatter.describeInstruction(
-            isRated ? currentValue : bracketValue,
-            nextValue,
-          )}
+          message={formatter.describeInstruction(oldValue, nextValue)}
         />
       )}
-      <TextButton
-        label={t('feedback.stop.action')}
-        onPress={() => submit('stopped')}
-      />
+      {isSettled ? null : (
+        <TextButton
+          label={t('feedback.stop.action')}
+          onPress={() => submit('stopped')}
+        />
+      )}
       {plan.roundNumber > 1 ? (
         <ResultList results={results} best={best} formatter={formatter} />
       ) : null}

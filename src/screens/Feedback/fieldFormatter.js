@@ -48,7 +48,7 @@ export function createFieldFormatter(fieldName, setup, units) {
         },
       ),
 
-    /** "On the bike: 2 clicks softer, counter-clockwise." */
+    /** "From 7: 2 clicks softer, counter-clockwise." */
     describeInstruction(oldValue, newValue) {
       const [change] = diffSetups(
         { ...setup, [fieldName]: oldValue },
@@ -56,6 +56,7 @@ export function createFieldFormatter(fieldName, setup, units) {
       );
       return change
         ? t('feedback.result.adjust', {
+            value: formatWithUnit(oldValue),
             instruction: describeAdjustment(change, units).toLowerCase(),
           })
         : t('feedback.result.unchanged');

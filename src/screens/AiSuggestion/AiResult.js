@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import difference from 'lodash/difference';
+import Info from 'lucide-react-native/icons/info';
+import { useState } from 'react';
+
+import { Button } from '../../components/Button';
+import { MaxPressureNotice } from '../../components/feedback/MaxPressureNotice';
+import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/overlays/ToastProvider';
+import { createActiveSetup } from '../../data/actions/setups';
+import { useActiveDrySetup, useProfile } from '../../data/hooks/records';
+import { useDataStore } from '../../data/RiderProvider';
+import {
+  buildFactorySetupValues,
+  compareWithSuggestion,
+} from '../../domain/factorySetup';
+import { listPositions } from '../../domain/setupFields';
+import { calculateTirePressures } from '../../domain/tirePressure';
+import { useAction } from '../../hooks/useAction';
+import { t } from '../../i18n';
+import { AiLayout } from './AiLayout';
+import { ComparisonCard } from './ComparisonCard';
+import { SuggestionHero } from './SuggestionHero';
+
+export function AiResult({ bike, values }) {
+  const navigation = useNavigation();
+  const dataStore = useDataStore();
+  const showToast = useToast();
+  const profile = useProfile();
+  const baseSetup = useActiveDrySetup(bike);
+  const [skippedFields, setSkippedFields] = useState([]);
+
+  const comparison = compareWithSuggestion(baseSetup, values);
+  const changedFields = comparison.changes.map(change => change.field);
+  const checkedFields = difference(changedFields, skippedFields);
+
+  const [applySuggestion] = useAction(async () => {
+    await createActiveSetup(dataStore, {
+      bikeId: bike.id,
+      name: t('ai.result.setupName'),
+      source: 'ai',
+      values: buildFactorySetupValues({
+        baseSetup,
+        suggestedValues: values,
+        skippedFields,
+        tirePressures: calculateTirePressures(profile, bike),
+      }),
+    });
+    showToast(t('ai.result.saved'));
+    navigation.popTo('BikeDetail', { bikeId: bike.id });
+  });
+
+  return (
+    <AiLayout
+      footer={
+        <Button
+          label={t('ai.result.apply')}
+          isDisabled={checkedFields.length === 0}
+          onPress={applySuggestion}
+        />
+      }
+    >
+      <SuggestionHero bike={bike} values={values} />
+      <ComparisonCard
+        values={values}
+        comparison={comparison}
+        checkedFields={checkedFields}
+        onCheckedFieldsChange={fields =>
+          setSkippedFields(difference(changedFields, fields))
+        }
+      />
+      <Notice
+        icon={Info}
+        tone="neutral"
+        title={t('ai.result.disclaimerTitle')}
+        message={t('ai.result.disclaimer')}
+      />
+      {listPositions(bike).map(position => (
+        <MaxPressureNotice key={position} bike={bike} position={position} />
+      ))}
+    </AiLayout>
+  );
+}
