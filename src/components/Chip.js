@@ -28,6 +28,7 @@ const useStyles = createThemedStyles(colors => ({
   chip: {
     minHeight: sizes.touchTarget,
     maxWidth: 260,
+    alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: spacing.gutter,
     borderRadius: radii.pill,

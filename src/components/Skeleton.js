@@ -4,7 +4,7 @@ import { t } from '../i18n';
 import { createThemedStyles, radii, spacing } from '../theme';
 
 /** Blocks in the shape of the cards that are loading, one per entry of `heights`. */
-export function Skeleton({ heights }) {
+export function Skeleton({ heights, hasPictures = false }) {
   const styles = useStyles();
 
   return (
@@ -16,6 +16,7 @@ export function Skeleton({ heights }) {
     >
       {heights.map((height, index) => (
         <View key={index} style={[styles.block, { height }]}>
+          {hasPictures ? <View style={styles.picture} /> : null}
           <View style={[styles.line, styles.longLine]} />
           <View style={styles.line} />
         </View>
@@ -41,4 +42,11 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   longLine: { width: '60%' },
+  picture: {
+    flex: 1,
+    margin: -spacing.gap,
+    marginBottom: spacing.small,
+    borderRadius: radii.field,
+    backgroundColor: colors.surfaceMuted,
+  },
 }));
