@@ -20,6 +20,7 @@ function listFigures(bike, setup, units) {
     value: [setup.frontTirePsi, setup.rearTirePsi]
       .map(psi => formatValue(psi, units.tirePressure))
       .join('/'),
+    style: styles.tireFigure,
   };
   return [...springFigures, tireFigure];
 }
@@ -30,8 +31,8 @@ export function KeyFigures({ bike, setup, variant = 'numericSmall' }) {
 
   return (
     <View style={styles.row}>
-      {listFigures(bike, setup, units).map(({ label, value }) => (
-        <View key={label} style={styles.figure}>
+      {listFigures(bike, setup, units).map(({ label, value, style }) => (
+        <View key={label} style={[styles.figure, style]}>
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
@@ -50,4 +51,6 @@ const styles = StyleSheet.create({
     rowGap: spacing.tight,
   },
   figure: { flexGrow: 1 },
+  // Fits "20.5/22.5", so that the columns of stacked cards line up.
+  tireFigure: { minWidth: '34%' },
 });

@@ -51,7 +51,11 @@ export function SetupCard({ bike, setup, preview, children }) {
           </Text>
         </View>
         {preview ? null : (
-          <TextButton label={t('common.edit')} onPress={openEditor} />
+          <TextButton
+            label={t('common.edit')}
+            onPress={openEditor}
+            style={styles.editButton}
+          />
         )}
       </View>
       {adjustedFieldName ? (
@@ -67,14 +71,15 @@ export function SetupCard({ bike, setup, preview, children }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  card: { paddingBottom: spacing.hair },
+  card: { paddingBottom: spacing.tight },
   footer: {
-    minHeight: sizes.touchTarget + 1,
+    minHeight: sizes.touchTarget + spacing.tight,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  editButton: { alignItems: 'flex-end' },
   captions: { flex: 1, paddingVertical: spacing.tight },
 }));

@@ -1,5 +1,5 @@
 import keyBy from 'lodash/keyBy';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useSetupLimits } from '../../data/hooks/catalog';
 import { useUnits } from '../../data/hooks/records';
@@ -17,6 +17,7 @@ import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { Columns } from '../Columns';
 import { Text } from '../Text';
+import { HardtailNote } from './HardtailNote';
 import { SettingCell } from './SettingCell';
 import { SpringSummary } from './SpringSummary';
 
@@ -40,20 +41,6 @@ function describeMinorValues({ bike, setup, position, changesByField, units }) {
       : `${description}, ${t('setup.was', { value: formatValue(oldValue, units[quantity]) })}`;
   });
   return joinDetails(...descriptions);
-}
-
-function HardtailNote() {
-  return (
-    <View style={styles.hardtail}>
-      <Text variant="label" color="textMuted">
-        {t('setup.card.rear')}
-      </Text>
-      <Text variant="heading">{t('setup.card.hardtail')}</Text>
-      <Text variant="caption" color="textMuted">
-        {t('setup.card.hardtailHint')}
-      </Text>
-    </View>
-  );
 }
 
 /**
@@ -127,7 +114,3 @@ export function SetupValues({
 
   return <Columns gap={spacing.large}>{POSITIONS.map(renderColumn)}</Columns>;
 }
-
-const styles = StyleSheet.create({
-  hardtail: { minHeight: 95, gap: spacing.tight },
-});

@@ -104,5 +104,5 @@ const styles = StyleSheet.create({
   heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
   stackedHeading: { alignItems: 'flex-start', gap: spacing.small },
   title: { flex: 1 },
-  toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.tight },
+  toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },
 });

@@ -5,7 +5,7 @@ import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
 import { SKY_COLORS } from '../../theme';
 
 const { top, horizon, rain } = SKY_COLORS.wet;
-const DROPS_PATH = times(44, index => {
+const DROPS_PATH = times(30, index => {
   const length = 16 + (index % 4) * 4;
   return `M${(index * 173) % 401},${(index * index * 47) % 229}l${-length / 3.5},${length}`;
 }).join('');
@@ -24,7 +24,7 @@ export const Rain = memo(function Rain() {
       <Defs>
         <LinearGradient id={tintId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={top} stopOpacity={0.75} />
-          <Stop offset="0.55" stopColor={horizon} stopOpacity={0.2} />
+          <Stop offset="0.5" stopColor={horizon} stopOpacity={0.14} />
           <Stop offset="1" stopColor={top} stopOpacity={0.2} />
         </LinearGradient>
       </Defs>

@@ -9,7 +9,7 @@ import { CoverPhoto } from '../../components/photos/CoverPhoto';
 import { SKY_COLORS, spacing } from '../../theme';
 import { Rain } from './Rain';
 
-const SCENE_HEIGHT = 208;
+const SCENE_HEIGHT = 202;
 const CARD_OVERLAP = 24;
 const OVERSCROLL_HEIGHT = 600;
 
@@ -59,6 +59,7 @@ const styles = StyleSheet.create({
   scene: {
     alignItems: 'center',
     justifyContent: 'flex-end',
+    backgroundColor: SKY_COLORS.dry.top,
     marginBottom: -CARD_OVERLAP,
     paddingBottom: CARD_OVERLAP + spacing.small,
   },
@@ -69,5 +70,5 @@ const styles = StyleSheet.create({
     width: '100%',
     height: OVERSCROLL_HEIGHT,
   },
-  bike: { height: 126 },
+  bike: { height: 122 },
 });

@@ -39,9 +39,10 @@ export function DeleteSetupButton({ bike, setup }) {
       : null;
 
   async function deleteAndGoBack() {
+    // Leaving first keeps the screen from flashing its deleted state.
+    navigation.goBack();
     await deleteSetup(dataStore, setup.id);
     showToast(t('setups.delete.done'));
-    navigation.goBack();
   }
 
   async function handleConfirmReplacement() {

@@ -9,6 +9,7 @@ import { updateSetup } from '../../data/actions/setups';
 import { useDataStore } from '../../data/RiderProvider';
 import { getFieldConstraints } from '../../domain/recordSchemas';
 import { useAction } from '../../hooks/useAction';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
@@ -17,6 +18,10 @@ export function RenameSheet({ setup, onClose }) {
   const dataStore = useDataStore();
   const showToast = useToast();
   const form = useForm({ defaultValues: { name: setup.name } });
+  const { sheetKey, handleDismiss } = useSheetDiscardGuard(
+    form.formState.isDirty,
+    onClose,
+  );
 
   const [submit] = useAction(
     form.handleSubmit(async ({ name }) => {
@@ -27,10 +32,13 @@ export function RenameSheet({ setup, onClose }) {
   );
 
   return (
-    <Sheet title={t('setups.rename.title')} onClose={onClose}>
+    <Sheet
+      key={sheetKey}
+      title={t('setups.rename.title')}
+      onClose={handleDismiss}
+    >
       <View style={styles.field}>
         <FormTextField
-          autoFocus
           form={form}
           name="name"
           label={t('setup.fields.name')}
