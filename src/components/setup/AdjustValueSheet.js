@@ -1,10 +1,9 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { updateSetup } from '../../data/actions/setups';
 import { useDataStore } from '../../data/RiderProvider';
 import { useAction } from '../../hooks/useAction';
-import { useDiscardConfirmation } from '../../hooks/useDiscardGuard';
+import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { Button } from '../Button';
@@ -18,13 +17,11 @@ import { ValueAdjuster } from './ValueAdjuster';
 export function AdjustValueSheet({ bike, setup, fieldName, onClose }) {
   const dataStore = useDataStore();
   const showToast = useToast();
-  const confirmDiscard = useDiscardConfirmation();
   const setupForm = useSetupForm({ bike, setup, fieldNames: [fieldName] });
-  // The sheet has already closed when the rider is asked about edits. A new key reopens it.
-  const [sheetKey, setSheetKey] = useState(0);
 
   const label = t(`setup.fields.${fieldName}`);
   const hasEdits = setupForm.changedFields.length > 0;
+  const { sheetKey, handleDismiss } = useSheetDiscardGuard(hasEdits, onClose);
 
   const [submit] = useAction(
     setupForm.handleSubmit(async draft => {
@@ -36,14 +33,6 @@ export function AdjustValueSheet({ bike, setup, fieldName, onClose }) {
     }),
   );
 
-  async function handleDismiss() {
-    if (!hasEdits || (await confirmDiscard())) {
-      onClose();
-    } else {
-      setSheetKey(sheetKey + 1);
-    }
-  }
-
   return (
     <Sheet
       key={sheetKey}
@@ -53,9 +42,7 @@ export function AdjustValueSheet({ bike, setup, fieldName, onClose }) {
         <TextButton
           label={t('editor.sheet.clear')}
           isDisabled={setupForm.draft[fieldName] === null}
-          onPress={() =>
-            setupForm.form.setValue(fieldName, null, { shouldValidate: true })
-          }
+          onPress={() => setupForm.setField(fieldName, null)}
           style={styles.clearButton}
         />
       }
