@@ -4,8 +4,8 @@ import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 
-/** Picks one of `options`, each `{value, label}`, from chips that wrap. */
-export function ChipGroup({ label, options, value, onChange }) {
+/** Picks one of `options`, each `{value, label}`, from chips that wrap. `isGrid` gives them equal widths. */
+export function ChipGroup({ label, options, value, isGrid = false, onChange }) {
   return (
     <View style={styles.group}>
       <Text variant="label" color="textMuted">
@@ -13,13 +13,14 @@ export function ChipGroup({ label, options, value, onChange }) {
       </Text>
       <View role="radiogroup" aria-label={label} style={styles.chips}>
         {options.map(option => (
-          <Chip
-            key={String(option.value)}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
+          <View key={String(option.value)} style={isGrid && styles.cell}>
+            <Chip
+              role="radio"
+              label={option.label}
+              isSelected={option.value === value}
+              onPress={() => onChange(option.value)}
+            />
+          </View>
         ))}
       </View>
     </View>
@@ -28,5 +29,6 @@ export function ChipGroup({ label, options, value, onChange }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.small, marginBottom: spacing.small },
+  cell: { flexGrow: 1, minWidth: '22%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
 });

@@ -10,8 +10,6 @@ import { Skeleton } from '../../components/Skeleton';
 import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
 import { t } from '../../i18n';
 
-const SKELETON_HEIGHTS = [260, 260, 260];
-
 function SharingInvitation() {
   const navigation = useNavigation();
   const bike = useLastOpenedBike();
@@ -40,7 +38,7 @@ function SharingInvitation() {
 /** Says why a `search` has no listings to show. */
 export function EmptyResults({ search, filters }) {
   if (search.isPending || search.isPlaceholderData) {
-    return <Skeleton heights={SKELETON_HEIGHTS} />;
+    return <Skeleton hasPictures heights={[260, 260, 260]} />;
   }
   if (search.isError) {
     return (

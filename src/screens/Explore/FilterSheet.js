@@ -70,6 +70,7 @@ export function FilterSheet({ filters, onClose }) {
         onChange={type => filters.update({ type })}
       />
       <ChipGroup
+        isGrid
         label={t('explore.filters.travel', { unit: lengthUnit.symbol })}
         options={listTravelOptions(lengthUnit)}
         value={filters.travelMm}

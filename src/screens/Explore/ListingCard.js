@@ -48,12 +48,21 @@ export const ListingCard = memo(function ListingCard({ listing }) {
         <ListingPicture listing={listing} />
         <View style={styles.content}>
           <View>
-            <Text variant="subheading" numberOfLines={2}>
-              {getListingTitle(listing)}
-            </Text>
+            <View style={styles.titleRow}>
+              <Text variant="subheading" style={styles.title}>
+                {getListingTitle(listing)}
+              </Text>
+              <Text
+                variant="caption"
+                color="textMuted"
+                numberOfLines={1}
+                style={styles.owner}
+              >
+                {getOwnerName(listing)}
+              </Text>
+            </View>
             <Text variant="caption" color="textMuted" numberOfLines={2}>
               {joinDetails(
-                getOwnerName(listing),
                 describePart(bike, 'fork', units),
                 getPartName(bike, 'shock'),
               )}
@@ -81,5 +90,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.tight,
   },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.small,
+  },
+  title: { flex: 1 },
+  owner: { maxWidth: '36%' },
   content: { gap: spacing.gap, padding: spacing.gap },
 });

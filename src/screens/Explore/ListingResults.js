@@ -31,7 +31,7 @@ function NextPageStatus({ search }) {
       onRetry={search.fetchNextPage}
     />
   ) : (
-    <Skeleton heights={[260]} />
+    <Skeleton hasPictures heights={[260]} />
   );
 }
 

@@ -1,9 +1,11 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
+import Images from 'lucide-react-native/icons/images';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { BikeTile } from '../../components/drawings/BikeTile';
 import { EmptyState } from '../../components/EmptyState';
+import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
@@ -33,11 +35,7 @@ export const PhotosScreen = withBike(function Photos({ bike }) {
         isBusy={actions.isAdding}
         onPress={() => actions.addPhotos(freeSlotCount)}
       />
-    ) : (
-      <Text variant="caption" color="textMuted" align="center">
-        {t('photos.limitReached', { max })}
-      </Text>
-    );
+    ) : null;
 
   return (
     <Screen header={<ScreenHeader title={t('photos.title')} />} footer={footer}>
@@ -75,6 +73,9 @@ export const PhotosScreen = withBike(function Photos({ bike }) {
           title={t('photos.empty.title')}
           message={t('photos.empty.message', { max })}
         />
+      )}
+      {freeSlotCount > 0 ? null : (
+        <Notice icon={Images} title={t('photos.limitReached')} />
       )}
       <Text variant="caption" color="textMuted" style={styles.hint}>
         {t(bike.isPublic ? 'photos.publicHint' : 'photos.privateHint')}

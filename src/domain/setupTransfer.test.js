@@ -1,0 +1,146 @@
+import {
+  buildBike,
+  buildSetup,
+  COIL_SHOCK,
+  HARDTAIL,
+} from '../../test/records';
+import { compareParts, transferSetup } from './setupTransfer';
+
+function buildBikeWithSetup({ bike, setup } = {}) {
+  return { bike: buildBike(bike), setup: buildSetup(setup) };
+}
+
+function transferOverrides({ shared, own, keptPositions }) {
+  return transferSetup({
+    shared: buildBikeWithSetup(shared),
+    own: buildBikeWithSetup(own),
+    keptPositions,
+  });
+}
+
+describe('compareParts', () => {
+  test.each([
+    ['one chart under two names', { forkModel: '36' }, {}, 'sameModel'],
+    [
+      'one name with two charts',
+      { forkChartId: 'fox-36-float-grip-x-2025' },
+      {},
+      'differentModel',
+    ],
+    [
+      'one name in two spellings',
+      { forkChartId: null, forkModel: 'Öhlins RXF 36' },
+      { forkChartId: null, forkModel: 'ohlins rxf36' },
+      'sameModel',
+    ],
+    [
+      'two unnamed forks',
+      { forkChartId: null, forkModel: '' },
+      { forkChartId: null, forkModel: '' },
+      'differentModel',
+    ],
+    [
+      'a coil and an air fork',
+      { forkSpringType: 'coil' },
+      {},
+      'differentSpring',
+    ],
+  ])('classifies %s', (description, sharedFields, ownFields, expected) => {
+    expect(
+      compareParts(buildBike(sharedFields), buildBike(ownFields), 'fork'),
+    ).toBe(expected);
+  });
+});
+
+describe('transferSetup', () => {
+  test('copies pressures, clicks, spacers and tires', () => {
+    const setup = {
+      forkPsi: 78,
+      forkTokens: 3,
+      shockRebound: 9,
+      rearTirePsi: 27,
+    };
+
+    expect(transferOverrides({ shared: { setup } })).toMatchObject(setup);
+  });
+
+  test('clears sag, even at the same pressure', () => {
+    expect(transferOverrides({})).toMatchObject({
+      forkSagMm: null,
+      shockSagMm: null,
+    });
+  });
+
+  test('keeps the values and the sag of a kept position', () => {
+    const values = transferOverrides({
+      shared: { setup: { forkPsi: 140, shockPsi: 200 } },
+      keptPositions: ['fork'],
+    });
+
+    expect(values).toMatchObject({ forkPsi: 86, forkSagMm: 28, shockPsi: 200 });
+  });
+
+  test('keeps an air shock when the shared one is a coil', () => {
+    const shared = {
+      bike: COIL_SHOCK.bike,
+      setup: { ...COIL_SHOCK.setup, shockRebound: 12 },
+    };
+
+    expect(transferOverrides({ shared })).toMatchObject({
+      shockPsi: 185,
+      shockSpringRate: null,
+      shockRebound: 6,
+    });
+  });
+
+  test('gives a hardtail the rear tire and no shock values', () => {
+    const values = transferOverrides({
+      shared: { setup: { rearTirePsi: 27 } },
+      own: HARDTAIL,
+    });
+
+    expect(values).toMatchObject({ shockPsi: null, rearTirePsi: 27 });
+  });
+
+  test('keeps a value that the shared setup leaves empty', () => {
+    const shared = { setup: { forkHsr: null, frontTirePsi: null } };
+
+    expect(transferOverrides({ shared })).toMatchObject({
+      forkHsr: 5,
+      frontTirePsi: 22,
+    });
+  });
+
+  test('never mixes compression clicks from two origins', () => {
+    const setup = {
+      forkLsc: -2,
+      forkHsc: null,
+      forkCompressionOrigin: 'middle',
+    };
+
+    expect(transferOverrides({ shared: { setup } })).toMatchObject(setup);
+  });
+
+  test('keeps the origin when the shared setup has no compression', () => {
+    const setup = {
+      forkLsc: null,
+      forkHsc: null,
+      forkCompressionOrigin: 'open',
+    };
+
+    expect(transferOverrides({ shared: { setup } })).toMatchObject({
+      forkLsc: 10,
+      forkCompressionOrigin: 'closed',
+    });
+  });
+
+  test('starts from empty values on a bike without a setup', () => {
+    const values = transferSetup({
+      shared: buildBikeWithSetup(),
+      own: { bike: buildBike(), setup: null },
+      keptPositions: ['shock'],
+    });
+
+    expect(values).toMatchObject({ forkPsi: 86, forkLsc: 10, shockPsi: null });
+  });
+});
