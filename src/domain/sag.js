@@ -29,3 +29,13 @@ export function getSagStatus(sagPercent, band) {
   }
   return sagPercent > band.max ? 'high' : 'inRange';
 }
+
+export function getBandMidpoint({ min, max }) {
+  return (min + max) / 2;
+}
+
+/** Returns the display unit for a sag length that is entered as a percentage of the travel. */
+export function getSagPercentUnit(bike, position) {
+  const factor = getTravelMm(bike, position) / 100;
+  return { symbol: '%', factor, decimals: 1, step: 1 };
+}

@@ -1,10 +1,10 @@
 import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 
-export const BIKE_WEIGHTS_KG = { mtb: 15, emtb: 24 };
 export const MIN_TIRE_PSI = 15;
+export const MAX_TIRE_PSI = 35;
 
-const MAX_TIRE_PSI = 35;
+const BIKE_WEIGHTS_KG = { mtb: 15, emtb: 24 };
 const BASE_PSI = 12;
 const PSI_PER_KG = 0.14;
 const REFERENCE_WIDTH_IN = 2.3;
@@ -17,18 +17,33 @@ function roundWithinRange(psi) {
   return Math.round(round(clamp(psi, MIN_TIRE_PSI, MAX_TIRE_PSI), 6));
 }
 
-/** Derives both pressures from the system weight and the rear tire's width. */
-export function calculateTirePressures(profile, bike) {
+/**
+ * Returns the weights and the signed terms of the formula. The rear pressure
+ * is `weightPsi + widthPsi + tubelessPsi`, and the front adds `frontOffsetPsi`.
+ */
+export function getTirePressureTerms(profile, bike) {
+  const bikeWeightKg = BIKE_WEIGHTS_KG[bike.type];
   const systemWeightKg =
-    profile.riderWeightKg + profile.gearWeightKg + BIKE_WEIGHTS_KG[bike.type];
-  const rearPsi =
-    BASE_PSI +
-    PSI_PER_KG * systemWeightKg -
-    PSI_PER_INCH * (bike.rearTireWidthIn - REFERENCE_WIDTH_IN) -
-    (bike.tubeless ? TUBELESS_REDUCTION_PSI : 0);
+    profile.riderWeightKg + profile.gearWeightKg + bikeWeightKg;
 
   return {
-    frontTirePsi: roundWithinRange(rearPsi - FRONT_REDUCTION_PSI),
+    bikeWeightKg,
+    systemWeightKg,
+    weightPsi: BASE_PSI + PSI_PER_KG * systemWeightKg,
+    widthPsi: PSI_PER_INCH * (REFERENCE_WIDTH_IN - bike.rearTireWidthIn),
+    tubelessPsi: bike.tubeless ? -TUBELESS_REDUCTION_PSI : 0,
+    frontOffsetPsi: -FRONT_REDUCTION_PSI,
+  };
+}
+
+/** Derives both pressures from the system weight and the rear tire's width. */
+export function calculateTirePressures(profile, bike) {
+  const { weightPsi, widthPsi, tubelessPsi, frontOffsetPsi } =
+    getTirePressureTerms(profile, bike);
+  const rearPsi = weightPsi + widthPsi + tubelessPsi;
+
+  return {
+    frontTirePsi: roundWithinRange(rearPsi + frontOffsetPsi),
     rearTirePsi: roundWithinRange(rearPsi),
   };
 }
