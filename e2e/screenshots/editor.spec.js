@@ -67,8 +67,9 @@ test('adjusting one value', async ({ phone, openBike, captureScreen }) => {
     ['Rear tire', 'adjust-tire'],
   ]) {
     await phone.pressButton(new RegExp(`^${label},`));
-    await phone.pressButton(`Increase ${label}`);
     await captureScreen(name);
+    await phone.pressButton(`Increase ${label}`);
+    await captureScreen(`${name}-changed`);
     await phone.pressButton('Save');
     await phone.getText(`${label} saved`).waitFor();
     await phone.getText(`${label} saved`).waitFor({ state: 'hidden' });

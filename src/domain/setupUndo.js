@@ -1,3 +1,5 @@
+import reject from 'lodash/reject';
+
 import { applySetupValues, diffSetups } from './setupChanges';
 import { getSetupField, listBikeFields } from './setupFields';
 import { getClickOrigin } from './setupLimits';
@@ -14,6 +16,11 @@ function isSagChange({ field }) {
   return getSetupField(field)?.parameter === 'sagMm';
 }
 
+/** Such a change follows from a change of spring or travel, and the sag may have been measured again since. */
+function isSagClearing(change) {
+  return isSagChange(change) && change.newValue === null;
+}
+
 function isInEffect({ field, newValue, newOrigin }, setup) {
   return (
     setup[field] === newValue &&
@@ -27,10 +34,7 @@ function isOnBike({ field }, bike) {
 }
 
 function canRevert(changes, setup, bike) {
-  // A cleared sag follows from a change of spring or travel, and may have been measured again since.
-  const deliberateChanges = changes.filter(
-    change => !isSagChange(change) || change.newValue !== null,
-  );
+  const deliberateChanges = reject(changes, isSagClearing);
   return (
     deliberateChanges.length > 0 &&
     deliberateChanges.every(change => isInEffect(change, setup)) &&
@@ -46,8 +50,13 @@ export function getUndoValues(entry, setup, bike) {
   if (!setup || !isSetupEdit(entry) || !canRevert(entry.changes, setup, bike)) {
     return null;
   }
+  // A later edit of the bike may have changed the travel that the old sag was measured on.
+  const revertedChanges =
+    Date.parse(bike.updatedAt) > Date.parse(entry.createdAt)
+      ? reject(entry.changes, isSagClearing)
+      : entry.changes;
   const values = Object.fromEntries(
-    entry.changes.map(({ field, oldValue }) => [field, oldValue]),
+    revertedChanges.map(({ field, oldValue }) => [field, oldValue]),
   );
   // Restoring an origin would clear a count that was entered later under the new one.
   const clearsLaterValue = diffSetups(

@@ -15,7 +15,9 @@ export function LabelText({ label, isLink, ...textProps }) {
       <Text variant="bodyStrong" style={styles.label} {...textProps}>
         {label}
       </Text>
-      {isLink ? <Info size={ICON_SIZE} color={colors.control} /> : null}
+      {isLink ? (
+        <Info size={ICON_SIZE} color={colors.control} style={styles.icon} />
+      ) : null}
     </View>
   );
 }
@@ -23,4 +25,5 @@ export function LabelText({ label, isLink, ...textProps }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
   label: { flexShrink: 1 },
+  icon: { flexShrink: 0 },
 });

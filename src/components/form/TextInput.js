@@ -1,5 +1,5 @@
 import { createContext, createElement, use } from 'react';
-import { TextInput as NativeTextInput } from 'react-native';
+import { StyleSheet, TextInput as NativeTextInput } from 'react-native';
 
 import { typography, useTheme } from '../../theme';
 
@@ -21,16 +21,14 @@ export function TextInput({
     placeholderTextColor: colors.control,
     selectionColor: colors.accentText,
     style: [
-      {
-        fontFamily,
-        fontSize,
-        letterSpacing,
-        color: colors[color],
-        minWidth: 0,
-        padding: 0,
-      },
+      styles.input,
+      { fontFamily, fontSize, letterSpacing, color: colors[color] },
       style,
     ],
     ...inputProps,
   });
 }
+
+const styles = StyleSheet.create({
+  input: { minWidth: 0, padding: 0 },
+});

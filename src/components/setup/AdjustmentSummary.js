@@ -3,9 +3,13 @@ import { getFieldName } from '../../domain/setupFields';
 import { getClickOrigin } from '../../domain/setupLimits';
 import { t } from '../../i18n';
 import { describeAdjustment } from '../../i18n/describeAdjustment';
-import { formatMeasurement, joinDetails } from '../../i18n/format';
+import { joinDetails } from '../../i18n/format';
 import { Text } from '../Text';
-import { describeDirections, describeExcess } from './describeSetting';
+import {
+  describeDirections,
+  describeExcess,
+  describeSavedValue,
+} from './describeSetting';
 
 function describeUnchangedField({ name, damping }, { setup }) {
   return {
@@ -25,17 +29,13 @@ function describeDraft(field, setupForm) {
     return describeUnchangedField(field, setupForm);
   }
   const sagName = getFieldName(field.position, 'sagMm');
-  const oldValue =
-    change.oldValue === null
-      ? t('editor.sheet.notSet')
-      : formatMeasurement(change.oldValue, units[field.quantity]);
   return {
     title:
       change.newValue === null
         ? t('editor.sheet.cleared')
         : describeAdjustment(change, units),
     detail: joinDetails(
-      t('setup.was', { value: oldValue }),
+      describeSavedValue(field, setupForm) ?? t('editor.sheet.wasNotSet'),
       draft[sagName] !== setup[sagName] && t('editor.sheet.clearsSag'),
     ),
   };

@@ -20,10 +20,10 @@ const ICON_SIZE = 88;
 
 function FieldStepper({ setupForm, field, ...stepperProps }) {
   const styles = useStyles();
-  const {
-    onChange,
-    inputProps: { error, ...inputProps },
-  } = useFormField({ form: setupForm.form, name: field.name });
+  const { error, ...inputProps } = useFormField({
+    form: setupForm.form,
+    name: field.name,
+  }).inputProps;
 
   return (
     <View style={styles.stepper}>
@@ -32,7 +32,6 @@ function FieldStepper({ setupForm, field, ...stepperProps }) {
         buttonSize={BUTTON_SIZE}
         label={t(`setup.fields.${field.name}`)}
         hasError={Boolean(error)}
-        onChange={onChange}
         {...setupForm.getStepperProps(field.name)}
         {...inputProps}
         {...stepperProps}

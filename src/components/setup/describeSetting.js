@@ -1,7 +1,7 @@
 import { getClickEffect } from '../../domain/clicks';
 import { getPartLimit } from '../../domain/setupLimits';
 import { t } from '../../i18n';
-import { formatMeasurement } from '../../i18n/format';
+import { formatChange, formatMeasurement } from '../../i18n/format';
 
 export function describeEffect(damping, clickDelta, origin) {
   return t(`editor.effects.${getClickEffect(damping, clickDelta, origin)}`);
@@ -23,4 +23,13 @@ export function describeExcess({ name, quantity }, { draft, limits, units }) {
         value: formatMeasurement(limit, units[quantity]),
       })
     : null;
+}
+
+/** Returns "was 86", or null when the field had no value. */
+export function describeSavedValue({ name }, { setup, draft, units }) {
+  const { from } = formatChange(
+    { field: name, oldValue: setup[name], newValue: draft[name] },
+    units,
+  );
+  return setup[name] === null ? null : t('setup.was', { value: from });
 }

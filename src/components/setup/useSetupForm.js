@@ -47,19 +47,25 @@ export function useSetupForm({ bike, setup, fieldNames }) {
   const buildDraft = values =>
     buildSetupDraft(setup, omitBy(values, isUndefined), units);
   const form = useForm({
-    mode: 'onTouched',
+    mode: 'onBlur',
     resolver: values => ({
       values,
       errors: validateFields(fieldNames, buildDraft(values), { limits, units }),
     }),
   });
 
+  const { errors } = form.formState;
   const edits = omitBy(useWatch({ control: form.control }), isUndefined);
   const draft = buildDraft(edits);
   const inputValues = { ...draft, ...edits };
   const changedFields = Object.keys(edits).filter(
     fieldName => draft[fieldName] !== setup[fieldName],
   );
+
+  // A half-typed number shows no error, but a corrected one loses its error at once.
+  function setField(fieldName, value) {
+    form.setValue(fieldName, value, { shouldValidate: fieldName in errors });
+  }
 
   /** Returns a handler that passes a valid draft to `onSave`, once its pressures are confirmed. */
   function handleSubmit(onSave, onInvalid) {
@@ -74,6 +80,7 @@ export function useSetupForm({ bike, setup, fieldNames }) {
     const unit = units[getSetupField(fieldName).quantity];
     return {
       value: inputValues[fieldName],
+      onChange: value => setField(fieldName, value),
       unit,
       range: getEntryRange(fieldName, draft, limits),
       startValue:
@@ -84,7 +91,7 @@ export function useSetupForm({ bike, setup, fieldNames }) {
 
   return {
     form,
-    errors: form.formState.errors,
+    errors,
     bike,
     setup,
     draft,
@@ -93,6 +100,7 @@ export function useSetupForm({ bike, setup, fieldNames }) {
     inputValues,
     changedFields,
     getStepperProps,
+    setField,
     handleSubmit,
   };
 }

@@ -14,7 +14,7 @@ import { useGlossary } from './useGlossary';
 
 export function OriginField({ setupForm, position }) {
   const openGlossary = useGlossary();
-  const { form, draft } = setupForm;
+  const { form, draft, setField } = setupForm;
   const fieldName = getFieldName(position, 'compressionOrigin');
   const dialNames = ['lsc', 'hsc'].map(parameter =>
     getFieldName(position, parameter),
@@ -24,7 +24,7 @@ export function OriginField({ setupForm, position }) {
   );
 
   function selectOrigin(origin) {
-    form.setValue(fieldName, origin);
+    setField(fieldName, origin);
     // The range of a count depends on its origin.
     form.trigger(dialNames);
   }

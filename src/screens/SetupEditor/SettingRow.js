@@ -17,7 +17,7 @@ function SettingRow({ setupForm, fieldName, nextName }) {
   const { width, fontScale } = useWindowDimensions();
   const { style } = useProfile();
   const openGlossary = useGlossary();
-  const { onChange, inputProps } = useFormField({
+  const { inputProps } = useFormField({
     form,
     name: fieldName,
     nextName,
@@ -41,7 +41,6 @@ function SettingRow({ setupForm, fieldName, nextName }) {
         ) : null
       }
       onPressLabel={() => openGlossary(parameter)}
-      onChange={onChange}
       {...setupForm.getStepperProps(fieldName)}
       {...inputProps}
     />

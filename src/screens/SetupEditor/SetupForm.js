@@ -15,6 +15,8 @@ import { TabContent } from './TabContent';
 import { findFieldTab, listTabs } from './tabs';
 import { TextCard } from './TextCard';
 
+const LONG_NAME_LENGTH = 24;
+
 function ErrorIcon({ size }) {
   return <CircleAlert size={size} color={useTheme().colors.danger} />;
 }
@@ -88,7 +90,9 @@ export function SetupForm({
       <TextCard
         setupForm={setupForm}
         fieldName="name"
-        variant="numericSmall"
+        variant={
+          setup.name.length > LONG_NAME_LENGTH ? 'bodyStrong' : 'numericSmall'
+        }
         selectTextOnFocus={isNew}
       />
       <SegmentedControl

@@ -29,7 +29,7 @@ export function SuspensionTab({
   const hasSecondChamber =
     isChamberAdded ||
     setup[SECOND_CHAMBER] !== null ||
-    forkChart?.settings.some(row => row.secondaryPsi);
+    Boolean(forkChart?.secondaryChamber);
   const springFieldNames = fieldNames
     .filter(name => !getSetupField(name).damping)
     .filter(name => name !== SECOND_CHAMBER || hasSecondChamber);

@@ -1,15 +1,12 @@
-import { ListCard } from '../../components/List';
 import { t } from '../../i18n';
-import { renderSettingRows } from './SettingRow';
 import { SuspensionTab } from './SuspensionTab';
 import { TextCard } from './TextCard';
+import { TiresTab } from './TiresTab';
 
 export function TabContent({ setupForm, tab, initialFieldName }) {
   switch (tab.id) {
     case 'tires':
-      return (
-        <ListCard>{renderSettingRows(setupForm, tab.fieldNames)}</ListCard>
-      );
+      return <TiresTab setupForm={setupForm} fieldNames={tab.fieldNames} />;
     case 'notes':
       return (
         <TextCard

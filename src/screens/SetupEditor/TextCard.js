@@ -5,7 +5,7 @@ import { t } from '../../i18n';
 
 /** The setup's name or notes. */
 export function TextCard({ setupForm, fieldName, ...fieldProps }) {
-  const { onChange, inputProps } = useFormField({
+  const { inputProps } = useFormField({
     form: setupForm.form,
     name: fieldName,
   });
@@ -15,7 +15,7 @@ export function TextCard({ setupForm, fieldName, ...fieldProps }) {
       <TextField
         label={t(`setup.fields.${fieldName}`)}
         value={setupForm.inputValues[fieldName]}
-        onChangeText={onChange}
+        onChangeText={text => setupForm.setField(fieldName, text)}
         {...inputProps}
         {...fieldProps}
       />

@@ -2,6 +2,7 @@ import {
   describeDirections,
   describeEffect,
   describeExcess,
+  describeSavedValue,
 } from '../../components/setup/describeSetting';
 import {
   calculateSagPercent,
@@ -20,10 +21,6 @@ export function needsRecount(fieldName, { setup, draft }) {
     draft[fieldName] === setup[fieldName] &&
     getClickOrigin(fieldName, draft) !== getClickOrigin(fieldName, setup)
   );
-}
-
-function describeSavedValue({ name, quantity }, { setup, units }) {
-  return t('setup.was', { value: formatValue(setup[name], units[quantity]) });
 }
 
 function getSagHint({ name, position }, context) {
