@@ -1,3 +1,53 @@
+import { useDeferredValue, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { SearchField } from '../../components/form/SearchField';
+import { ScreenFrame, useScrollProps } from '../../components/Screen';
+import { TabHeader } from '../../components/ScreenHeader';
+import { useContent } from '../../data/hooks/content';
+import { loadSearchIndex } from '../../domain/articleSearch';
+import { t } from '../../i18n';
+import { spacing } from '../../theme';
+import { ArticlesPlaceholder } from './ArticlesPlaceholder';
+import { Overview } from './Overview';
+import { SearchResults } from './SearchResults';
+
 export function KnowHowScreen() {
-  return null;
+  const { items: articles } = useContent('articles');
+  const scrollProps = useScrollProps();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query.trim());
+
+  const hasArticles = articles?.length > 0;
+
+  return (
+    <ScreenFrame header={<TabHeader title={t('common.tabs.knowHow')} />}>
+      {hasArticles ? (
+        <View style={styles.search}>
+          <SearchField
+            label={t('knowHow.search.label')}
+            value={query}
+            onChangeText={setQuery}
+            // The index builds while the keyboard opens, before the first keystroke.
+            onFocus={() => loadSearchIndex(articles)}
+          />
+        </View>
+      ) : null}
+      {hasArticles && deferredQuery ? (
+        <SearchResults
+          articles={articles}
+          query={deferredQuery}
+          onChangeQuery={setQuery}
+        />
+      ) : (
+        <ScrollView {...scrollProps}>
+          {hasArticles ? <Overview /> : <ArticlesPlaceholder />}
+        </ScrollView>
+      )}
+    </ScreenFrame>
+  );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
+});
