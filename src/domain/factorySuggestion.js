@@ -43,6 +43,11 @@ export function isSingleWeight(row) {
   return row.weightFromKg === row.weightToKg;
 }
 
+/** Whether `weightKg` is past a single-weight row, and so between that row and the next. */
+export function isBetweenRows(row, weightKg) {
+  return isSingleWeight(row) && weightKg > row.weightToKg;
+}
+
 export function getMidpoint({ low, high }) {
   return (low + high) / 2;
 }
@@ -93,7 +98,8 @@ function readPressure({ rows, row, weightKg }, parameter) {
   return isSingleWeight(row) ? psi : clamp(psi, range.low, range.high);
 }
 
-function readClicks(row, parameter) {
+/** Returns a row's clicks for a dial: the rounded midpoint of a range, or null. */
+export function readClicks(row, parameter) {
   const range = getPrintedRange(row, parameter);
   return range && Math.round(getMidpoint(range));
 }

@@ -7,7 +7,7 @@ import {
   SETUP_FIELDS,
 } from './setupFields';
 
-const SPRING_PARAMETERS = ['psi', 'secondaryPsi', 'springRate'];
+export const SPRING_PARAMETERS = ['psi', 'secondaryPsi', 'springRate'];
 
 /**
  * Lists the values that differ, as `{field, oldValue, newValue}`. Compression

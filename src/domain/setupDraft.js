@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 
-import { getSagBand } from './sag';
+import { getBandMidpoint, getSagBand } from './sag';
 import { applySetupValues } from './setupChanges';
 import { getSetupField, getTravelMm, SETUP_FIELDS } from './setupFields';
 import { getClickOrigin, getPartLimit, getProposalRange } from './setupLimits';
@@ -56,8 +56,8 @@ function getTypicalValue(fieldName, { bike, setup, profile, limits }) {
     return calculateTirePressures(profile, bike)[fieldName];
   }
   if (parameter === 'sagMm') {
-    const { min, max } = getSagBand(profile.style, position);
-    return (getTravelMm(bike, position) * ((min + max) / 2)) / 100;
+    const band = getSagBand(profile.style, position);
+    return (getTravelMm(bike, position) * getBandMidpoint(band)) / 100;
   }
   if (damping && getClickOrigin(fieldName, setup) !== 'middle') {
     return (getPartLimit(fieldName, limits) ?? 0) / 2;

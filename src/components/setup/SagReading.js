@@ -6,7 +6,7 @@ import { useProfile, useUnits } from '../../data/hooks/records';
 import { getSagBand, getSagStatus } from '../../domain/sag';
 import { getTravelMm } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { formatMeasurement } from '../../i18n/format';
+import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';
 import { Figure } from '../Figure';
@@ -29,6 +29,11 @@ export function SagReading({ bike, position, sagPercent }) {
   const { style } = useProfile();
   const units = useUnits();
   const band = getSagBand(style, position);
+  const travelMm = getTravelMm(bike, position);
+  const lengthRange = [
+    formatValue((travelMm * band.min) / 100, units.length),
+    formatMeasurement((travelMm * band.max) / 100, units.length),
+  ].join('–');
 
   return (
     <View style={styles.reading}>
@@ -38,10 +43,7 @@ export function SagReading({ bike, position, sagPercent }) {
             value: sagPercent ?? t('common.noValue'),
           })}
           suffix={t('editor.sheet.ofTravel', {
-            travel: formatMeasurement(
-              getTravelMm(bike, position),
-              units.length,
-            ),
+            travel: formatMeasurement(travelMm, units.length),
           })}
         />
         {sagPercent === null ? null : (
@@ -50,10 +52,13 @@ export function SagReading({ bike, position, sagPercent }) {
       </View>
       <SagGauge sagPercent={sagPercent} band={band} />
       <Text variant="caption" color="textMuted" align="center">
-        {t('editor.sheet.sagTarget', {
-          ...band,
-          style: t(`setup.styles.${style}`),
-        })}
+        {joinDetails(
+          t('editor.sheet.sagTarget', {
+            ...band,
+            style: t(`setup.styles.${style}`),
+          }),
+          lengthRange,
+        )}
       </Text>
     </View>
   );

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { calculateSagPercent } from '../../domain/sag';
-import { getSetupField, getTravelMm } from '../../domain/setupFields';
+import { calculateSagPercent, getSagPercentUnit } from '../../domain/sag';
+import { getSetupField } from '../../domain/setupFields';
 import { getClickOrigin } from '../../domain/setupLimits';
 import { t } from '../../i18n';
 import { createThemedStyles, radii, spacing } from '../../theme';
@@ -48,12 +48,7 @@ function SagAdjuster({ setupForm, field }) {
   const [isPercent, setIsPercent] = useState(false);
   const { bike, draft, units } = setupForm;
   const sagPercent = calculateSagPercent(draft, bike, field.position);
-  const percentUnit = {
-    symbol: '%',
-    factor: getTravelMm(bike, field.position) / 100,
-    decimals: 1,
-    step: 1,
-  };
+  const percentUnit = getSagPercentUnit(bike, field.position);
 
   return (
     <>
