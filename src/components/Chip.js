@@ -27,6 +27,7 @@ export function Chip({ label, isSelected, role = 'checkbox', onPress }) {
 const useStyles = createThemedStyles(colors => ({
   chip: {
     minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
     maxWidth: 260,
     alignItems: 'center',
     justifyContent: 'center',

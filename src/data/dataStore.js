@@ -61,9 +61,9 @@ export function createDataStore({ storage, apiClient, getTimeMs = Date.now }) {
     scheduler.requestSync();
   }
 
-  /** Stops syncing and removes the rider's stored data from this phone. */
+  /** Stops syncing and removes the rider's stored data from this phone, without waiting for a request in flight. */
   async function erase() {
-    await scheduler.stop();
+    scheduler.stop();
     await recordStore.clear();
   }
 

@@ -42,6 +42,8 @@ function isIntactEntry(key, entry) {
 
 /** Reads and writes one rider's data in an AsyncStorage instance. */
 export function createRecordStorage(storage) {
+  let isCleared = false;
+
   async function readValues(keys) {
     const pairs = [];
     for (const batch of chunk(keys, READ_BATCH_SIZE)) {
@@ -53,6 +55,9 @@ export function createRecordStorage(storage) {
 
   /** Writes all pairs in one transaction. */
   async function writeValues(pairs) {
+    if (isCleared) {
+      return;
+    }
     const versionedPairs = [[FORMAT_VERSION_KEY, FORMAT_VERSION], ...pairs];
     try {
       await storage.setMany(
@@ -120,6 +125,10 @@ export function createRecordStorage(storage) {
       writeValues([[`${PREFERENCE_PREFIX}${name}`, value]]),
     removeEntry: entry => storage.removeMany([getRecordKey(entry)]),
     removeKeys: keys => storage.removeMany(keys),
-    clear: () => storage.clear(),
+    /** Removes every key and drops later writes, so that a response in flight cannot refill the storage. */
+    clear() {
+      isCleared = true;
+      return storage.clear();
+    },
   };
 }
