@@ -37,6 +37,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'bench', testDir: 'bench', timeout: 600_000 },
     ...SCREENSHOT_VARIANTS.map(({ name, ...options }) => ({
       name: `screenshots-${name}`,
       testDir: 'e2e/screenshots',
