@@ -5,7 +5,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 
 /** A labeled value that opens a picker, laid out as a row of a ListCard. */
-export function PickerField({ label, valueText, icon: Icon, onPress }) {
+export function PickerField({
+  label,
+  valueText,
+  isEmpty = false,
+  icon: Icon,
+  onPress,
+}) {
   const { colors } = useTheme();
 
   function handlePress() {
@@ -23,7 +29,9 @@ export function PickerField({ label, valueText, icon: Icon, onPress }) {
         <Text variant="label" color="textMuted">
           {label}
         </Text>
-        <Text variant="subheading">{valueText}</Text>
+        <Text variant="subheading" color={isEmpty ? 'accentText' : 'text'}>
+          {valueText}
+        </Text>
       </View>
       <Icon size={sizes.icon} color={colors.accentText} />
     </Touchable>
