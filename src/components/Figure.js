@@ -1,10 +1,11 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Text } from './Text';
 
 /** A heavy number with its small unit on the same baseline. */
-export function Figure({
+export const Figure = memo(function Figure({
   value,
   suffix,
   variant = 'numericSmall',
@@ -26,7 +27,7 @@ export function Figure({
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   figure: {

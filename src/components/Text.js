@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText } from 'react-native';
 
 import { typography, useTheme } from '../theme';
@@ -5,7 +6,7 @@ import { typography, useTheme } from '../theme';
 const LARGE_FONT_SIZE = 24;
 
 /** `variant` is a key of the theme's typography and `color` a key of its colors. */
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -22,4 +23,4 @@ export function Text({
       {...textProps}
     />
   );
-}
+});
