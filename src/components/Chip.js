@@ -31,7 +31,7 @@ const useStyles = createThemedStyles(colors => ({
     maxWidth: 260,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.gutter,
+    paddingHorizontal: spacing.medium + spacing.hair,
     borderRadius: radii.pill,
     borderWidth: 1,
     borderColor: colors.border,
