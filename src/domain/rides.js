@@ -44,10 +44,10 @@ export function splitDuration(durationS) {
   };
 }
 
-/** Returns whole seconds. Either part may be null or fractional. */
+/** Returns seconds, to the nearest minute. Either part may be null or fractional. */
 export function joinDuration({ hours, minutes }) {
   const totalMinutes = (hours ?? 0) * MINUTES_PER_HOUR + (minutes ?? 0);
-  return Math.round(totalMinutes * SECONDS_PER_MINUTE);
+  return Math.round(totalMinutes) * SECONDS_PER_MINUTE;
 }
 
 function isUnmatchedRide(ride, bikes) {

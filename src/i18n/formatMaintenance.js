@@ -95,10 +95,10 @@ export function describeIntervalSource(task, bike) {
     : t('maintenance.intervalSources.default');
 }
 
-/** Returns "200 h · RockShox interval". */
+/** Returns "Every 200 h · RockShox interval". */
 export function describeInterval(task, bike, units) {
   return joinDetails(
-    formatInterval(task, units),
+    t('maintenance.every', { interval: formatInterval(task, units) }),
     describeIntervalSource(task, bike),
   );
 }
@@ -127,10 +127,23 @@ export function formatRideFigures({ movingTimeS, distanceM }, units) {
   );
 }
 
-/** Says where a ride came from. Strava's terms require that data from a Garmin device names it. */
-export function describeRideSource({ source, deviceName }) {
+/** Returns "Sunday, Jan 3". */
+export function formatRideDay({ startDate }) {
+  return t('maintenance.ride.day', {
+    weekday: moment(startDate).format('dddd'),
+    date: formatDate(startDate),
+  });
+}
+
+/** Strava's terms require that data from a Garmin device names it. Returns null for any other. */
+export function getDeviceCredit({ deviceName }) {
+  return /garmin/i.test(deviceName) ? deviceName : null;
+}
+
+/** Returns "Logged by you" or "Ride from Strava". */
+export function describeRideSource(ride) {
   return joinDetails(
-    t(`maintenance.ride.sources.${source}`),
-    /garmin/i.test(deviceName) && deviceName,
+    t(`maintenance.ride.sources.${ride.source}`),
+    getDeviceCredit(ride),
   );
 }

@@ -32,13 +32,14 @@ export const stravaRoutes = {
     user.stravaConnection = NO_CONNECTION;
   },
   'POST /strava/authorization': () => ({ url: 'http://strava.test/authorize' }),
-  /** Imports the ride records that a test has put in `user.ridesOnStrava`. */
   'POST /strava/imports': ({ user }) => {
-    const connection = getConnection({ user });
-    if (connection.state !== 'connected') {
+    if (getConnection({ user }).state !== 'connected') {
       return createErrorResponse(409, 'STRAVA_NOT_CONNECTED');
     }
-    user.ridesOnStrava?.forEach(ride => user.putRecord('ride', ride));
-    return { ...connection, importStatus: 'importing' };
+    user.stravaConnection = {
+      ...user.stravaConnection,
+      importStatus: 'importing',
+    };
+    return getConnection({ user });
   },
 };

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { useTrackedTasks } from '../../data/hooks/maintenance';
 import { useUnits } from '../../data/hooks/records';
 import { describeDueState, formatTaskName } from '../../i18n/formatMaintenance';
@@ -21,7 +23,9 @@ export function NextTaskProgress({ bike }) {
 
   return (
     <TaskProgressBar label={name} fraction={progress.fraction}>
-      <Text variant="captionStrong">{name}</Text>
+      <Text variant="captionStrong" numberOfLines={2} style={styles.name}>
+        {name}
+      </Text>
       {progress.state === 'due' ? (
         <Badge tone="dangerSolid" label={dueState} />
       ) : (
@@ -32,3 +36,7 @@ export function NextTaskProgress({ bike }) {
     </TaskProgressBar>
   );
 }
+
+const styles = StyleSheet.create({
+  name: { flex: 1 },
+});

@@ -9,7 +9,8 @@ import { useApiClient, useDataStore } from '../RiderProvider';
 
 const QUERY_KEY = ['stravaConnection'];
 const REDIRECT_URL = 'stanchion://strava';
-const POLL_INTERVAL_MS = 1000;
+const IMPORT_POLL_INTERVAL_MS = 1000;
+const DELAYED_IMPORT_POLL_INTERVAL_MS = 15_000;
 // A change in one of these means that the server's rides have changed.
 const RIDE_FIELDS = ['state', 'importedRideCount', 'lastImportAt'];
 const IMPORT_RESULTS_BY_STATUS = { 409: 'notConnected', 429: 'rateLimited' };
@@ -30,6 +31,16 @@ function isImporting(query) {
   return query.state.data?.importStatus === 'importing';
 }
 
+function getPollIntervalMs(query) {
+  const { data: connection, error } = query.state;
+  if (!connection || connection.importStatus === 'idle') {
+    return false;
+  }
+  return isImporting(query) && !error
+    ? IMPORT_POLL_INTERVAL_MS
+    : DELAYED_IMPORT_POLL_INTERVAL_MS;
+}
+
 /** The query polls during an import, and syncs whenever it finds that rides have changed. */
 function useConnectionOptions() {
   const apiClient = useApiClient();
@@ -48,8 +59,7 @@ function useConnectionOptions() {
       }
       return connection;
     },
-    refetchInterval: query =>
-      isImporting(query) && !query.state.error && POLL_INTERVAL_MS,
+    refetchInterval: getPollIntervalMs,
   };
 }
 
@@ -68,7 +78,7 @@ export function useStravaUpdates() {
   useQuery({
     ...useConnectionOptions(),
     enabled: isImporting,
-    notifyOnChangeProps: ['data'],
+    notifyOnChangeProps: [],
   });
 
   useEffect(

@@ -18,7 +18,7 @@ export function StarterPlan({ bike }) {
   return (
     <>
       <HeroCard>
-        <BikeScene bike={bike} height={190} />
+        <BikeScene bike={bike} height={200} />
         <Text role="heading" variant="heading">
           {t('maintenance.starter.title')}
         </Text>

@@ -16,7 +16,6 @@ import { getManualId } from '../../domain/taskTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import {
-  describeDueState,
   formatDate,
   formatTaskName,
   formatUsage,
@@ -56,7 +55,6 @@ function UsageRing({ progress }) {
 }
 
 export function TaskHero({ task, progress, onOpen, onOpenManual }) {
-  const units = useUnits();
   const isStacked = useIsLargeText();
 
   return (
@@ -69,7 +67,7 @@ export function TaskHero({ task, progress, onOpen, onOpenManual }) {
         <View style={styles.text}>
           <Badge
             tone={HERO_TONES[progress.state]}
-            label={describeDueState(progress, units)}
+            label={t(`maintenance.heroStates.${progress.state}`)}
           />
           <Text variant="heading" numberOfLines={3}>
             {formatTaskName(task.type)}

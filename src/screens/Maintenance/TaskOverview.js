@@ -4,6 +4,7 @@ import { RejectedRecordNotice } from '../../components/RejectedRecordNotice';
 import { Skeleton } from '../../components/Skeleton';
 import { isTaskDue } from '../../domain/maintenance';
 import { t } from '../../i18n';
+import { NoRidesNotice } from './NoRidesNotice';
 import { NotificationsOffNotice } from './NotificationsOffNotice';
 import { StarterPlan } from './StarterPlan';
 import { TaskHero } from './TaskHero';
@@ -26,6 +27,7 @@ export function TaskOverview({ bike, trackedTasks, onOpen, onOpenManual }) {
         <RejectedRecordNotice key={task.id} recordId={task.id} />
       ))}
       <TaskHero {...nextTask} onOpen={onOpen} onOpenManual={onOpenManual} />
+      <NoRidesNotice bike={bike} />
       <TaskList
         label={t('maintenance.alsoDue')}
         trackedTasks={dueTasks}

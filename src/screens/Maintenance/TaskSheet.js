@@ -1,16 +1,18 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
+import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/form/DateField';
 import { DividedList } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { TaskProgressBar } from '../../components/maintenance/TaskProgressBar';
-import { STATE_COLORS } from '../../components/maintenance/taskStates';
+import { STATE_TONES } from '../../components/maintenance/taskStates';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { Text } from '../../components/Text';
@@ -36,9 +38,11 @@ function Counters({ progress }) {
 
   return (
     <View style={styles.counters}>
-      <Text variant="numeric" color={STATE_COLORS[progress.state].text}>
-        {describeDueState(progress, units)}
-      </Text>
+      <Badge
+        tone={STATE_TONES[progress.state]}
+        label={describeDueState(progress, units)}
+        style={styles.badge}
+      />
       {progress.counters.map(counter => {
         const label = t(`maintenance.counters.${counter.kind}`);
         return (
@@ -91,6 +95,8 @@ export function TaskSheet({
       <DividedList>
         <Counters progress={progress} />
         <ListRow
+          icon={History}
+          tone="neutral"
           title={t('maintenance.lastDone', {
             date: formatDate(task.lastDoneAt),
           })}
@@ -140,5 +146,6 @@ export function TaskSheet({
 
 const styles = StyleSheet.create({
   counters: { gap: spacing.medium, paddingBottom: spacing.large },
+  badge: { alignSelf: 'flex-start' },
   undo: { marginVertical: -spacing.medium },
 });

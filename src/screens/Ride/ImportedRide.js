@@ -1,5 +1,4 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import moment from 'moment';
 import { View } from 'react-native';
 
 import { SwitchRow } from '../../components/form/SwitchRow';
@@ -20,7 +19,10 @@ import { useDataStore } from '../../data/RiderProvider';
 import { findRideBike } from '../../domain/rides';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { describeRideSource, formatDate } from '../../i18n/formatMaintenance';
+import {
+  describeRideSource,
+  formatRideDay,
+} from '../../i18n/formatMaintenance';
 import { BikeField } from './BikeField';
 
 const ACTIVITIES_URL = 'https://www.strava.com/activities';
@@ -30,8 +32,6 @@ export function ImportedRide({ ride }) {
   const { links } = useServices();
   const bike = findRideBike(ride, useRecords('bike'));
   const assignRides = useRideAssignment();
-
-  const weekday = moment(ride.startDate).format('dddd');
 
   const [setIsCounted] = useAction(isCounted =>
     updateRides(dataStore, [ride], { isIgnored: !isCounted }),
@@ -48,10 +48,7 @@ export function ImportedRide({ ride }) {
       <LandscapeCard>
         <View>
           <Text role="heading" variant="heading">
-            {t('maintenance.ride.day', {
-              weekday,
-              date: formatDate(ride.startDate),
-            })}
+            {formatRideDay(ride)}
           </Text>
           <Text variant="caption" color="textMuted">
             {describeRideSource(ride)}

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
-import { Columns } from '../../components/Columns';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { DateField } from '../../components/form/DateField';
 import { FormNumberField } from '../../components/form/formFields';
@@ -12,14 +11,9 @@ import { useRecord, useUnits } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import { getFieldConstraints } from '../../domain/recordSchemas';
 import { joinDuration, splitDuration } from '../../domain/rides';
-import { UNITS } from '../../domain/units';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
 import { BikeField } from './BikeField';
-
-// Together these stay within the limit of `movingTimeS`, and still allow "90 minutes".
-const MAX_HOURS = 99;
-const MAX_MINUTES = 999;
+import { DurationFields } from './DurationFields';
 
 function getDefaultValues(ride, bikeId) {
   if (!ride) {
@@ -42,8 +36,6 @@ export function ManualRideForm({ ride, bikeId }) {
   const form = useForm({ defaultValues });
   const values = useWatch({ control: form.control });
   const bike = useRecord('bike', values.bikeId);
-
-  const hasHours = values.hours > 0;
 
   function setValue(name, value) {
     form.setValue(name, value, { shouldDirty: true });
@@ -72,32 +64,8 @@ export function ManualRideForm({ ride, bikeId }) {
       onSave={saveRide}
       onDelete={() => deleteRide(dataStore, ride.id)}
     >
+      <DurationFields form={form} />
       <ListCard>
-        <Columns gap={spacing.large}>
-          <FormNumberField
-            form={form}
-            name="hours"
-            nextName="minutes"
-            constraints={{ min: 0, max: MAX_HOURS }}
-            unit={UNITS.count}
-            label={t('maintenance.ride.hours')}
-            placeholder={t('common.noValue')}
-            onChange={() => form.clearErrors('minutes')}
-          />
-          <FormNumberField
-            form={form}
-            name="minutes"
-            nextName="distanceM"
-            constraints={{
-              min: hasHours ? 0 : 1,
-              max: MAX_MINUTES,
-              isRequired: !hasHours,
-            }}
-            unit={UNITS.count}
-            label={t('maintenance.ride.minutes')}
-            placeholder={t('common.noValue')}
-          />
-        </Columns>
         <FormNumberField
           form={form}
           name="distanceM"
@@ -110,8 +78,6 @@ export function ManualRideForm({ ride, bikeId }) {
           placeholder={t('maintenance.form.optional')}
           hint={t('maintenance.ride.distanceHint')}
         />
-      </ListCard>
-      <ListCard>
         <DateField
           label={t('maintenance.ride.date')}
           value={values.startDate}

@@ -8,9 +8,9 @@ import { Text } from '../../components/Text';
 import { useUnits } from '../../data/hooks/records';
 import { joinDetails } from '../../i18n/format';
 import {
-  describeRideSource,
-  formatDate,
+  formatRideDay,
   formatRideFigures,
+  getDeviceCredit,
 } from '../../i18n/formatMaintenance';
 import { spacing } from '../../theme';
 
@@ -24,10 +24,7 @@ export function RideList({ rides, hint, emptyState, getRowProps }) {
       <ListCard>
         <ListRow
           title={formatRideFigures(ride, units)}
-          subtitle={joinDetails(
-            formatDate(ride.startDate),
-            describeRideSource(ride),
-          )}
+          subtitle={joinDetails(formatRideDay(ride), getDeviceCredit(ride))}
           {...getRowProps(ride)}
         />
       </ListCard>

@@ -15,7 +15,7 @@ export function StravaIntro() {
   return (
     <>
       <HeroCard>
-        <BikeScene height={190} />
+        <BikeScene height={200} />
         <Text role="heading" variant="title">
           {t('strava.intro.title')}
         </Text>

@@ -36,7 +36,9 @@ export function TaskFields({ bike, form }) {
 
   function changeType(newType) {
     if (newType !== type) {
-      setValues(getTypeValues(newType, bike));
+      const typeValues = getTypeValues(newType, bike);
+      changeIntervalKind(typeValues.intervalKind);
+      setValues(typeValues);
     }
   }
 

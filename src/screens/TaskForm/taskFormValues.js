@@ -13,7 +13,7 @@ export function getTypeValues(type, bike) {
   const interval = type
     ? getSuggestedInterval(type, bike).interval
     : { intervalKind: 'hours', intervalValue: null, intervalDays: null };
-  return { type, ...interval, initialUsage: null };
+  return { type, ...interval };
 }
 
 /** A new task starts as the first type that the bike does not track yet. */
@@ -24,6 +24,7 @@ export function getNewTaskValues(bike, tasks) {
   return {
     ...getTypeValues(untrackedType ?? null, bike),
     name: '',
+    initialUsage: null,
     lastDoneAt: new Date().toISOString(),
   };
 }
