@@ -4,18 +4,35 @@ import { useDataState } from '../data/hooks/records';
 import { useDataStore } from '../data/RiderProvider';
 import { useAction } from '../hooks/useAction';
 import { t } from '../i18n';
+import { describeRecord, describeRejection } from '../i18n/formatSync';
 import { Notice } from './Notice';
+import { useConfirm } from './overlays/DialogProvider';
 
 /** Marks a record that the server rejected, and renders nothing for any other. */
-export function RejectedRecordNotice({ recordId }) {
+export function RejectedRecordNotice({
+  recordId,
+  title = t('sync.rejected.title'),
+}) {
   const dataStore = useDataStore();
+  const confirm = useConfirm();
   const entry = useDataState(() => dataStore.getEntry(recordId));
+
   const [retryRecord] = useAction(() =>
     dataStore.retryRejectedRecord(recordId),
   );
-  const [discardRecord] = useAction(() =>
-    dataStore.discardRejectedRecord(recordId),
-  );
+  const [discardRecord] = useAction(async () => {
+    const isConfirmed = await confirm({
+      title: t('sync.rejected.discardTitle'),
+      message: t('sync.rejected.discardMessage', {
+        name: describeRecord(entry),
+      }),
+      confirmLabel: t('sync.rejected.discardConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dataStore.discardRejectedRecord(recordId);
+    }
+  });
 
   if (entry?.status !== 'rejected') {
     return null;
@@ -25,8 +42,10 @@ export function RejectedRecordNotice({ recordId }) {
     <Notice
       icon={CloudAlert}
       tone="danger"
-      title={t('sync.rejected.title')}
-      message={t('sync.rejected.message', { reason: entry.error.message })}
+      title={title}
+      message={t('sync.rejected.message', {
+        reason: describeRejection(entry.error),
+      })}
       actions={[
         { label: t('sync.rejected.retry'), onPress: retryRecord },
         { label: t('sync.rejected.discard'), onPress: discardRecord },
