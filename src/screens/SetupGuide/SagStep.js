@@ -1,0 +1,75 @@
+import Info from 'lucide-react-native/icons/info';
+
+import { ArticleLink } from '../../components/ArticleLink';
+import { CoilSagDiagram } from '../../components/drawings/coilDiagrams';
+import { SagDiagram } from '../../components/drawings/SagDiagram';
+import { Notice } from '../../components/Notice';
+import { TextButton } from '../../components/TextButton';
+import { useBikeCharts } from '../../data/hooks/catalog';
+import { useProfile, useUnits } from '../../data/hooks/records';
+import { assessSag } from '../../domain/sagAssessment';
+import { getFieldName, getSpringType } from '../../domain/setupFields';
+import { t } from '../../i18n';
+import { GuideLayout } from './GuideLayout';
+import { listSagActions } from './sagActions';
+import { SagAdvice } from './SagAdvice';
+import { SagCard } from './SagCard';
+
+const ARTICLE_IDS = { air: 'set-your-sag', coil: 'set-up-a-coil' };
+
+export function SagStep({ form, pager, ...layoutProps }) {
+  const { bike, draft } = form;
+  const { position } = pager.page;
+  const { style } = useProfile();
+  const units = useUnits();
+  const charts = useBikeCharts(bike);
+
+  const springType = getSpringType(bike, position);
+  // A coil fork has stanchions, so it is measured like an air spring.
+  const isEyeToEye = springType === 'coil' && position === 'shock';
+  const assessment = form.getError(getFieldName(position, 'sagMm'))
+    ? null
+    : assessSag({ setup: draft, bike, style, charts }, position);
+  const [mainAction, ...otherActions] = listSagActions(assessment, {
+    form,
+    pager,
+    units,
+  });
+
+  return (
+    <GuideLayout
+      pager={pager}
+      heading={t('guide.sag.heading', { position })}
+      introduction={t(
+        isEyeToEye ? 'guide.sag.coilIntroduction' : 'guide.sag.introduction',
+      )}
+      action={mainAction}
+      {...layoutProps}
+    >
+      {isEyeToEye ? <CoilSagDiagram /> : <SagDiagram />}
+      <SagCard
+        form={form}
+        position={position}
+        sagPercent={assessment?.sagPercent ?? null}
+      />
+      {assessment ? null : (
+        <Notice
+          icon={Info}
+          title={t('guide.sag.preparation.title')}
+          message={t(`guide.sag.preparation.${springType}`, { position })}
+        />
+      )}
+      {assessment && assessment.status !== 'inRange' ? (
+        <SagAdvice bike={bike} assessment={assessment}>
+          {otherActions.map(({ label, onPress }) => (
+            <TextButton key={label} label={label} onPress={onPress} />
+          ))}
+        </SagAdvice>
+      ) : null}
+      <ArticleLink
+        articleId={ARTICLE_IDS[springType]}
+        label={t(`guide.sag.articles.${springType}`)}
+      />
+    </GuideLayout>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState } from 'react';
+
+import { validateNumber, validateText } from '../../components/form/validation';
+import { useSetupLimits } from '../../data/hooks/catalog';
+import { useProfile, useUnits } from '../../data/hooks/records';
+import { addEntry, NO_ENTRIES } from '../../domain/guideEntries';
+import { getFieldConstraints } from '../../domain/recordSchemas';
+import { getStartValue } from '../../domain/setupDraft';
+import { getSetupField } from '../../domain/setupFields';
+import { getEntryRange } from '../../domain/setupLimits';
+
+const TYPICAL_CLICK_TOTAL = 12;
+
+/**
+ * Holds the rider's entries for every page. `buildDraft(entries)` fills in
+ * the rest, and `requiredFieldNames` cannot stay empty.
+ */
+export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
+  const profile = useProfile();
+  const units = useUnits();
+  const limits = useSetupLimits(bike);
+  const [entries, setEntries] = useState(NO_ENTRIES);
+  // An error waits until the rider leaves its field, since "1" is on the way to "180".
+  const [checkedFields, setCheckedFields] = useState({});
+  const draft = buildDraft(entries);
+
+  function describeNumberField(fieldName) {
+    const field = getSetupField(fieldName);
+    if (!field) {
+      const range = getFieldConstraints('bike', fieldName);
+      return { range, unit: units.clicks, startValue: TYPICAL_CLICK_TOTAL };
+    }
+    const unit = units[field.quantity];
+    const context = { bike, setup: draft, profile, limits };
+    const range = {
+      ...getFieldConstraints('setup', fieldName),
+      ...getEntryRange(fieldName, draft, limits),
+      isRequired: requiredFieldNames.includes(fieldName),
+    };
+    return { range, unit, startValue: getStartValue(fieldName, unit, context) };
+  }
+
+  function getError(fieldName, entryUnit) {
+    if (fieldName === 'name') {
+      return validateText(draft.name, getFieldConstraints('setup', 'name'));
+    }
+    const { range, unit } = describeNumberField(fieldName);
+    return validateNumber(draft[fieldName], range, entryUnit ?? unit);
+  }
+
+  function getVisibleError(fieldName, entryUnit) {
+    return checkedFields[fieldName]
+      ? getError(fieldName, entryUnit)
+      : undefined;
+  }
+
+  function setChecked(fieldName, isChecked) {
+    setCheckedFields(current => ({ ...current, [fieldName]: isChecked }));
+  }
+
+  function setValue(fieldName, value) {
+    setEntries(current => addEntry(current, draft, fieldName, value));
+    setChecked(fieldName, false);
+  }
+
+  /** Returns a handler that shows the fields' errors, and runs `onValid` if there are none. */
+  function handleSubmit(fieldNames, onValid) {
+    return async function submitFields() {
+      fieldNames.forEach(fieldName => setChecked(fieldName, true));
+      if (fieldNames.every(fieldName => !getError(fieldName))) {
+        await onValid();
+      }
+    };
+  }
+
+  /** `entryUnit` replaces the rider's unit for the field. */
+  function getStepperProps(fieldName, entryUnit) {
+    const { unit, ...stepperProps } = describeNumberField(fieldName);
+    return {
+      ...stepperProps,
+      unit: entryUnit ?? unit,
+      value: draft[fieldName],
+      error: getVisibleError(fieldName, entryUnit),
+      onChange: value => setValue(fieldName, value),
+      onBlur: () => setChecked(fieldName, true),
+    };
+  }
+
+  return {
+    bike,
+    limits,
+    entries,
+    draft,
+    hasEntries: entries !== NO_ENTRIES,
+    setValue,
+    getError,
+    getVisibleError,
+    getStepperProps,
+    handleSubmit,
+  };
+}
