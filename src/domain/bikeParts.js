@@ -83,6 +83,23 @@ export function clearInapplicableFields(bike, charts) {
   );
 }
 
+/**
+ * Returns the setup values that clear the sag where an edit changes the travel.
+ * Sag is stored as a length, which on another travel would read as a percentage
+ * that was never measured.
+ */
+export function getOutdatedSag(oldBike, newBike) {
+  const changedPositions = POSITIONS.filter(position => {
+    const oldTravelMm = getTravelMm(oldBike, position);
+    return (
+      oldTravelMm !== null && oldTravelMm !== getTravelMm(newBike, position)
+    );
+  });
+  return Object.fromEntries(
+    changedPositions.map(position => [getFieldName(position, 'sagMm'), null]),
+  );
+}
+
 /** Returns a setup's values with the suspension of `positions` empty. Tires stay. */
 export function clearPositionValues(setup, positions) {
   const keptEntries = SETUP_FIELDS.filter(

@@ -69,7 +69,7 @@ function getIndex(factoryCharts) {
  */
 function matchModel(
   model,
-  { words, requiredWords, isUncertain },
+  { words, requiredWords },
   { getWords, familyNames },
 ) {
   const isNamed = name => getWords(name).every(word => words.includes(word));
@@ -81,12 +81,10 @@ function matchModel(
   const isDistinctive = /^\d+$/.test(model.model)
     ? isNamed(model.brand)
     : !familyNames.has(model.name);
-  const isMatch = wholeName
-    ? unknownWords.length === 0 ||
-      (isDistinctive && !unknownWords.includes('coil'))
-    : unknownWords.length === 0 && !isUncertain;
+  const allowsUnknownWords =
+    wholeName && isDistinctive && !unknownWords.includes('coil');
 
-  if (!isMatch) {
+  if (unknownWords.length > 0 && !allowsUnknownWords) {
     return null;
   }
   const rank = {
@@ -130,6 +128,10 @@ export function searchFactoryCharts(
 ) {
   const index = getIndex(factoryCharts);
   const parsedQuery = parsePartQuery(query, index.vocabulary);
+  // Text such as "Factory 160" names no model, while no text at all lists every chart.
+  if (query.trim() !== '' && parsedQuery.requiredWords.length === 0) {
+    return [];
+  }
   const matches = listMatches(index, parsedQuery, kind);
   const bestMatches = matches.filter(({ rank }) =>
     isEqual(rank, matches[0].rank),

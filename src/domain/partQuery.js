@@ -16,17 +16,20 @@ const YEAR_PATTERN = /^20\d\d$/;
 const MIN_LENGTH_MM = 80;
 const MAX_LENGTH_MM = 250;
 const MAX_JOINED_WORDS = 4;
-const MIN_TYPO_LENGTH = 4;
-const MIN_TRIM_PREFIX_LENGTH = 3;
+// Shorter text is too ambiguous to correct, complete or split off.
+const MIN_FRAGMENT_LENGTH = 3;
 
 // Trim levels, dampers and fittings that are printed on parts but never name a model.
 const TRIM_WORDS = splitWords(`
   factory performance elite series kashima ultimate select plus base pro expert
   comp world cup flight attendant live valve neo charger race day motion control
   buttercups debonair evol lv rc rc2 rc3 rct rct3 rl rlc rt rt3 remote lockout
-  boost offset tapered trunnion metric air fork shock front rear suspension
+  boost offset tapered trunnion 2p 3p air fork shock front rear suspension
   travel stroke mm in inch my with
 `);
+
+// Real models that are one letter from another (DPS, Judy, Aion), and so are not typos.
+const NEAR_MODEL_NAMES = ['dpx', 'rudy', 'axon'];
 
 const ALIASES = {
   rs: 'rockshox',
@@ -51,7 +54,7 @@ export function buildVocabulary(names) {
   Object.entries(ALIASES).forEach(([alias, word]) =>
     vocabulary.set(alias, [word]),
   );
-  for (const name of new Set([...TRIM_WORDS, ...names])) {
+  for (const name of new Set([...TRIM_WORDS, ...NEAR_MODEL_NAMES, ...names])) {
     const words = splitWords(name);
     vocabulary.set(words.join(''), words);
     words.forEach(word => vocabulary.set(word, [word]));
@@ -63,10 +66,10 @@ function isPrefix(text, vocabulary) {
   return !vocabulary.atPrefix(text).keys().next().done;
 }
 
-/** Returns the vocabulary key that is one edit or one swap of adjacent letters from `text`. */
+/** Returns the vocabulary key that is one edit or one swap of adjacent letters from `text`, else `text`. */
 function correctTypo(text, vocabulary) {
-  if (text.length < MIN_TYPO_LENGTH || /\d/.test(text)) {
-    return undefined;
+  if (text.length < MIN_FRAGMENT_LENGTH || /\d/.test(text)) {
+    return text;
   }
   const transpositions = range(1, text.length).map(
     index =>
@@ -75,9 +78,23 @@ function correctTypo(text, vocabulary) {
       text[index - 1] +
       text.slice(index + 1),
   );
-  return [...transpositions, ...vocabulary.fuzzyGet(text, 1).keys()].find(key =>
-    vocabulary.has(key),
-  );
+  const candidates = [
+    ...transpositions,
+    ...vocabulary.fuzzyGet(text, 1).keys(),
+  ];
+  return candidates.find(key => vocabulary.has(key)) ?? text;
+}
+
+/** Splits two known names that were typed without a space. Any other text stays one word. */
+function splitCompound(text, vocabulary) {
+  const halves = range(
+    text.length - MIN_FRAGMENT_LENGTH,
+    MIN_FRAGMENT_LENGTH - 1,
+    -1,
+  )
+    .map(index => [text.slice(0, index), text.slice(index)])
+    .find(keys => keys.every(key => vocabulary.has(key)));
+  return halves?.flatMap(key => vocabulary.get(key)) ?? [text];
 }
 
 /** Reads the start of `tokens` as a known name, else an unfinished one, else a mistyped one. */
@@ -95,12 +112,10 @@ function readTerm(tokens, vocabulary) {
     return { ...unfinishedRun, words: [unfinishedRun.text] };
   }
   const [token] = tokens;
-  const correction = correctTypo(token, vocabulary);
-  return {
-    tokenCount: 1,
-    words: correction ? vocabulary.get(correction) : [token],
-    isUncertain: Boolean(correction) && token.length === MIN_TYPO_LENGTH,
-  };
+  const words =
+    vocabulary.get(correctTypo(token, vocabulary)) ??
+    splitCompound(token, vocabulary);
+  return { tokenCount: 1, words };
 }
 
 function readTerms(tokens, vocabulary) {
@@ -115,7 +130,7 @@ function readTerms(tokens, vocabulary) {
 
 /** Whether `word` is a trim word, or the start of one that follows another word ("fox fac"). */
 function isTrimWord(word, index) {
-  const canBeUnfinished = index > 0 && word.length >= MIN_TRIM_PREFIX_LENGTH;
+  const canBeUnfinished = index > 0 && word.length >= MIN_FRAGMENT_LENGTH;
   return TRIM_WORDS.some(trimWord =>
     canBeUnfinished ? trimWord.startsWith(word) : trimWord === word,
   );
@@ -133,8 +148,6 @@ function isLength(token) {
  * Parses a rider's name for a part into its `year`, its `travelMm` and:
  * - `words`: the rest, spelled and spaced as in `vocabulary`
  * - `requiredWords`: `words` without the trim words
- * - `isUncertain`: a corrected word is so short that it may be another name
- *   ("Axon", not "Aion")
  */
 export function parsePartQuery(query, vocabulary) {
   const tokens = splitWords(
@@ -153,6 +166,5 @@ export function parsePartQuery(query, vocabulary) {
     requiredWords: words.filter((word, index) => !isTrimWord(word, index)),
     year: tokens.filter(isYear).map(Number)[0],
     travelMm: tokens.filter(isLength).map(Number)[0],
-    isUncertain: terms.some(term => term.isUncertain),
   };
 }

@@ -20,8 +20,11 @@ export function usePartPicker(request) {
   const { position, bikeId, travelMm } = request;
 
   function openStep(params) {
-    Keyboard.dismiss();
-    navigation.push('PartPicker', { request, ...params });
+    // A second tap during the transition would push the step twice.
+    if (navigation.isFocused()) {
+      Keyboard.dismiss();
+      navigation.push('PartPicker', { request, ...params });
+    }
   }
 
   function closePicker(params) {

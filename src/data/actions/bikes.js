@@ -1,5 +1,4 @@
-import { clearPositionValues } from '../../domain/bikeParts';
-import { getFieldName, getTravelMm, POSITIONS } from '../../domain/setupFields';
+import { clearPositionValues, getOutdatedSag } from '../../domain/bikeParts';
 import { buildCreation, buildDeletion, buildUpdate } from '../records/changes';
 import { buildActiveSetupCreation, buildSetupUpdate } from './setups';
 
@@ -10,35 +9,9 @@ export async function createBike(dataStore, fields) {
   return creation.id;
 }
 
-// Sag is stored as a length, so on another travel it would read as a percentage that was never measured.
-function buildSagUpdates(dataStore, oldBike, newBike) {
-  const changedPositions = POSITIONS.filter(position => {
-    const oldTravelMm = getTravelMm(oldBike, position);
-    return (
-      oldTravelMm !== null && oldTravelMm !== getTravelMm(newBike, position)
-    );
-  });
-  const emptySag = Object.fromEntries(
-    changedPositions.map(position => [getFieldName(position, 'sagMm'), null]),
-  );
-  return dataStore
-    .listRecords('setup', oldBike.id)
-    .flatMap(setup => buildSetupUpdate(setup, emptySag));
-}
-
-function buildReplacementSetup(dataStore, bike, { positions, setupName }) {
+function getActiveDrySetup(dataStore, bike) {
   const activeSetup = dataStore.getRecord('setup', bike.activeSetupId);
-  if (!activeSetup) {
-    return [];
-  }
-  const drySetup =
-    dataStore.getRecord('setup', activeSetup.baseSetupId) ?? activeSetup;
-  return buildActiveSetupCreation(dataStore, {
-    bikeId: bike.id,
-    name: setupName,
-    source: 'manual',
-    values: clearPositionValues(drySetup, positions),
-  });
+  return dataStore.getRecord('setup', activeSetup?.baseSetupId) ?? activeSetup;
 }
 
 /**
@@ -48,10 +21,28 @@ function buildReplacementSetup(dataStore, bike, { positions, setupName }) {
  */
 export function updateBike(dataStore, bikeId, fields, replacement = null) {
   const bike = dataStore.getRecord('bike', bikeId);
+  const outdatedSag = getOutdatedSag(bike, { ...bike, ...fields });
+  const drySetup = getActiveDrySetup(dataStore, bike);
+  const setupUpdates = dataStore
+    .listRecords('setup', bikeId)
+    .flatMap(setup => buildSetupUpdate(setup, outdatedSag));
+  const setupCreation =
+    replacement && drySetup
+      ? buildActiveSetupCreation(dataStore, {
+          bikeId,
+          name: replacement.setupName,
+          source: 'manual',
+          values: {
+            ...clearPositionValues(drySetup, replacement.positions),
+            ...outdatedSag,
+          },
+        })
+      : [];
+
   return dataStore.saveChanges([
     buildUpdate('bike', bikeId, fields),
-    ...buildSagUpdates(dataStore, bike, { ...bike, ...fields }),
-    ...(replacement ? buildReplacementSetup(dataStore, bike, replacement) : []),
+    ...setupUpdates,
+    ...setupCreation,
   ]);
 }
 

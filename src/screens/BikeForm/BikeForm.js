@@ -20,7 +20,7 @@ import {
   getChoiceProps,
   getFormValues,
   getInputProps,
-  setFormValue,
+  setFormValues,
 } from './formValues';
 import { FrameFields } from './FrameFields';
 import { LimitFields } from './LimitFields';
@@ -60,9 +60,7 @@ export function BikeForm({ bike, route }) {
   const [submit] = useAction(form.handleSubmit(saveBike));
 
   useEffect(() => {
-    Object.entries(pickedFields ?? {}).forEach(([name, value]) =>
-      setFormValue(form, name, value),
-    );
+    setFormValues(form, pickedFields ?? {});
   }, [form, pickedFields]);
 
   return (

@@ -2,7 +2,6 @@ import Search from 'lucide-react-native/icons/search';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 
 import { usePartPicker } from '../../components/factory/usePartPicker';
-import { ChoiceField } from '../../components/form/ChoiceField';
 import { FormTextField } from '../../components/form/formFields';
 import { PickerField } from '../../components/form/PickerField';
 import { ListCard } from '../../components/List';
@@ -19,8 +18,9 @@ import {
 import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { formatChartTravels, formatChartYears } from '../../i18n/formatChart';
-import { getChoiceProps, getInputProps, getValidNumber } from './formValues';
+import { getInputProps, getValidNumber } from './formValues';
 import { PartReplacement } from './PartReplacement';
+import { SpringTypeField } from './SpringTypeField';
 import { TravelField } from './TravelField';
 
 export function PartFields({ form, draft, position, ...replacementProps }) {
@@ -42,18 +42,11 @@ export function PartFields({ form, draft, position, ...replacementProps }) {
     <>
       <SectionLabel label={t(`setup.positions.${position}`)} />
       <ListCard>
-        <ChoiceField
-          {...getChoiceProps({
-            form,
-            draft,
-            name: getFieldName(position, 'springType'),
-            labelKeyPrefix: 'bikeForm.springTypes',
-          })}
-          label={t(`bikeForm.${position}.springType`)}
-        />
+        <SpringTypeField form={form} draft={draft} position={position} />
         {springType === 'air' ? (
           <PickerField
             icon={Search}
+            isEmpty={!model}
             label={t(`bikeForm.${position}.model`)}
             valueText={
               joinDetails(model, chart && formatChartYears(chart)) ||

@@ -7,7 +7,7 @@ import { Notice } from '../../components/Notice';
 import { getPartChange, RIDER_LIMIT_PARAMETERS } from '../../domain/bikeParts';
 import { getFieldName } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { setFormValue } from './formValues';
+import { setFormValues } from './formValues';
 
 /** Empties the limits that belonged to the old part, and restores them if it stays after all. */
 function useLimitReset(form, position, isReplaced) {
@@ -19,7 +19,7 @@ function useLimitReset(form, position, isReplaced) {
         ? [oldLimit, null]
         : [null, oldLimit];
       if (oldLimit !== null && form.getValues(name) === outdatedLimit) {
-        setFormValue(form, name, limit);
+        setFormValues(form, { [name]: limit });
       }
     }
   }, [form, position, isReplaced]);

@@ -4,7 +4,7 @@ import { ListCard } from '../../components/List';
 import { SectionLabel } from '../../components/SectionLabel';
 import { UNITS } from '../../domain/units';
 import { t } from '../../i18n';
-import { getInputProps, setFormValue } from './formValues';
+import { getInputProps, setFormValues } from './formValues';
 
 // Tires are sold and stored in inches, whatever the rider's length unit.
 const TIRE_WIDTH_UNIT = { ...UNITS.in, factor: 1 };
@@ -30,7 +30,7 @@ export function TireFields({ form, draft }) {
         <SwitchRow
           title={t('bikeForm.tubeless')}
           value={draft.tubeless}
-          onChange={isTubeless => setFormValue(form, 'tubeless', isTubeless)}
+          onChange={tubeless => setFormValues(form, { tubeless })}
         />
       </ListCard>
     </>

@@ -46,8 +46,10 @@ export function trimTextValues(values) {
   );
 }
 
-export function setFormValue(form, name, value) {
-  form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+export function setFormValues(form, values) {
+  for (const [name, value] of Object.entries(values)) {
+    form.setValue(name, value, { shouldDirty: true, shouldValidate: true });
+  }
 }
 
 /** Returns the props that bind an input of components/form/formFields to a bike's field. */
@@ -63,7 +65,7 @@ export function getChoiceProps({ form, draft, name, labelKeyPrefix }) {
       value,
       label: t(`${labelKeyPrefix}.${value}`),
     })),
-    onChange: value => setFormValue(form, name, value),
+    onChange: value => setFormValues(form, { [name]: value }),
   };
 }
 

@@ -76,7 +76,7 @@ export function useSaveBike({
       needsFactorySettings(fields, candidate),
     );
     if (position) {
-      navigation.replace('FactorySettings', { bikeId: bike.id, position });
+      navigation.popTo('FactorySettings', { bikeId: bike.id, position });
     } else {
       navigation.goBack();
     }

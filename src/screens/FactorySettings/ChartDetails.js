@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import upperFirst from 'lodash/upperFirst';
 import BookOpenText from 'lucide-react-native/icons/book-open-text';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
@@ -32,14 +33,15 @@ function FactRow({ title, value }) {
           variant={value ? 'subheading' : 'body'}
           color={value ? 'text' : 'textMuted'}
         >
-          {value ?? t('factory.details.notPublished')}
+          {value ?? t('factory.details.unknown')}
         </Text>
       }
     />
   );
 }
 
-export function ChartDetails({ chart, riderRow, onPickAnother }) {
+export function ChartDetails({ bike, chart, riderRow }) {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const { links } = useServices();
   const units = useUnits();
@@ -98,7 +100,7 @@ export function ChartDetails({ chart, riderRow, onPickAnother }) {
           icon={Search}
           title={t('factory.details.relink', { part: getPartNoun(chart.kind) })}
           subtitle={t('factory.details.relinkHint')}
-          onPress={onPickAnother}
+          onPress={() => navigation.navigate('BikeForm', { bikeId: bike.id })}
         />
       </ListCard>
     </>

@@ -8,25 +8,42 @@ import { Text } from '../../components/Text';
 import { useProfile, useUnits } from '../../data/hooks/records';
 import {
   getChartWeightKg,
-  isSingleWeight,
+  isBetweenRows,
   listChartRows,
 } from '../../domain/factorySuggestion';
 import { getFieldValue, getTravelMm } from '../../domain/setupFields';
+import { UNITS } from '../../domain/units';
 import { t } from '../../i18n';
 import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { formatChartYears, formatMeasuredRange } from '../../i18n/formatChart';
 import { spacing } from '../../theme';
 import { PressureChart } from './PressureChart';
 
-function listNotes({ chart, suggestion, suggestedValues, position }, unit) {
+function describeStartRule(
+  { brand, psiPerLb },
+  { suspensionPressure, weight },
+) {
+  const psiPerWeightUnit = (psiPerLb * weight.factor) / UNITS.lb.factor;
+  return t('factory.hero.startRule', {
+    brand,
+    pressure: formatMeasurement(psiPerWeightUnit, {
+      ...suspensionPressure,
+      decimals: 2,
+    }),
+    weightUnit: weight.symbol,
+  });
+}
+
+function listNotes({ chart, suggestion, suggestedValues, position }, units) {
   const { brand, psiPerLb } = chart;
   const { row, weightKg, ebikeOffsetPsi } = suggestion;
   const psi = getFieldValue(suggestedValues, position, 'psi');
-  const isInterpolated = isSingleWeight(row) && weightKg !== row.weightFromKg;
+  const unit = units.suspensionPressure;
 
   return compact([
-    psiPerLb && t('factory.hero.startRule', { brand, psiPerLb }),
-    !psiPerLb && isInterpolated && t('factory.hero.interpolated'),
+    psiPerLb
+      ? describeStartRule(chart, units)
+      : isBetweenRows(row, weightKg) && t('factory.hero.interpolated'),
     ebikeOffsetPsi &&
       t('factory.hero.ebikeOffset', {
         brand,
@@ -105,7 +122,7 @@ export function ChartHero({ bike, offer }) {
     formatChartYears(chart),
     travelMm && formatMeasurement(travelMm, units.length),
   );
-  const notes = suggestion ? listNotes(offer, units.suspensionPressure) : [];
+  const notes = suggestion ? listNotes(offer, units) : [];
 
   return (
     <HeroCard>

@@ -13,8 +13,8 @@ import {
 } from '../../i18n/formatChart';
 import { createThemedStyles, spacing } from '../../theme';
 
-const MEASUREMENT_COLUMN_WIDTH = 66;
-const CLICKS_COLUMN_WIDTH = 44;
+const CHARACTER_WIDTH = 9;
+const MIN_COLUMN_CHARACTERS = 4;
 const COMPRESSION_PARAMETERS = ['lsc', 'hsc'];
 const REBOUND_PARAMETERS = ['rebound', 'hsr'];
 
@@ -49,10 +49,18 @@ function listColumns(chart, { weight, suspensionPressure, clicks }) {
     .map(parameter => ({
       title: t(`factory.table.${parameter}`),
       symbol: t('factory.table.clicks'),
-      width: CLICKS_COLUMN_WIDTH,
       formatCell: row => formatRowValue(row, parameter, clicks),
     }));
   return [...measurementColumns, ...clickColumns];
+}
+
+function getColumnWidth({ title, formatCell }, chart) {
+  const texts = [title, ...chart.settings.map(formatCell)];
+  const characterCount = Math.max(
+    MIN_COLUMN_CHARACTERS,
+    ...texts.map(text => text.length),
+  );
+  return characterCount * CHARACTER_WIDTH;
 }
 
 function describeConventions(chart) {
@@ -82,19 +90,17 @@ function describeRow(row, columns, isRiderRow) {
 export function ChartTable({ chart, riderRow }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
-  const columns = listColumns(chart, useUnits());
-
-  const getCellStyle = ({ width = MEASUREMENT_COLUMN_WIDTH }) => [
-    styles.cell,
-    { width: width * fontScale },
-  ];
+  const columns = listColumns(chart, useUnits()).map(column => ({
+    ...column,
+    style: [styles.cell, { width: getColumnWidth(column, chart) * fontScale }],
+  }));
 
   return (
     <View style={styles.table}>
       <ScrollView horizontal contentContainerStyle={styles.rows}>
         <View aria-hidden style={styles.row}>
           {columns.map(column => (
-            <View key={column.title} style={getCellStyle(column)}>
+            <View key={column.title} style={column.style}>
               <Text variant="label">{column.title}</Text>
               <Text variant="micro" color="textMuted">
                 {column.symbol}
@@ -117,7 +123,7 @@ export function ChartTable({ chart, riderRow }) {
                   key={column.title}
                   variant={isRiderRow ? 'captionStrong' : 'caption'}
                   color={isRiderRow ? 'accentText' : 'text'}
-                  style={getCellStyle(column)}
+                  style={column.style}
                 >
                   {column.formatCell(row)}
                 </Text>

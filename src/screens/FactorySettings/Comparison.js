@@ -44,8 +44,12 @@ function describeOriginChange({ chart, changes, clearedFields }) {
 
 function listFootnotes({ suggestion, suggestedValues, matchingFields }, units) {
   const matchingValues = matchingFields.map(fieldName => {
-    const unit = units[getSetupField(fieldName).quantity];
-    return `${getShortName(fieldName)} ${formatMeasurement(suggestedValues[fieldName], unit)}`;
+    const { parameter, quantity } = getSetupField(fieldName);
+    const count = suggestedValues[fieldName];
+    const value = formatMeasurement(count, units[quantity]);
+    return parameter === 'tokens'
+      ? t('setup.card.tokens', { count, value })
+      : `${getShortName(fieldName)} ${value}`;
   });
   const unpublishedNames = EXPECTED_PARAMETERS.filter(
     parameter => suggestion[parameter] === null,

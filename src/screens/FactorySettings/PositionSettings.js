@@ -77,11 +77,7 @@ export function PositionSettings({ bike, offer, onToggleField }) {
       {maxPsi === null ? (
         <MaximumPrompt bike={bike} position={position} />
       ) : null}
-      <ChartDetails
-        chart={chart}
-        riderRow={suggestion?.row}
-        onPickAnother={picker.openSearch}
-      />
+      <ChartDetails bike={bike} chart={chart} riderRow={suggestion?.row} />
     </>
   );
 }

@@ -6,6 +6,7 @@ import { useUnits } from '../../data/hooks/records';
 import {
   getMidpoint,
   getPrintedRange,
+  isBetweenRows,
   isSingleWeight,
   listChartRows,
 } from '../../domain/factorySuggestion';
@@ -22,7 +23,7 @@ const MAX_BAR_HEIGHT = 68;
 const LABEL_CHARACTER_WIDTH = 7.5;
 const HORIZONTAL_INSET = 2 * (spacing.gutter + spacing.large);
 
-function Bars({ rows, riderIndex }) {
+function Bars({ rows, riderIndex, spansTwoRows }) {
   const styles = useStyles();
   const unit = useUnits().suspensionPressure;
   const columnWidth =
@@ -38,7 +39,8 @@ function Bars({ rows, riderIndex }) {
   return (
     <View style={styles.bars}>
       {rows.map((row, index) => {
-        const isRiderRow = index === riderIndex;
+        const isRiderRow =
+          index === riderIndex || (spansTwoRows && index === riderIndex + 1);
         const height = (MAX_BAR_HEIGHT * pressures[index]) / max(pressures);
         return (
           <View key={row.id} style={styles.column}>
@@ -75,21 +77,57 @@ function describeRiderWeight(riderRow, weightKg, weightUnit) {
   return t('factory.hero.you', { weight });
 }
 
+function WeightAxis({ rows, riderIndex, riderLabel }) {
+  const styles = useStyles();
+  const unit = getBandUnit(useUnits().weight);
+
+  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
+  const heavierRowCount = rows.length - 1 - riderIndex;
+  const renderEnd = (fromKg, toKg) => (
+    <Text variant="caption" color="textMuted">
+      {formatMeasuredRange(fromKg, toKg, unit)}
+    </Text>
+  );
+
+  // The labels take up much of the axis, so squared shares are what keeps the rider's under its bar.
+  return (
+    <View style={styles.axis}>
+      {riderIndex === 0
+        ? null
+        : renderEnd(
+            firstRow.weightFromKg,
+            firstRow.weightFromKg ?? firstRow.weightToKg,
+          )}
+      {riderIndex >= 0 ? (
+        <>
+          <View style={{ flexGrow: riderIndex ** 2 }} />
+          <Text variant="captionStrong">{riderLabel}</Text>
+          <View style={{ flexGrow: heavierRowCount ** 2 }} />
+        </>
+      ) : null}
+      {heavierRowCount === 0
+        ? null
+        : renderEnd(
+            lastRow.weightToKg ?? lastRow.weightFromKg,
+            lastRow.weightToKg,
+          )}
+    </View>
+  );
+}
+
 /** The maker's pressures as one bar per row, with `riderRow` highlighted when the rider is on the chart. */
 export function PressureChart({ chart, riderRow, weightKg }) {
   const styles = useStyles();
   const units = useUnits();
 
   const rows = listChartRows(chart);
-  const [firstRow, lastRow] = [rows[0], rows.at(-1)];
   const riderIndex = rows.indexOf(riderRow);
-  const bandUnit = getBandUnit(units.weight);
   const riderLabel = describeRiderWeight(riderRow, weightKg, units.weight);
   const description = t('factory.hero.chart', {
     brand: chart.brand,
     pressures: formatMeasuredRange(
-      firstRow.psi,
-      getPrintedRange(lastRow, 'psi').high,
+      rows[0].psi,
+      getPrintedRange(rows.at(-1), 'psi').high,
       units.suspensionPressure,
     ),
     rider: riderLabel,
@@ -97,34 +135,12 @@ export function PressureChart({ chart, riderRow, weightKg }) {
 
   return (
     <View accessible role="img" aria-label={description} style={styles.chart}>
-      <Bars rows={rows} riderIndex={riderIndex} />
-      <View style={styles.axis}>
-        {riderRow === firstRow ? null : (
-          <Text variant="caption" color="textMuted">
-            {formatMeasuredRange(
-              firstRow.weightFromKg,
-              firstRow.weightFromKg ?? firstRow.weightToKg,
-              bandUnit,
-            )}
-          </Text>
-        )}
-        {riderRow ? (
-          <>
-            <View style={{ flexGrow: riderIndex ** 2 }} />
-            <Text variant="captionStrong">{riderLabel}</Text>
-            <View style={{ flexGrow: (rows.length - 1 - riderIndex) ** 2 }} />
-          </>
-        ) : null}
-        {riderRow === lastRow ? null : (
-          <Text variant="caption" color="textMuted">
-            {formatMeasuredRange(
-              lastRow.weightToKg ?? lastRow.weightFromKg,
-              lastRow.weightToKg,
-              bandUnit,
-            )}
-          </Text>
-        )}
-      </View>
+      <Bars
+        rows={rows}
+        riderIndex={riderIndex}
+        spansTwoRows={riderRow && isBetweenRows(riderRow, weightKg)}
+      />
+      <WeightAxis rows={rows} riderIndex={riderIndex} riderLabel={riderLabel} />
     </View>
   );
 }

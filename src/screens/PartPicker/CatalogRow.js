@@ -6,18 +6,20 @@ import { Text } from '../../components/Text';
 import { createThemedStyles, radii, spacing } from '../../theme';
 
 /** A brand or model in a virtualized list. Consecutive rows join into one card. */
-export function CatalogRow({ brand, isFirst, isLast, ...rowProps }) {
+export function CatalogRow({ monogram, isFirst, isLast, ...rowProps }) {
   const styles = useStyles();
 
   return (
     <View style={[styles.row, isFirst && styles.first, isLast && styles.last]}>
       <ListRow
         leading={
-          <View aria-hidden style={styles.monogram}>
-            <Text variant="subheading" allowFontScaling={false}>
-              {brand.charAt(0)}
-            </Text>
-          </View>
+          monogram ? (
+            <View aria-hidden style={styles.monogram}>
+              <Text variant="subheading" allowFontScaling={false}>
+                {monogram}
+              </Text>
+            </View>
+          ) : null
         }
         {...rowProps}
       />

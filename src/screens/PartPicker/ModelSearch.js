@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy';
+import truncate from 'lodash/truncate';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
@@ -15,15 +16,18 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useContent } from '../../data/hooks/content';
 import { searchFactoryModels } from '../../domain/factoryChartSearch';
+import { getFieldConstraints } from '../../domain/recordSchemas';
 import { t } from '../../i18n';
 import { describeCoverage, getPartNoun } from '../../i18n/formatChart';
 import { spacing } from '../../theme';
 import { CatalogRow } from './CatalogRow';
 
+const MAX_NAME_LENGTH = getFieldConstraints('bike', 'forkModel').maxLength;
+
 function listBrandRows(models, picker) {
   return Object.entries(groupBy(models, 'brand')).map(
     ([brand, brandModels]) => ({
-      brand,
+      monogram: brand.charAt(0),
       title: brand,
       subtitle: t('factory.picker.modelCount', { count: brandModels.length }),
       onPress: () => picker.openBrand(brand),
@@ -33,15 +37,19 @@ function listBrandRows(models, picker) {
 
 function listModelRows(models, picker) {
   return models.map(model => ({
-    brand: model.brand,
     title: model.name,
     subtitle: describeCoverage(model.charts),
     onPress: () => picker.narrowModel(model),
   }));
 }
 
-function FreeTextOption({ text, onPick }) {
-  if (!text) {
+function FreeTextOption({ brand = '', typedText, onPick }) {
+  const hasBrand = typedText.toLowerCase().includes(brand.toLowerCase());
+  const text = hasBrand
+    ? typedText
+    : truncate(`${brand} ${typedText}`, { length: MAX_NAME_LENGTH });
+
+  if (!typedText) {
     return (
       <Text variant="caption" color="textMuted" align="center">
         {t('factory.picker.freeTextHint')}
@@ -86,7 +94,11 @@ export function ModelSearch({ request, brand }) {
       }
       footer={
         picker.acceptsText ? (
-          <FreeTextOption text={text} onPick={picker.pickText} />
+          <FreeTextOption
+            brand={brand}
+            typedText={text}
+            onPick={picker.pickText}
+          />
         ) : null
       }
     >
