@@ -1,5 +1,6 @@
 import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
 import { buildGarageWithSetups } from '../../test/setupRecords';
+import { addPhotos } from '../support/photos';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Whistler Bike Park and Squamish Enduro 1';
@@ -76,6 +77,18 @@ test('a coil e-MTB in bar, with missing values', async ({
   await captureScreen('wet-checklist-bar');
 });
 
+test('rain over a photo', async ({ phone, openBike, captureScreen }) => {
+  await openBike(buildGarage());
+  await phone.pressText('Photos');
+  await addPhotos(phone, 1);
+  await phone.getText('Cover').waitFor();
+  await phone.restartApp();
+  await phone.pressText('Trail 1');
+  await captureScreen('bike-detail-photo-dry');
+  await phone.pressControl('radio', 'Wet');
+  await captureScreen('bike-detail-photo-wet');
+});
+
 test('a wet copy with tweaks', async ({ phone, openBike, captureScreen }) => {
   await openBike(
     buildGarageWithSetups({ wetCopy: { shockPsi: 180, forkHsc: 6 } }),
@@ -107,6 +120,24 @@ test('a wet setup without a base', async ({
   );
   await phone.pressControl('radio', 'Dry');
   await captureScreen('dry-preview-no-base');
+});
+
+test('a change that the server rejects', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await openBike(buildGarage());
+  await phone.page.route('**/api/sync', route => {
+    const { changes } = route.request().postDataJSON();
+    changes.find(({ type }) => type === 'setup').record.frontTirePsi = 1;
+    return route.continue({ postData: { changes } });
+  });
+  await phone.pressControl('radio', 'Wet');
+  await phone.pressButton('Show the 6 changes');
+  await phone.pressButton('Save as wet copy');
+  await phone.getText('Saved on this phone only').waitFor();
+  await captureScreen('bike-detail-rejected');
 });
 
 test('a bike without a setup', async ({ openBike, captureScreen }) => {

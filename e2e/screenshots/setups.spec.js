@@ -42,6 +42,7 @@ test('delete and rename, with long names', async ({
   await captureScreen('setup-delete-active');
   await phone.pressButton('Close');
   await phone.pressText('Rename');
+  await captureScreen('setup-rename');
   await phone.fillField('Name', ' ');
   await phone.pressButton('Save');
   await captureScreen('setup-rename-error');

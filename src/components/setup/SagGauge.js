@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { getSagStatus } from '../../domain/sag';
@@ -19,7 +20,7 @@ function describeGauge(sagPercent, band) {
 }
 
 /** A track with the target band in green and a marker at `sagPercent`, which may be null. */
-export function SagGauge({ sagPercent, band }) {
+export const SagGauge = memo(function SagGauge({ sagPercent, band }) {
   const styles = useStyles();
   const trackSpan = band.max - band.min + 2 * MARGIN_PERCENT;
   const getOffset = percent =>
@@ -44,7 +45,7 @@ export function SagGauge({ sagPercent, band }) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   gauge: { height: 18, justifyContent: 'center' },

@@ -2,46 +2,22 @@ import keyBy from 'lodash/keyBy';
 import { useWindowDimensions, View } from 'react-native';
 
 import { useSetupLimits } from '../../data/hooks/catalog';
-import { useUnits } from '../../data/hooks/records';
 import {
   getFieldName,
   getFieldValue,
   getSpringField,
   getSpringType,
-  listBikeFields,
   listPositions,
   POSITIONS,
 } from '../../domain/setupFields';
-import { t } from '../../i18n';
-import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 import { Columns } from '../Columns';
-import { Text } from '../Text';
 import { HardtailNote } from './HardtailNote';
+import { MinorValues } from './MinorValues';
 import { SettingCell } from './SettingCell';
 import { SpringSummary } from './SpringSummary';
 
-const MINOR_PARAMETERS = ['hsr', 'hsc', 'tokens', 'secondaryPsi'];
 const NARROW_SCREEN_WIDTH = 360;
-
-function describeMinorValues({ bike, setup, position, changesByField, units }) {
-  const fields = listBikeFields(bike).filter(
-    field => field.position === position && setup[field.name] !== null,
-  );
-  const descriptions = MINOR_PARAMETERS.flatMap(parameter =>
-    fields.filter(field => field.parameter === parameter),
-  ).map(({ name, parameter, quantity }) => {
-    const description = t(`setup.card.${parameter}`, {
-      count: setup[name],
-      value: formatMeasurement(setup[name], units[quantity]),
-    });
-    const oldValue = changesByField[name]?.oldValue ?? null;
-    return oldValue === null
-      ? description
-      : `${description}, ${t('setup.was', { value: formatValue(oldValue, units[quantity]) })}`;
-  });
-  return joinDetails(...descriptions);
-}
 
 /**
  * The two columns of the setup card. `changes` (from `diffSetups`) are
@@ -54,7 +30,6 @@ export function SetupValues({
   tone = 'accent',
   onPressField,
 }) {
-  const units = useUnits();
   const limits = useSetupLimits(bike);
   const iconSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 28 : 40;
   const changesByField = keyBy(changes, 'field');
@@ -69,18 +44,11 @@ export function SetupValues({
     const fieldNames = [...(isRigid ? [] : dialParameters), 'tirePsi'].map(
       parameter => getFieldName(position, parameter),
     );
-    const minorValues = describeMinorValues({
-      bike,
-      setup,
-      position,
-      changesByField,
-      units,
-    });
 
     return (
       <View key={position}>
         {isRigid ? (
-          <HardtailNote />
+          <HardtailNote bike={bike} hasDrawing={hasCompression} />
         ) : (
           <SpringSummary
             bike={bike}
@@ -103,11 +71,12 @@ export function SetupValues({
             onPressField={onPressField}
           />
         ))}
-        {minorValues ? (
-          <Text variant="caption" color="textMuted">
-            {minorValues}
-          </Text>
-        ) : null}
+        <MinorValues
+          bike={bike}
+          setup={setup}
+          position={position}
+          changesByField={changesByField}
+        />
       </View>
     );
   }

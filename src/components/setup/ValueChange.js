@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { StyleSheet, View } from 'react-native';
 
 import { useUnits } from '../../data/hooks/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatChange } from '../../i18n/format';
 import { spacing, useTheme } from '../../theme';
@@ -11,6 +12,7 @@ import { Text } from '../Text';
 /** Shows a change from `diffSetups` as old → new, in the rider's units. */
 export function ValueChange({ change }) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { from, to, symbol } = formatChange(change, useUnits());
   const newFigure = (
     <Figure
@@ -34,7 +36,7 @@ export function ValueChange({ change }) {
         from,
         to: `${to} ${symbol}`.trim(),
       })}
-      style={styles.change}
+      style={[styles.change, isLargeText && styles.wrapping]}
     >
       <Text variant="caption" color="textMuted">
         {from}
@@ -47,4 +49,5 @@ export function ValueChange({ change }) {
 
 const styles = StyleSheet.create({
   change: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
+  wrapping: { maxWidth: '42%', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

@@ -12,7 +12,7 @@ import { Text } from '../../components/Text';
 import { diffSetups } from '../../domain/setupChanges';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
+import { sizes, spacing } from '../../theme';
 import { LimitNotes } from './LimitNotes';
 
 const CONDITION_OPTIONS = [
@@ -101,7 +101,13 @@ export function ActiveSetupCard({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: spacing.small },
+  heading: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.tight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.small,
+  },
   stackedHeading: { alignItems: 'flex-start', gap: spacing.small },
   title: { flex: 1 },
   toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },

@@ -1,6 +1,6 @@
 import noop from 'lodash/noop';
 import { memo, useEffect, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -15,13 +15,13 @@ import { useDataStore } from '../../data/RiderProvider';
 import { planConditionSwitches } from '../../domain/setupVersions';
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { withBike } from '../../navigation/withBike';
-import { spacing } from '../../theme';
+import { createThemedStyles, spacing } from '../../theme';
 import { ActiveSetupCard } from './ActiveSetupCard';
 import { BikeMenu } from './BikeMenu';
 import { ConditionButton } from './ConditionButton';
 import { PinnedHeader } from './PinnedHeader';
 import { useSelectedCondition } from './useSelectedCondition';
-import { WeatherScene } from './WeatherScene';
+import { OverscrollSky, WeatherScene } from './WeatherScene';
 
 const SyncNotices = memo(function SyncNotices({ bike }) {
   return (
@@ -34,6 +34,7 @@ const SyncNotices = memo(function SyncNotices({ bike }) {
 });
 
 function BikeDetail({ bike }) {
+  const styles = useStyles();
   const dataStore = useDataStore();
   const activeSetup = useActiveSetup(bike);
   const setups = useRecords('setup', bike.id);
@@ -69,7 +70,11 @@ function BikeDetail({ bike }) {
         ) : null
       }
     >
-      <Animated.ScrollView onScroll={handleScroll}>
+      <OverscrollSky wetOpacity={wetOpacity} />
+      <Animated.ScrollView
+        contentContainerStyle={styles.page}
+        onScroll={handleScroll}
+      >
         <WeatherScene bike={bike} wetOpacity={wetOpacity} />
         <View style={[contentContainerStyle, styles.content]}>
           <SyncNotices bike={bike} />
@@ -95,6 +100,7 @@ function BikeDetail({ bike }) {
 
 export const BikeDetailScreen = withBike(BikeDetail);
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  page: { backgroundColor: colors.background },
   content: { paddingHorizontal: spacing.medium },
-});
+}));

@@ -6,12 +6,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BikeDrawing } from '../../components/drawings/BikeDrawing';
 import { Landscape } from '../../components/drawings/Landscape';
 import { CoverPhoto } from '../../components/photos/CoverPhoto';
+import { useBikePhotos } from '../../data/photos/useBikePhotos';
 import { SKY_COLORS, spacing } from '../../theme';
 import { Rain } from './Rain';
 
 const SCENE_HEIGHT = 202;
 const CARD_OVERLAP = 24;
-const OVERSCROLL_HEIGHT = 600;
 
 function WetLayer({ wetOpacity, children }) {
   const fadeStyle = useAnimatedStyle(() => ({ opacity: wetOpacity.get() }));
@@ -22,34 +22,32 @@ function WetLayer({ wetOpacity, children }) {
   );
 }
 
-function Backdrop({ condition }) {
+/** Lies behind the page and continues the sky when iOS bounces it, which keeps the white header legible. */
+export const OverscrollSky = memo(function OverscrollSky({ wetOpacity }) {
   return (
-    <>
-      <View
-        style={[
-          styles.overscroll,
-          { backgroundColor: SKY_COLORS[condition].top },
-        ]}
-      />
-      <Landscape condition={condition} />
-    </>
+    <View style={styles.drySky}>
+      <WetLayer wetOpacity={wetOpacity}>
+        <View style={styles.wetSky} />
+      </WetLayer>
+    </View>
   );
-}
+});
 
 /** The bike in dry and wet weather. The shared value `wetOpacity` crossfades them without a render. */
 export const WeatherScene = memo(function WeatherScene({ bike, wetOpacity }) {
   const insets = useSafeAreaInsets();
+  const photos = useBikePhotos(bike);
 
   return (
     <View style={[styles.scene, { height: insets.top + SCENE_HEIGHT }]}>
-      <Backdrop condition="dry" />
+      <Landscape condition="dry" />
       <WetLayer wetOpacity={wetOpacity}>
-        <Backdrop condition="wet" />
+        <Landscape condition="wet" />
       </WetLayer>
       <BikeDrawing bike={bike} style={styles.bike} />
       <CoverPhoto bike={bike} isHero />
       <WetLayer wetOpacity={wetOpacity}>
-        <Rain />
+        <Rain isOverPhoto={photos.length > 0} />
       </WetLayer>
     </View>
   );
@@ -59,16 +57,15 @@ const styles = StyleSheet.create({
   scene: {
     alignItems: 'center',
     justifyContent: 'flex-end',
-    backgroundColor: SKY_COLORS.dry.top,
     marginBottom: -CARD_OVERLAP,
     paddingBottom: CARD_OVERLAP + spacing.small,
   },
-  // Continues the sky when iOS bounces the page, which keeps the white header legible.
-  overscroll: {
+  drySky: {
     position: 'absolute',
-    top: -OVERSCROLL_HEIGHT,
     width: '100%',
-    height: OVERSCROLL_HEIGHT,
+    height: '50%',
+    backgroundColor: SKY_COLORS.dry.top,
   },
+  wetSky: { flex: 1, backgroundColor: SKY_COLORS.wet.top },
   bike: { height: 122 },
 });

@@ -1,0 +1,52 @@
+import { useUnits } from '../../data/hooks/records';
+import { listBikeFields } from '../../domain/setupFields';
+import { t } from '../../i18n';
+import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
+import { Text } from '../Text';
+
+const MINOR_PARAMETERS = ['hsr', 'hsc', 'tokens', 'secondaryPsi'];
+const NO_BREAK_SPACE = '\u00a0';
+
+function listMinorFields(bike, setup, position) {
+  const fields = listBikeFields(bike).filter(
+    field => field.position === position && setup[field.name] !== null,
+  );
+  return MINOR_PARAMETERS.flatMap(parameter =>
+    fields.filter(field => field.parameter === parameter),
+  );
+}
+
+function describeValue({ parameter, value, oldValue, unit }) {
+  const description = t(`setup.card.${parameter}`, {
+    count: value,
+    value: formatMeasurement(value, unit),
+  }).replace(' ', NO_BREAK_SPACE);
+  return oldValue === null
+    ? description
+    : `${description}, ${t('setup.was', { value: formatValue(oldValue, unit) })}`;
+}
+
+/** The small print of a setup card's column: high-speed dials, spacers and the second air chamber. */
+export function MinorValues({ bike, setup, position, changesByField }) {
+  const units = useUnits();
+  const fields = listMinorFields(bike, setup, position);
+  const hasChange = fields.some(({ name }) => name in changesByField);
+  const descriptions = fields.map(({ name, parameter, quantity }) =>
+    describeValue({
+      parameter,
+      value: setup[name],
+      oldValue: changesByField[name]?.oldValue ?? null,
+      unit: units[quantity],
+    }),
+  );
+
+  if (fields.length === 0) {
+    return null;
+  }
+
+  return (
+    <Text variant="caption" color="textMuted">
+      {hasChange ? descriptions.join('\n') : joinDetails(...descriptions)}
+    </Text>
+  );
+}
