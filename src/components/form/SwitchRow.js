@@ -11,6 +11,7 @@ export function SwitchRow({ title, value, onChange, ...rowProps }) {
       title={title}
       trailing={
         <Switch
+          accessible
           aria-label={title}
           value={value}
           onValueChange={onChange}
