@@ -73,3 +73,24 @@ test('a run that starts offline survives a restart and settles', async ({
     .poll(() => rider.listRecords('setup'))
     .toMatchObject([{ forkRebound: 9 }]);
 });
+
+test('a run whose best rating is 2 leads to the problem guide', async ({
+  phone,
+  openGarage,
+}) => {
+  await openGarage(buildChangedGarage({ bike: { shockMaxPsi: 190 } }));
+  await phone.pressButton('Rate this setup');
+  await phone.pressControl('radio', 'Front 3 of 5');
+  await phone.pressControl('radio', 'Rear 1 of 5');
+  await phone.pressControl('checkbox', 'Bottoms out');
+  await phone.pressButton('Set air to 190 psi');
+  await phone.getButton('Rate it after the ride').waitFor();
+  await phone.pressControl('radio', 'Rear 2 of 5');
+  await phone.pressButton('Settle on 190 psi');
+
+  await phone.pressButton('Open the problem guide');
+
+  await expect(
+    phone.getControl('heading', /bottom(s|ing)? out/).first(),
+  ).toBeVisible();
+});

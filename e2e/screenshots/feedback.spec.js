@@ -1,5 +1,5 @@
 import { buildChangedGarage } from '../../test/feedbackRecords';
-import { COIL_SHOCK } from '../../test/records';
+import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
 import { test } from '../support/screenshotFixtures';
 
 const LONG_NAME = 'Long weekend at the bike park, race runs';
@@ -96,4 +96,33 @@ test('advice without a trial', async ({ phone, openGarage, captureScreen }) => {
   await phone.pressControl('radio', 'Front 1 of 5');
   await phone.pressControl('checkbox', 'Bottoms out');
   await captureScreen('feedback-at-limit');
+});
+
+test('a stopped run on a hardtail’s tire', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await openBike(buildGarage(HARDTAIL));
+  await phone.pressButton(/^Give feedback/);
+  await rateBothEnds(phone, 4, 3);
+  await phone.pressControl('checkbox', 'Low grip');
+  await captureScreen('feedback-hardtail');
+  await phone.pressButton('Set tire to 21.5 psi');
+  await phone.pressButton('Rate it after the ride');
+  await phone.getButton('Rate this run').scrollIntoViewIfNeeded();
+  await waitForToastToHide(phone);
+  await captureScreen('feedback-prompt-bike-detail');
+  await phone.pressButton('Rate this run');
+  await phone.pressButton('Stop tuning');
+  await phone.pressButton('Stop and keep 24 psi');
+  await captureScreen('feedback-stopped');
+});
+
+test('a bike without a setup', async ({ phone, openBike, captureScreen }) => {
+  await openBike(buildGarage({ setup: null }));
+  await phone.pressButton(/^History/);
+  await phone.pressControl('radio', 'Feedback');
+  await phone.pressButton('Give feedback');
+  await captureScreen('feedback-no-setup');
 });

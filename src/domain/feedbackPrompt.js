@@ -1,5 +1,7 @@
+import takeWhile from 'lodash/takeWhile';
 import moment from 'moment';
 
+import { isBikeRide } from './rides';
 import { isAdjustment } from './setupChanges';
 import { getSetupField } from './setupFields';
 
@@ -30,21 +32,22 @@ export function findLatestChange(historyEntries, setup) {
 
 /**
  * Whether to ask about the history entry `change`: it has no later feedback,
- * and a later ride exists or three days have passed.
+ * and three days have passed or its bike has a later ride. `rides` are all the
+ * rider's, newest first; at most three days of them are read.
  */
-export function isFeedbackDue({ change, latestFeedback, latestRide }, now) {
+export function isFeedbackDue({ change, latestFeedback, rides, bikes }, now) {
   const changedAt = moment(change.createdAt);
-  const isAfterChange = timestamp =>
-    timestamp !== undefined && changedAt.isBefore(timestamp);
-
-  if (
-    RATED_EVENTS.includes(change.event) ||
-    isAfterChange(latestFeedback?.createdAt)
-  ) {
+  const isAnswered =
+    latestFeedback && changedAt.isBefore(latestFeedback.createdAt);
+  if (isAnswered || RATED_EVENTS.includes(change.event)) {
     return false;
   }
-  return (
-    isAfterChange(latestRide?.startDate) ||
-    moment(now).diff(changedAt, 'days') >= PROMPT_DELAY_DAYS
+  if (moment(now).diff(changedAt, 'days') >= PROMPT_DELAY_DAYS) {
+    return true;
+  }
+
+  const laterRides = takeWhile(rides, ride =>
+    changedAt.isBefore(ride.startDate),
   );
+  return laterRides.some(ride => isBikeRide(ride, change.bikeId, bikes));
 }

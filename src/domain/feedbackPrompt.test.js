@@ -1,6 +1,7 @@
-import { buildRecord, buildSetup } from '../../test/records';
+import { buildBike, buildRecord, buildSetup } from '../../test/records';
 import { findLatestChange, isFeedbackDue } from './feedbackPrompt';
 
+const bikes = [buildBike(), buildBike()];
 const setup = buildSetup({ createdAt: '2026-05-01T08:00:00Z' });
 const CHANGED_AT = '2026-05-10T12:00:00Z';
 const HOUR_LATER = '2026-05-10T13:00:00Z';
@@ -8,6 +9,7 @@ const WEEK_LATER = '2026-05-17T12:00:00Z';
 
 function buildEntry(fields) {
   return buildRecord('historyEntry', {
+    bikeId: bikes[0].id,
     kind: 'setup',
     refId: setup.id,
     createdAt: CHANGED_AT,
@@ -27,12 +29,17 @@ describe('isFeedbackDue', () => {
   });
 
   it.each([
-    ['2026-05-10T11:00:00Z', false],
-    ['2026-05-10T12:30:00Z', true],
-  ])('with a ride at %s is %s', (startDate, expected) => {
-    expect(
-      isFeedbackDue({ change, latestRide: { startDate } }, HOUR_LATER),
-    ).toBe(expected);
+    ['a later ride', true, { startDate: HOUR_LATER }],
+    ['an earlier ride', false, { startDate: '2026-05-10T11:00:00Z' }],
+    [
+      'another bike’s ride',
+      false,
+      { startDate: HOUR_LATER, bikeId: bikes[1].id },
+    ],
+  ])('with %s is %s', (_description, expected, rideFields) => {
+    const rides = [buildRecord('ride', { bikeId: bikes[0].id, ...rideFields })];
+
+    expect(isFeedbackDue({ change, rides, bikes }, HOUR_LATER)).toBe(expected);
   });
 
   it('is false after later feedback', () => {

@@ -15,7 +15,7 @@ const STATUSES_BY_ERROR_CODE = {
   AI_QUOTA_EXCEEDED: 'quotaReached',
 };
 
-function getSuggestionStatus({ isIdle, isPending, data, error }) {
+function getSuggestionStatus({ isIdle, isPending, error }, values) {
   if (isIdle) {
     return 'idle';
   }
@@ -23,7 +23,7 @@ function getSuggestionStatus({ isIdle, isPending, data, error }) {
     return 'waiting';
   }
   if (!error) {
-    return data ? 'ready' : 'unreliable';
+    return values ? 'ready' : 'unreliable';
   }
   return (
     STATUSES_BY_ERROR_CODE[error.code] ??
@@ -50,6 +50,12 @@ export function useAiSuggestion(bike) {
       parseAiAnswer(await apiClient.post('/ai/suggest', { body }), body),
   });
 
+  const request = buildAiRequest({ profile, bike, setup, charts, limits });
+  // The rider can enter a lower limit after the answer has arrived.
+  const isWithinLimits =
+    mutation.data && parseAiAnswer(mutation.data, request) !== null;
+  const values = isWithinLimits ? mutation.data : null;
+
   async function requestConsent() {
     const hasAiConsent = await confirm({
       title: t('ai.consent.dialogTitle'),
@@ -65,13 +71,13 @@ export function useAiSuggestion(bike) {
   const [requestSuggestion] = useAction(async () => {
     const hasConsent = profile.hasAiConsent || (await requestConsent());
     if (hasConsent && !mutation.isPending) {
-      mutation.mutate(buildAiRequest({ profile, bike, setup, charts, limits }));
+      mutation.mutate(request);
     }
   });
 
   return {
-    status: getSuggestionStatus(mutation),
-    values: mutation.data ?? null,
+    status: getSuggestionStatus(mutation, values),
+    values,
     requestSuggestion,
   };
 }

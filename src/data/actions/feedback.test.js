@@ -1,9 +1,7 @@
-import { createMemoryStorage } from '../../../test/fakes/memoryStorage';
 import { buildBike, buildSetup } from '../../../test/records';
-import { ConnectionError } from '../../api/errors';
+import { createSeededDataStore } from '../../../test/seededDataStore';
 import { findActiveRun, planActiveRun } from '../../domain/bracketRun';
-import { createDataStore } from '../dataStore';
-import { buildCreation, buildUpdate } from '../records/changes';
+import { buildUpdate } from '../records/changes';
 import { saveBracketStep, saveFeedback, stopRun } from './feedback';
 import { updateSetup } from './setups';
 
@@ -31,26 +29,16 @@ function rateTrial(rearRating, step) {
   );
 }
 
-// Each test starts offline, in a run that has moved shockLsc from 7 to 9.
+// Each test starts in a run that has moved shockLsc from 7 to 9.
 beforeEach(async () => {
-  const rejectRequest = () => Promise.reject(new ConnectionError('Offline'));
-  dataStore = createDataStore({
-    storage: createMemoryStorage(),
-    apiClient: { get: rejectRequest, post: rejectRequest },
+  dataStore = await createSeededDataStore({
+    setup: [initialSetup, otherSetup],
   });
-  await dataStore.open();
-  await dataStore.saveChanges(
-    [initialSetup, otherSetup].map(setup =>
-      buildCreation('setup', setup, setup.id),
-    ),
-  );
   await saveBracketStep(dataStore, getSetup(), HARSH_REAR, {
     fieldName: 'shockLsc',
     nextValue: 9,
   });
 });
-
-afterEach(() => dataStore.close());
 
 it('records the value ridden and the step to the trial', () => {
   expect(listRecords('feedback')).toMatchObject([

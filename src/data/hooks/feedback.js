@@ -10,7 +10,6 @@ import {
   usePreference,
   useRecords,
 } from './records';
-import { useBikeRides } from './rides';
 
 /** Returns the setup's unfinished bracketing run, or null. */
 export function useActiveRun(bike, setup) {
@@ -41,14 +40,15 @@ export function useFeedbackPrompt(bike) {
   const run = useActiveRun(bike, setup);
   const change = useLatestChange(bike, setup);
   const [latestFeedback] = useRecords('feedback', bike.id);
-  const [latestRide] = useBikeRides(bike);
+  const rides = useRecords('ride');
+  const bikes = useRecords('bike');
   const nowMs = useCurrentTime();
   const dismissedPromptId = usePreference(preferenceName);
   const isHistoryLoaded = useDataState(state => state.isHistoryLoaded);
 
   const isDue =
     change !== null &&
-    isFeedbackDue({ change, latestFeedback, latestRide }, nowMs);
+    isFeedbackDue({ change, latestFeedback, rides, bikes }, nowMs);
   // A trial's card that was dismissed before the ride gets a new id, and so returns, once it is due.
   const promptId = isDue ? change.id : run?.latestFeedback.id;
 

@@ -13,6 +13,7 @@ import { ListRow } from '../../components/ListRow';
 import { SectionLabel } from '../../components/SectionLabel';
 import { t } from '../../i18n';
 import { AiLayout } from './AiLayout';
+import { UnknownMaximums } from './UnknownMaximums';
 
 const FAILURES = {
   unreliable: { icon: ShieldAlert, canRetry: true },
@@ -44,6 +45,7 @@ export function AiFailure({ bike, status, onRetry }) {
           />
         ) : null}
       </EmptyState>
+      {status === 'unreliable' ? <UnknownMaximums bike={bike} /> : null}
       <SectionLabel label={t('ai.alternatives.label')} />
       <ListCard>
         <ListRow

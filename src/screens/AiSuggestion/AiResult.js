@@ -4,7 +4,6 @@ import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
 import { Button } from '../../components/Button';
-import { MaxPressureNotice } from '../../components/feedback/MaxPressureNotice';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { createActiveSetup } from '../../data/actions/setups';
@@ -14,13 +13,13 @@ import {
   buildFactorySetupValues,
   compareWithSuggestion,
 } from '../../domain/factorySetup';
-import { listPositions } from '../../domain/setupFields';
 import { calculateTirePressures } from '../../domain/tirePressure';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { AiLayout } from './AiLayout';
 import { ComparisonCard } from './ComparisonCard';
 import { SuggestionHero } from './SuggestionHero';
+import { UnknownMaximums } from './UnknownMaximums';
 
 export function AiResult({ bike, values }) {
   const navigation = useNavigation();
@@ -75,9 +74,7 @@ export function AiResult({ bike, values }) {
         title={t('ai.result.disclaimerTitle')}
         message={t('ai.result.disclaimer')}
       />
-      {listPositions(bike).map(position => (
-        <MaxPressureNotice key={position} bike={bike} position={position} />
-      ))}
+      <UnknownMaximums bike={bike} />
     </AiLayout>
   );
 }

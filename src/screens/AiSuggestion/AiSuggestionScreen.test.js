@@ -3,6 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorResponse } from '../../../test/inMemoryServer/errorResponse';
 import { buildGarage } from '../../../test/records';
 import {
+  fillField,
   pressButton,
   pressControl,
   renderBikeDetail,
@@ -85,6 +86,18 @@ it('refuses 300 psi from the server for a fork whose maximum is 120', async () =
     bike: { forkMaxPsi: 120 },
     serverState: { isAiOutOfRange: true },
   });
+
+  expect(
+    await screen.findByRole('heading', { name: 'No reliable suggestion' }),
+  ).toBeOnTheScreen();
+});
+
+it('withdraws a suggestion when the rider enters a lower maximum', async () => {
+  await openAiSuggestion({ bike: { forkChartId: null } });
+
+  await pressButton('Add the fork’s maximum');
+  await fillField('Maximum pressure', '80');
+  await pressButton('Save');
 
   expect(
     await screen.findByRole('heading', { name: 'No reliable suggestion' }),

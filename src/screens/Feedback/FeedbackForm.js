@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { Button } from '../../components/Button';
-import { MaxPressureNotice } from '../../components/feedback/MaxPressureNotice';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { TextButton } from '../../components/TextButton';
 import { saveFeedback } from '../../data/actions/feedback';

@@ -6,6 +6,7 @@ import {
   pressControl,
   renderBikeDetail,
 } from '../../../test/renderApp';
+import { waitForRecords } from '../../../test/waitForRecords';
 
 async function rateRearLow(overrides) {
   const app = await renderBikeDetail(buildGarage(overrides));
@@ -24,12 +25,6 @@ async function reportRearSymptom(symptom, overrides) {
 async function applyTrial(label) {
   await pressButton(label);
   await screen.findByRole('button', { name: 'Rate it after the ride' });
-}
-
-function expectSyncedSetup(account, expectedValues) {
-  return waitFor(() =>
-    expect(account.listRecords('setup')).toMatchObject([expectedValues]),
-  );
 }
 
 it('shows one parameter with its step and reason', async () => {
@@ -72,12 +67,24 @@ it('restores the best value so far when the rider stops', async () => {
   await applyTrial('Set compression to 9');
   await pressControl('radio', 'Rear 4 of 5');
   await applyTrial('Set compression to 5');
-  await expectSyncedSetup(account, { shockLsc: 5 });
+  await waitForRecords(account, 'setup', [{ shockLsc: 5 }]);
 
   await pressButton('Stop tuning');
   await pressButton('Stop and keep 9');
 
-  await expectSyncedSetup(account, { shockLsc: 9 });
+  await waitForRecords(account, 'setup', [{ shockLsc: 9 }]);
+});
+
+it('says how to undo an unrated trial on the bike when the rider stops', async () => {
+  await reportRearSymptom('Low grip');
+  await applyTrial('Set tire to 21.5 psi');
+
+  await pressButton('Stop tuning');
+  await pressButton('Stop and keep 24 psi');
+
+  expect(
+    await screen.findByText('From 21.5 psi: add 2.5 psi.'),
+  ).toBeOnTheScreen();
 });
 
 it('saves the rating of the current trial when the rider stops', async () => {

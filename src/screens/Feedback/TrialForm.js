@@ -40,7 +40,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
   useDiscardGuard(isRated);
 
   const currentValue = setup[fieldName];
-  const oldValue = isRated ? currentValue : bracketValue;
+  const lastRatedValue = isRated ? currentValue : bracketValue;
   const plan = planActiveRun(run, {
     setup,
     limits,
@@ -52,7 +52,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
     if (!end) {
       await applyTrial(ratings, { runId: bracketRunId, fieldName, nextValue });
     } else if (await endRun({ end, best, ratings: isRated ? ratings : null })) {
-      onEnd({ end, best, results, remedy: run.remedy, oldValue });
+      onEnd({ end, best, results, remedy: run.remedy, oldValue: currentValue });
     }
   });
 
@@ -90,7 +90,7 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
           label={t('feedback.trial.lastRun')}
           fieldName={fieldName}
           best={best}
-          oldValue={oldValue}
+          oldValue={lastRatedValue}
           setup={setup}
           limits={limits}
         />
@@ -98,10 +98,10 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
         <RoundCard
           fieldName={fieldName}
           plan={plan}
-          oldValue={oldValue}
+          oldValue={lastRatedValue}
           setup={setup}
           limits={limits}
-          message={formatter.describeInstruction(oldValue, nextValue)}
+          message={formatter.describeInstruction(lastRatedValue, nextValue)}
         />
       )}
       {isSettled ? null : (
