@@ -45,7 +45,7 @@ test('an open end on an e-MTB, and no known maximum', async ({
   await phone.pressControl('radio', 'Shock');
   await phone.getText('Not your shock?').scrollIntoViewIfNeeded();
   await captureScreen('factory-no-maximum');
-  await phone.pressButton('Add maximum');
+  await phone.pressButton('Add the shock’s maximum');
   await captureScreen('factory-maximum-sheet');
 });
 

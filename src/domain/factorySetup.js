@@ -11,7 +11,7 @@ import {
 } from './setupFields';
 import { getProposalRange } from './setupLimits';
 
-export const SUGGESTED_PARAMETERS = [
+const SUGGESTED_PARAMETERS = [
   'psi',
   'secondaryPsi',
   'rebound',

@@ -1,25 +1,23 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
-import pick from 'lodash/pick';
 
-import { SUGGESTED_PARAMETERS } from './factorySetup';
-import { POSITIONS } from './setupFields';
+import { getSuggestedValues } from './factorySetup';
+import { getFieldValue, POSITIONS } from './setupFields';
 
-/** Reduces `{fork, shock}` suggestions to their settings, so that a weight change inside a band is no change. */
-export function summarizeSuggestions(suggestions) {
-  return mapValues(
-    suggestions,
-    suggestion =>
-      suggestion &&
-      pick(suggestion, [...SUGGESTED_PARAMETERS, 'compressionOrigin']),
+/** Reduces `{fork, shock}` suggestions to the values offered, so that a new weight inside a band is no change. */
+export function summarizeSuggestions(suggestions, limits) {
+  return mapValues(suggestions, (suggestion, position) =>
+    getSuggestedValues(suggestion, position, limits),
   );
 }
 
-/** Lists `{position, oldSuggestion, newSuggestion}` where two results of `summarizeSuggestions` differ. */
+/** Lists `{position, oldPsi, newPsi}` where two results of `summarizeSuggestions` differ in any value. */
 export function listSuggestionChanges(oldSummaries, newSummaries) {
-  return POSITIONS.map(position => ({
+  return POSITIONS.filter(
+    position => !isEqual(oldSummaries[position], newSummaries[position]),
+  ).map(position => ({
     position,
-    oldSuggestion: oldSummaries[position],
-    newSuggestion: newSummaries[position],
-  })).filter(change => !isEqual(change.oldSuggestion, change.newSuggestion));
+    oldPsi: getFieldValue(oldSummaries[position], position, 'psi'),
+    newPsi: getFieldValue(newSummaries[position], position, 'psi'),
+  }));
 }

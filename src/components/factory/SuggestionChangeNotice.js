@@ -1,10 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Factory from 'lucide-react-native/icons/factory';
 
-import { useSetupLimits } from '../../data/hooks/catalog';
 import { useActiveSetup, useUnits } from '../../data/hooks/records';
-import { getSuggestedValues } from '../../domain/factorySetup';
-import { getFieldValue } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatMeasurement } from '../../i18n/format';
 import { Notice } from '../Notice';
@@ -20,14 +17,7 @@ function getMessageKey(oldPsi, newPsi) {
   return oldPsi === newPsi ? 'details' : 'pressure';
 }
 
-function describeChange(
-  { position, oldSuggestion, newSuggestion },
-  limits,
-  unit,
-) {
-  const oldPsi = oldSuggestion?.psi ?? null;
-  const newValues = getSuggestedValues(newSuggestion, position, limits);
-  const newPsi = getFieldValue(newValues, position, 'psi');
+function describeChange({ position, oldPsi, newPsi }, unit) {
   return t(`factory.changeNotice.${getMessageKey(oldPsi, newPsi)}`, {
     position: t(`setup.positions.${position}`),
     pressure: formatMeasurement(newPsi, unit),
@@ -39,7 +29,6 @@ function describeChange(
 export function SuggestionChangeNotice({ bike }) {
   const navigation = useNavigation();
   const unit = useUnits().suspensionPressure;
-  const limits = useSetupLimits(bike);
   const activeSetup = useActiveSetup(bike);
   const { changes, markAsSeen } = useSuggestionChanges(bike);
 
@@ -58,9 +47,7 @@ export function SuggestionChangeNotice({ bike }) {
     <Notice
       icon={Factory}
       title={t('factory.changeNotice.title')}
-      message={changes
-        .map(change => describeChange(change, limits, unit))
-        .join(' ')}
+      message={changes.map(change => describeChange(change, unit)).join(' ')}
       actions={[
         {
           label: t('factory.changeNotice.action'),

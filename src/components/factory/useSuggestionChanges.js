@@ -1,4 +1,4 @@
-import { useBikeCharts } from '../../data/hooks/catalog';
+import { useBikeCharts, useSetupLimits } from '../../data/hooks/catalog';
 import {
   useCatalogStatus,
   useFactorySuggestions,
@@ -16,7 +16,10 @@ export function useSuggestionChanges(bike) {
   const dataStore = useDataStore();
   const { isLoaded } = useCatalogStatus();
   const charts = useBikeCharts(bike);
-  const summaries = summarizeSuggestions(useFactorySuggestions(bike));
+  const summaries = summarizeSuggestions(
+    useFactorySuggestions(bike),
+    useSetupLimits(bike),
+  );
   const preferenceName = `seenSuggestions:${bike.id}`;
   const seenSummaries = usePreference(preferenceName);
   const [markAsSeen] = useAction(() =>

@@ -163,8 +163,8 @@ it('asks for an unknown maximum and saves it on the bike', async () => {
     bike: { forkChartId: 'fox-36-rhythm-grip-2021' },
   });
 
-  await pressButton('Add maximum');
-  await fillField('Fork maximum pressure', '120');
+  await pressButton('Add the fork’s maximum');
+  await fillField('Maximum pressure', '120');
   await pressButton('Save');
 
   await waitForRecords(account, 'bike', [{ forkMaxPsi: 120 }]);

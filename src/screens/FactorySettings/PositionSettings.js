@@ -1,6 +1,7 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
+import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { CatalogPlaceholder } from '../../components/factory/CatalogPlaceholder';
 import { usePartPicker } from '../../components/factory/usePartPicker';
 import { Text } from '../../components/Text';
@@ -13,7 +14,6 @@ import { Alternatives } from './Alternatives';
 import { ChartDetails } from './ChartDetails';
 import { ChartHero } from './ChartHero';
 import { Comparison } from './Comparison';
-import { MaximumPrompt } from './MaximumPrompt';
 import { CoilNote, MissingChart } from './MissingChart';
 
 function Caveat({ position }) {
@@ -30,7 +30,7 @@ function Caveat({ position }) {
 
 /** Shows what the catalog has for one position. `offer` is an entry of `useFactorySetup().offers`. */
 export function PositionSettings({ bike, offer, onToggleField }) {
-  const { position, chart, suggestion, maxPsi } = offer;
+  const { position, chart, suggestion } = offer;
   const { isLoaded, hasFailed } = useCatalogStatus();
   const picker = usePartPicker({
     position,
@@ -74,9 +74,7 @@ export function PositionSettings({ bike, offer, onToggleField }) {
       ) : (
         <Alternatives bike={bike} position={position} />
       )}
-      {maxPsi === null ? (
-        <MaximumPrompt bike={bike} position={position} />
-      ) : null}
+      <MaxPressureNotice bike={bike} position={position} />
       <ChartDetails bike={bike} chart={chart} riderRow={suggestion?.row} />
     </>
   );
