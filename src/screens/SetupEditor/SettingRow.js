@@ -1,20 +1,14 @@
-import { useWindowDimensions } from 'react-native';
-
 import { useFormField } from '../../components/form/formFields';
 import { StepperRow } from '../../components/form/StepperRow';
-import { FieldIcon } from '../../components/setup/FieldIcon';
+import { StepperRowIcon } from '../../components/setup/StepperRowIcon';
 import { useProfile } from '../../data/hooks/records';
 import { getSetupField } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { getSettingHint } from './settingHint';
 import { useGlossary } from './useGlossary';
 
-// Below this width, an icon leaves too little room for "Compression".
-const MIN_WIDTH_WITH_ICON = 375;
-
 function SettingRow({ setupForm, fieldName, nextName }) {
   const { form, draft, limits } = setupForm;
-  const { width, fontScale } = useWindowDimensions();
   const { style } = useProfile();
   const openGlossary = useGlossary();
   const { inputProps } = useFormField({
@@ -36,9 +30,7 @@ function SettingRow({ setupForm, fieldName, nextName }) {
       hint={hint.text}
       hintColor={hint.color}
       leading={
-        width / fontScale >= MIN_WIDTH_WITH_ICON ? (
-          <FieldIcon fieldName={fieldName} setup={draft} limits={limits} />
-        ) : null
+        <StepperRowIcon fieldName={fieldName} setup={draft} limits={limits} />
       }
       onPressLabel={() => openGlossary(parameter)}
       {...setupForm.getStepperProps(fieldName)}
