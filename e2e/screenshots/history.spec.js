@@ -69,7 +69,7 @@ function buildGarageWithHistory() {
       }),
       buildEntry(21, {
         event: 'created',
-        summary: 'Factory settings',
+        summary: 'Factory setup',
         setupSource: 'factory',
         sourceName: 'Fox 36 and Float X',
         changes: diffSetups(null, setup),
@@ -85,7 +85,7 @@ test('history', async ({ phone, openBike, captureScreen }) => {
   await phone.pressControl('radio', 'Setup');
   await phone.pressText('Made active');
   await captureScreen('history-setups');
-  await phone.getText('Fox 36 and Float X').scrollIntoViewIfNeeded();
+  await phone.getText('For Fox 36 and Float X').scrollIntoViewIfNeeded();
   await captureScreen('history-long-name');
   await phone.getButton('Undo').first().click();
   await captureScreen('history-undo');

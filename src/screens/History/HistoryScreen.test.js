@@ -68,6 +68,21 @@ describe('rows', () => {
     ).toBeOnTheScreen();
   });
 
+  it.each([
+    ['copied', 'Bike park', 'Copy of Bike park'],
+    ['factory', undefined, 'From the maker’s chart'],
+    ['ai', 'Fox 36', 'Suggested by AI'],
+  ])(
+    'describes a new setup of source "%s"',
+    async (setupSource, sourceName, expectedText) => {
+      await openHistory(
+        buildEntry({ event: 'created', setupSource, sourceName }),
+      );
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
+
   it('lists the changes of an activation on a tap', async () => {
     await openHistory({ ...buildEdit('forkPsi', 80, 86), event: 'activated' });
 

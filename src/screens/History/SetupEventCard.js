@@ -4,22 +4,17 @@ import { useState } from 'react';
 
 import { isSetupEdit } from '../../domain/setupUndo';
 import { t } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
 import { sizes, useTheme } from '../../theme';
 import { ChangeList } from './ChangeList';
 import { getSetupEventIcon } from './icons';
 import { TimelineCard } from './TimelineCard';
 import { UndoButton } from './UndoButton';
 
-function describeCreation({ summary, setupSource = 'manual', sourceName }) {
-  if (setupSource === 'copied' && sourceName) {
-    return t('history.copyOf', { name: sourceName });
-  }
-  const source = t(`setup.sources.${setupSource}`);
-  const isSourceInTitle = summary.startsWith(source);
-  return isSourceInTitle && sourceName
-    ? sourceName
-    : joinDetails(source, sourceName);
+function describeCreation({ setupSource = 'manual', sourceName }) {
+  return t(`history.created.${setupSource}`, {
+    context: sourceName ? 'named' : undefined,
+    sourceName,
+  });
 }
 
 function describeEvent(entry) {

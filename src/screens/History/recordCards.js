@@ -46,6 +46,7 @@ export function RideCard({ bike, ride }) {
       tone="wet"
       title={formatRideFigures(ride, units)}
       subtitle={describeRideSource(ride)}
+      trailing={null}
       onPress={() =>
         navigation.navigate('Ride', { bikeId: bike.id, rideId: ride.id })
       }
