@@ -7,6 +7,7 @@ import { t } from '../i18n';
 import { describeRecord, describeRejection } from '../i18n/formatSync';
 import { Notice } from './Notice';
 import { useConfirm } from './overlays/DialogProvider';
+import { useToast } from './overlays/ToastProvider';
 
 /** Marks a record that the server rejected, and renders nothing for any other. */
 export function RejectedRecordNotice({
@@ -15,6 +16,7 @@ export function RejectedRecordNotice({
 }) {
   const dataStore = useDataStore();
   const confirm = useConfirm();
+  const showToast = useToast();
   const entry = useDataState(() => dataStore.getEntry(recordId));
 
   const [retryRecord] = useAction(() =>
@@ -29,8 +31,14 @@ export function RejectedRecordNotice({
       confirmLabel: t('sync.rejected.discardConfirm'),
       isDestructive: true,
     });
-    if (isConfirmed) {
+    if (!isConfirmed) {
+      return;
+    }
+    // Offline, the record would be missing until the server's version could be pulled.
+    if (await dataStore.sync()) {
       await dataStore.discardRejectedRecord(recordId);
+    } else {
+      showToast(t('common.needsConnection'), { isError: true });
     }
   });
 

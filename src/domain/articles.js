@@ -1,10 +1,11 @@
 import compact from 'lodash/compact';
 import deburr from 'lodash/deburr';
 import groupBy from 'lodash/groupBy';
+import intersection from 'lodash/intersection';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import { getSetupField, listBikeFields } from './setupFields';
+import { getSetupField, getSpringField, listBikeFields } from './setupFields';
 
 const WORDS_PER_MINUTE = 150;
 // Most parts lack these adjusters, so a null value means that there is none.
@@ -37,13 +38,14 @@ export function listRelatedFields({ relatedParams }) {
   );
 }
 
-/** Returns the article's related fields that this bike and setup have, in the article's order. */
+/** Returns the article's related fields that this bike and setup have. A coil's rate replaces a pressure. */
 export function listAdjustableFields(article, bike, setup) {
-  const bikeFields = listBikeFields(bike);
-  const isAbsent = ({ name, parameter }) =>
-    OPTIONAL_PARAMETERS.includes(parameter) && setup[name] === null;
-  return listRelatedFields(article).filter(
-    field => bikeFields.includes(field) && !isAbsent(field),
+  const relatedFields = listRelatedFields(article).map(field =>
+    field.parameter === 'psi' ? getSpringField(bike, field.position) : field,
+  );
+  return intersection(relatedFields, listBikeFields(bike)).filter(
+    ({ name, parameter }) =>
+      setup[name] !== null || !OPTIONAL_PARAMETERS.includes(parameter),
   );
 }
 

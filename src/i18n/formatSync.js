@@ -36,6 +36,8 @@ export function describeRejection({ code, message, details }) {
     field: t(`setup.fields.${fieldName}`, {
       defaultValue: capitalize(lowerCase(fieldName)),
     }),
-    requirement: violation.message,
+    requirement: violation.message
+      .replace('>=', t('sync.reasons.atLeast'))
+      .replace('<=', t('sync.reasons.atMost')),
   });
 }

@@ -4,6 +4,7 @@ import { StyleSheet, Text as NativeText } from 'react-native';
 
 import { useServices } from '../../data/AppProvider';
 import { useAction } from '../../hooks/useAction';
+import { typesetText } from '../../i18n/formatArticle';
 import { typography, useTheme } from '../../theme';
 
 const ARTICLE_SCHEME = 'article:';
@@ -36,7 +37,9 @@ function getLeafText({ type, text }) {
   if (type === 'br') {
     return '\n';
   }
-  return type === 'text' ? unescape(text).replace(/\n/g, ' ') : text;
+  return type === 'text'
+    ? typesetText(unescape(text).replace(/\n/g, ' '))
+    : text;
 }
 
 function InlineToken({ token }) {

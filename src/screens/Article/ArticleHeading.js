@@ -7,6 +7,7 @@ import { t } from '../../i18n';
 import {
   describeArticleTime,
   formatArticleTitle,
+  typesetText,
 } from '../../i18n/formatArticle';
 import { spacing } from '../../theme';
 
@@ -18,14 +19,14 @@ export function ArticleHeading({ article }) {
     <View style={styles.heading}>
       {kind === 'problem' ? (
         <Text variant="label" color="accentText">
-          {t('knowHow.lists.problem')}
+          {t('knowHow.problemQuestion')}
         </Text>
       ) : null}
       <Text role="heading" variant="title">
         {formatArticleTitle(article)}
       </Text>
       <Text color={isDefinition ? 'text' : 'textMuted'} style={styles.summary}>
-        {summary}
+        {typesetText(summary)}
       </Text>
       {kind === 'tip' || kind === 'manual' ? (
         <Badge

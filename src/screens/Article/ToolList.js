@@ -4,6 +4,7 @@ import { HeroCard } from '../../components/Card';
 import { MarkdownListItem } from '../../components/markdown/MarkdownListItem';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
+import { typesetText } from '../../i18n/formatArticle';
 import { spacing } from '../../theme';
 
 export function ToolList({ tools }) {
@@ -15,7 +16,7 @@ export function ToolList({ tools }) {
       <View role="list" style={styles.list}>
         {tools.map((tool, index) => (
           <MarkdownListItem key={index} number={null}>
-            <Text>{tool}</Text>
+            <Text variant="reading">{typesetText(tool)}</Text>
           </MarkdownListItem>
         ))}
       </View>
@@ -24,5 +25,5 @@ export function ToolList({ tools }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: spacing.hair },
+  list: { gap: spacing.tight },
 });

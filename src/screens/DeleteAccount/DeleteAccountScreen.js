@@ -34,7 +34,11 @@ function DeleteButton() {
   const showToast = useToast();
   const dependencies = useAccountDependencies();
 
-  const [confirmDeletion, isDeleting] = useAction(async () => {
+  const [runDeletion, isDeleting] = useAction(async () => {
+    await deleteAccount(dependencies);
+    showToast(t('account.deletion.done'));
+  });
+  const [confirmDeletion] = useAction(async () => {
     const isConfirmed = await confirm({
       title: t('account.deletion.confirmTitle'),
       message: t('account.deletion.confirmMessage'),
@@ -43,8 +47,7 @@ function DeleteButton() {
       isDestructive: true,
     });
     if (isConfirmed) {
-      await deleteAccount(dependencies);
-      showToast(t('account.deletion.done'));
+      await runDeletion();
     }
   });
 

@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { formatArticleTitle } from '../../i18n/formatArticle';
+import { formatArticleTitle, typesetText } from '../../i18n/formatArticle';
 import { spacing } from '../../theme';
 import { getArticleIcon } from './articleIcons';
 
@@ -25,7 +25,7 @@ export function ArticleCard({ article, excerpt, detail, hasIcon = true }) {
         <View style={styles.text}>
           <Text variant="subheading">{formatArticleTitle(article)}</Text>
           <Text variant="caption" color="textMuted">
-            {excerpt ?? article.summary}
+            {excerpt ?? typesetText(article.summary)}
           </Text>
           {detail ? (
             <Text variant="captionStrong" color="accentText">

@@ -1,15 +1,25 @@
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
+import { Text } from '../../components/Text';
 import { useArticles } from '../../data/hooks/articles';
 import { t } from '../../i18n';
 import {
   describeArticleTime,
   describeRelatedParameters,
 } from '../../i18n/formatArticle';
+import { spacing } from '../../theme';
 import { ArticleCard } from './ArticleCard';
 import { ArticlesPlaceholder } from './ArticlesPlaceholder';
+
+function ProblemQuestion() {
+  return (
+    <Text role="heading" variant="heading" style={styles.question}>
+      {t('knowHow.problemQuestion')}
+    </Text>
+  );
+}
 
 function renderArticle({ item: article }) {
   return article.kind === 'problem' ? (
@@ -34,8 +44,13 @@ export function ArticleListScreen({ route }) {
         {...scrollProps}
         data={articles}
         renderItem={renderArticle}
+        ListHeaderComponent={kind === 'problem' ? ProblemQuestion : null}
         ListEmptyComponent={ArticlesPlaceholder}
       />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  question: { padding: spacing.tight },
+});

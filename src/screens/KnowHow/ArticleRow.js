@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { ListRow } from '../../components/ListRow';
-import { formatArticleTitle } from '../../i18n/formatArticle';
+import { formatArticleTitle, typesetText } from '../../i18n/formatArticle';
 
 /** A row of a ListCard that opens an article. An empty `subtitle` shows its summary. */
 export function ArticleRow({ article, subtitle }) {
@@ -10,7 +10,7 @@ export function ArticleRow({ article, subtitle }) {
   return (
     <ListRow
       title={formatArticleTitle(article)}
-      subtitle={subtitle || article.summary}
+      subtitle={subtitle || typesetText(article.summary)}
       onPress={() => navigation.navigate('Article', { articleId: article.id })}
     />
   );

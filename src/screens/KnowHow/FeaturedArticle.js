@@ -21,20 +21,34 @@ export function FeaturedArticle({ article }) {
     >
       <HeroCard style={styles.card}>
         <Landscape />
-        {hasDrawing ? <BikeDrawing style={styles.bike} /> : null}
-        <View style={[styles.text, hasDrawing && styles.besideDrawing]}>
+        <View
+          style={[
+            styles.text,
+            hasDrawing ? styles.besideDrawing : styles.fullWidth,
+          ]}
+        >
           <Text variant="label">{t('knowHow.startHere')}</Text>
           <Text variant="heading">{article.title}</Text>
           <Text variant="caption">{describeArticleTime(article)}</Text>
         </View>
+        {hasDrawing ? <BikeDrawing style={styles.bike} /> : null}
       </HeroCard>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: 156, justifyContent: 'center', borderRadius: radii.card },
-  bike: { position: 'absolute', left: '57%', bottom: spacing.gap, width: 228 },
+  card: {
+    minHeight: 156,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 0,
+    paddingVertical: spacing.medium,
+    borderRadius: radii.card,
+  },
+  bike: { width: 208, alignSelf: 'flex-end', marginRight: -60 },
   text: { gap: 6 },
   besideDrawing: { width: 150 },
+  fullWidth: { flex: 1 },
 });

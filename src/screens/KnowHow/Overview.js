@@ -21,7 +21,7 @@ function ProblemPreview({ problems }) {
     <View>
       <View style={styles.heading}>
         <Text role="heading" variant="subheading" style={styles.title}>
-          {t('knowHow.lists.problem')}
+          {t('knowHow.problemQuestion')}
         </Text>
         <TextButton
           label={t('knowHow.seeAll')}

@@ -9,16 +9,17 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { Text } from '../../components/Text';
 import { buildExcerpt, searchArticles } from '../../domain/articleSearch';
 import { t } from '../../i18n';
+import { typesetText } from '../../i18n/formatArticle';
 import { ArticleCard } from './ArticleCard';
 
 function Excerpt({ result }) {
   return buildExcerpt(result).map(({ text, isMatch }, index) =>
     isMatch ? (
       <Text key={index} variant="captionStrong">
-        {text}
+        {typesetText(text)}
       </Text>
     ) : (
-      text
+      typesetText(text)
     ),
   );
 }

@@ -34,6 +34,7 @@ function SupportRow() {
       tone="neutral"
       title={t('account.support.title')}
       subtitle={supportEmail}
+      trailing={null}
       onPress={composeEmail}
     />
   );

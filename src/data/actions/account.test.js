@@ -1,0 +1,131 @@
+import { createFakeServices } from '../../../test/fakes/services';
+import { createInMemoryServer } from '../../../test/inMemoryServer';
+import { buildBike } from '../../../test/records';
+import { createApiClient } from '../../api/apiClient';
+import { ConnectionError } from '../../api/errors';
+import { createDataStore } from '../dataStore';
+import { createSessionStore } from '../sessionStore';
+import { deleteAccount, signOut } from './account';
+
+const EMPTY_DEVICE = { storageKeys: [], photoPaths: [], token: null };
+
+let server, services, storage, dependencies;
+
+beforeEach(async () => {
+  server = createInMemoryServer();
+  services = createFakeServices(server);
+  server.getUser().putRecord('bike', buildBike());
+  const clientOptions = {
+    baseUrl: services.config.apiUrl,
+    fetch: server.fetch,
+  };
+  const sessionStore = createSessionStore({
+    storage: services.createStorage('app'),
+    keychain: services.keychain,
+    apiClient: createApiClient(clientOptions),
+  });
+  await sessionStore.signIn(await services.identity.requestCredential());
+  const { token, userId } = sessionStore.getState().session;
+  const apiClient = createApiClient({ ...clientOptions, token });
+  storage = services.createStorage('rider');
+  const dataStore = createDataStore({ storage, apiClient });
+  await dataStore.sync();
+  const { photoFiles } = services;
+  photoFiles.paths.add(`${userId}/photo.jpg`);
+  dependencies = { apiClient, dataStore, photoFiles, sessionStore, userId };
+});
+
+async function readDevice() {
+  return {
+    storageKeys: await storage.getAllKeys(),
+    photoPaths: [...services.photoFiles.paths],
+    token: await services.keychain.readToken(),
+  };
+}
+
+/** Blocks every request until the returned function is called. */
+function blockRequests() {
+  let unblockRequests;
+  const barrier = new Promise(resolve => {
+    unblockRequests = resolve;
+  });
+  server.interceptRequest = () => barrier;
+  return unblockRequests;
+}
+
+describe('signOut', () => {
+  it('removes the records, photos and token from the phone', async () => {
+    await signOut(dependencies);
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('revokes the token', async () => {
+    await signOut(dependencies);
+    await new Promise(setImmediate);
+
+    expect(server.sessions.size).toBe(0);
+  });
+
+  it('keeps the photos of another rider', async () => {
+    services.photoFiles.paths.add('other-user/photo.jpg');
+
+    await signOut(dependencies);
+
+    expect([...services.photoFiles.paths]).toEqual(['other-user/photo.jpg']);
+  });
+
+  it('works offline', async () => {
+    server.isOffline = true;
+
+    await signOut(dependencies);
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('stores nothing from a sync that ends afterward', async () => {
+    server.getUser().putRecord('bike', buildBike());
+    const unblockRequests = blockRequests();
+    const syncRun = dependencies.dataStore.sync();
+    await new Promise(setImmediate);
+
+    await signOut(dependencies);
+    unblockRequests();
+
+    expect(await syncRun).toBe(true);
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('ends the session even when the photos cannot be deleted', async () => {
+    jest
+      .spyOn(services.photoFiles, 'deleteDirectory')
+      .mockRejectedValue(new Error('EIO'));
+
+    await expect(signOut(dependencies)).rejects.toThrow('EIO');
+
+    expect(await services.keychain.readToken()).toBeNull();
+  });
+});
+
+describe('deleteAccount', () => {
+  it('deletes the account on the server', async () => {
+    await deleteAccount(dependencies);
+
+    expect(server.users.size).toBe(0);
+  });
+
+  it('removes the records, photos and token from the phone', async () => {
+    await deleteAccount(dependencies);
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('changes nothing on the phone when offline', async () => {
+    const expectedDevice = await readDevice();
+    server.isOffline = true;
+
+    await expect(deleteAccount(dependencies)).rejects.toThrow(ConnectionError);
+
+    expect(await readDevice()).toEqual(expectedDevice);
+  });
+});
