@@ -15,17 +15,17 @@ test('photos', async ({ phone, openBike, captureScreen }) => {
   await captureScreen('photos-full');
   await phone.pressButton('Photo 2 of 5');
   await captureScreen('photo-viewer');
+  await phone.getControl('img', 'Photo 2 of 5').dblclick();
+  await captureScreen('photo-viewer-zoomed');
   await phone.pressButton('Close');
   await phone.pressButton('Remove photo 3');
   await captureScreen('photos-remove');
   await phone.pressButton('Cancel');
   await phone.pressButton('Back');
-  await phone.getText('Active setup').scrollIntoViewIfNeeded();
-  await phone.page.mouse.move(160, 400);
-  await phone.page.mouse.wheel(0, -2000);
-  await captureScreen('bike-detail-photo');
   await phone.pressButton('Back');
   await captureScreen('garage-photo');
+  await phone.pressText('Trail 1');
+  await captureScreen('bike-detail-photo');
 });
 
 test('photos that are not uploaded', async ({

@@ -78,7 +78,7 @@ export function ListingHero({ listing }) {
   return (
     <HeroCard>
       {photos.length > 0 ? (
-        <Gallery photos={photos} />
+        <Gallery key={photos.length} photos={photos} />
       ) : (
         <BikeScene bike={bike} condition={setup?.condition} height={200} />
       )}

@@ -6,6 +6,7 @@ export function PhotoPager({
   photos,
   pageWidth,
   initialIndex = 0,
+  isScrollEnabled = true,
   renderPhoto,
   onIndexChange,
 }) {
@@ -18,6 +19,7 @@ export function PhotoPager({
     <FlatList
       horizontal
       pagingEnabled
+      scrollEnabled={isScrollEnabled}
       showsHorizontalScrollIndicator={false}
       data={photos}
       initialScrollIndex={initialIndex}

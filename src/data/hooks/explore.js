@@ -15,6 +15,8 @@ import { useApiClient } from '../RiderProvider';
 const SEARCH_KEY = 'listingSearch';
 const LISTING_KEY = 'listing';
 const BLOCKS_KEY = 'blocks';
+// A result that has left the screen is dropped, so an unshared bike cannot reappear from the cache.
+const CACHE_TIME_MS = 0;
 
 /** Converts the API's Listing to `{bike, setup, photos, ownerDisplayName, isOwn}`. */
 function parseListing({ bikeId, bike, photoUrls, ...listing }, { baseUrl }) {
@@ -37,17 +39,21 @@ function mergePages({ pages }) {
   );
 }
 
-/** Repeats a failed query when the connection changes or the app returns to the foreground. */
-function useRetryOnReconnect({ isError, refetch }) {
+/** Repeats an enabled query when the connection changes or the app returns to the foreground. */
+function useRefreshTriggers({ isEnabled, refetch }) {
   const services = useServices();
   useEffect(
-    () => (isError ? subscribeToRefreshTriggers(services, refetch) : undefined),
-    [services, isError, refetch],
+    () =>
+      isEnabled ? subscribeToRefreshTriggers(services, refetch) : undefined,
+    [services, isEnabled, refetch],
   );
 }
 
-/** Returns an infinite query whose `data` is the listings for `{query, type, travel, likeBikeId}`. */
-export function useListingSearch(filters) {
+/**
+ * Returns an infinite query whose `data` is the listings for `{query, type,
+ * travel, likeBikeId}`. It refreshes each time `isEnabled` turns true.
+ */
+export function useListingSearch(filters, isEnabled) {
   const apiClient = useApiClient();
 
   async function fetchPage({ pageParam: cursor }) {
@@ -63,12 +69,14 @@ export function useListingSearch(filters) {
   const search = useInfiniteQuery({
     queryKey: [SEARCH_KEY, filters],
     queryFn: fetchPage,
+    enabled: isEnabled,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     placeholderData: keepPreviousData,
     select: mergePages,
+    gcTime: CACHE_TIME_MS,
   });
-  useRetryOnReconnect(search);
+  useRefreshTriggers(search);
   return search;
 }
 
@@ -104,9 +112,9 @@ export function useListing(bikeId) {
     queryKey: [LISTING_KEY, bikeId],
     queryFn: fetchListing,
     initialData: findSearchResult,
-    gcTime: 0,
+    gcTime: CACHE_TIME_MS,
   });
-  useRetryOnReconnect(query);
+  useRefreshTriggers(query);
   return query;
 }
 
@@ -115,8 +123,9 @@ export function useBlocks() {
   const query = useQuery({
     queryKey: [BLOCKS_KEY],
     queryFn: () => apiClient.get('/blocks'),
+    gcTime: CACHE_TIME_MS,
   });
-  useRetryOnReconnect(query);
+  useRefreshTriggers(query);
   return query;
 }
 

@@ -58,5 +58,6 @@ export function usePhotoUri({ id, bikeId }) {
     queryKey: [PHOTO_URI_KEY, id],
     queryFn: () => photoStore.loadPhotoUri({ id, bikeId }),
     staleTime: Infinity,
+    gcTime: Infinity,
   });
 }

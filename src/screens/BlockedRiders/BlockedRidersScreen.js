@@ -1,6 +1,5 @@
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import Users from 'lucide-react-native/icons/users';
-import moment from 'moment';
 
 import { Button } from '../../components/Button';
 import { EmptyState, NeedsConnection } from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import { Text } from '../../components/Text';
 import { useBlocks, useModeration } from '../../data/hooks/explore';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/formatMaintenance';
 
 function BlockRow({ block }) {
   const showToast = useToast();
@@ -32,7 +32,7 @@ function BlockRow({ block }) {
       tone="neutral"
       title={name}
       subtitle={t('explore.blockedRiders.since', {
-        date: moment(block.createdAt).format('ll'),
+        date: formatDate(block.createdAt),
       })}
       trailing={
         <Button

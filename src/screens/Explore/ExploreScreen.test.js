@@ -99,6 +99,27 @@ test('repeats a failed search on reconnect', async () => {
   await expectOwners(['Demo rider A']);
 });
 
+test('keeps the loaded bikes under a notice when the connection drops', async () => {
+  const { setOffline } = await renderExplore(LISTINGS);
+  await screen.findByText('Canyon Spectral');
+
+  await setOffline(true);
+
+  await screen.findByText('Needs connection');
+  await expectOwners(['Demo rider A', 'Demo rider B']);
+});
+
+test('refreshes when the rider returns to the tab', async () => {
+  const { server } = await renderExplore(LISTINGS);
+  await screen.findByText('Canyon Spectral');
+  await pressControl('tab', 'Garage');
+  server.users.delete('Demo rider A');
+
+  await pressControl('tab', 'Explore');
+
+  await expectOwners(['Demo rider B']);
+});
+
 test('marks the rider’s own bike', async () => {
   await renderExplore([], buildGarage({ bike: { isPublic: true } }));
 

@@ -1,3 +1,4 @@
+import { useNavigationState } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
@@ -39,7 +40,11 @@ export function ListingResults({ filters }) {
   const { colors } = useTheme();
   const scrollProps = useScrollProps();
   const listRef = useRef(null);
-  const search = useListingSearch(filters.searchParams);
+  // Unlike focus, this holds while a listing is open, so going back reloads no pages.
+  const isTabSelected = useNavigationState(
+    ({ routes, index }) => routes[index].name === 'Explore',
+  );
+  const search = useListingSearch(filters.searchParams, isTabSelected);
   const [refresh, isRefreshing] = useAction(() => search.refetch());
 
   const searchKey = JSON.stringify(filters.searchParams);

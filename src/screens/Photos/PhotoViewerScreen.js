@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Photo, UnavailablePhoto } from '../../components/photos/Photo';
@@ -8,8 +8,7 @@ import { ScreenFrame } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { t } from '../../i18n';
 import { createThemedStyles, HeroTheme, sizes } from '../../theme';
-
-const MAX_ZOOM_SCALE = 4;
+import { ZoomableView } from './ZoomableView';
 
 /** Shows the route's `photos` full screen, starting at `initialIndex`. */
 export function PhotoViewerScreen({ route }) {
@@ -18,16 +17,16 @@ export function PhotoViewerScreen({ route }) {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
+  const [isZoomed, setIsZoomed] = useState(false);
 
   const count = photos.length;
 
   function renderPhoto(photo, index) {
     return (
-      <ScrollView
-        maximumZoomScale={MAX_ZOOM_SCALE}
-        showsHorizontalScrollIndicator={false}
-        showsVerticalScrollIndicator={false}
-        contentContainerStyle={styles.page}
+      <ZoomableView
+        width={width}
+        isZoomed={isZoomed}
+        onZoomChange={setIsZoomed}
       >
         <View
           accessible
@@ -41,7 +40,7 @@ export function PhotoViewerScreen({ route }) {
             fallback={<UnavailablePhoto />}
           />
         </View>
-      </ScrollView>
+      </ZoomableView>
     );
   }
 
@@ -59,6 +58,7 @@ export function PhotoViewerScreen({ route }) {
             photos={photos}
             pageWidth={width}
             initialIndex={initialIndex}
+            isScrollEnabled={!isZoomed}
             renderPhoto={renderPhoto}
             onIndexChange={setCurrentIndex}
           />
@@ -69,6 +69,6 @@ export function PhotoViewerScreen({ route }) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  viewer: { flex: 1, backgroundColor: colors.tabBar },
+  viewer: { flex: 1, backgroundColor: colors.hero },
   page: { flex: 1 },
 }));
