@@ -52,7 +52,7 @@ export function Recommendation({ recommendation, setup, limits }) {
   );
 
   const openArticle = articleId =>
-    navigation.navigate('Article', { articleId });
+    navigation.navigate('Article', { articleId, bikeId: setup.bikeId });
 
   if (kind === 'spring') {
     return (

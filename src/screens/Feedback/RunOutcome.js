@@ -22,7 +22,10 @@ export function RunOutcome({ outcome, setup, limits }) {
     <Button
       label={t('feedback.openGuide')}
       onPress={() =>
-        navigation.replace('Article', { articleId: remedy.articleId })
+        navigation.replace('Article', {
+          articleId: remedy.articleId,
+          bikeId: setup.bikeId,
+        })
       }
     />
   ) : (
