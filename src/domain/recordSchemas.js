@@ -15,8 +15,9 @@ export function getRecordDefaults(type) {
   return DEFAULTS_BY_TYPE[type];
 }
 
+/** A type that only a newer server knows has none. */
 export function listRequiredFields(type) {
-  return recordSchemas[type].required;
+  return recordSchemas[type]?.required ?? [];
 }
 
 /** Returns what the server accepts in one field, so that forms declare no limits of their own. */
