@@ -50,6 +50,9 @@ test('connecting and matching rides', async ({
   await captureScreen('strava-ignored-rides');
   await phone.pressButton(/^2 h 5 min/);
   await captureScreen('ride-imported');
+  await phone.restartApp();
+  await phone.getButton('Match rides').waitFor();
+  await captureScreen('garage-which-bike');
 });
 
 test('connection problems', async ({ phone, request, captureScreen }) => {

@@ -4,7 +4,7 @@ import takeWhile from 'lodash/takeWhile';
 
 import { sumRides } from './rides';
 
-export const SECONDS_PER_HOUR = 3600;
+const SECONDS_PER_HOUR = 3600;
 export const METERS_PER_KM = 1000;
 const DAY_MS = 86_400_000;
 const SOON_FRACTION = 0.8;

@@ -49,6 +49,28 @@ it('opens the task whose notification launched the app', async () => {
   expect(await screen.findByText('51 / 50 h')).toBeVisible();
 });
 
+it('shows no progress until the rides have loaded', async () => {
+  const { account, services, restartApp } = await renderSignedIn(GARAGE);
+  const storage = services.createStorage(`rider-${account.id}`);
+  const { getMany } = storage;
+  let finishLoadingRides;
+  storage.getMany = async keys => {
+    if (keys.some(key => key.startsWith('record:ride:'))) {
+      await new Promise(resolve => {
+        finishLoadingRides = resolve;
+      });
+    }
+    return getMany(keys);
+  };
+
+  await restartApp();
+  await screen.findByText('Trail 1');
+  expect(screen.queryByText('Fork lower legs')).toBeNull();
+
+  finishLoadingRides();
+  expect(await screen.findByText('Due now')).toBeVisible();
+});
+
 it('asks for permission when the first task is added', async () => {
   const { services } = await renderMaintenance(
     {},

@@ -1,7 +1,7 @@
 import Bike from 'lucide-react-native/icons/bike';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
 
-import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { BikeSheet } from '../../components/maintenance/BikeSheet';
@@ -16,22 +16,20 @@ import { formatGearName } from '../../i18n/formatStrava';
 
 function GearRow({ gear, onPress }) {
   const isUnmatched = gear.unmatchedRideCount > 0;
+  const matchedTone = gear.bike ? 'success' : 'neutral';
 
   return (
     <ListRow
-      icon={Bike}
-      tone={gear.bike ? 'success' : 'neutral'}
+      icon={isUnmatched ? CircleQuestionMark : Bike}
+      tone={isUnmatched ? 'accent' : matchedTone}
       title={formatGearName(gear)}
       subtitle={joinDetails(
         t('strava.rideCount', { count: gear.rides.length }),
         gear.bike && t('strava.gears.matched', { bike: gear.bike.name }),
         gear.isIgnored && t('strava.gears.notInGarage'),
+        isUnmatched && t('strava.whichBike'),
       )}
-      trailing={
-        isUnmatched ? (
-          <Badge tone="accent" label={t('strava.whichBike')} />
-        ) : undefined
-      }
+      subtitleColor={isUnmatched ? 'accentText' : 'textMuted'}
       onPress={onPress}
     />
   );

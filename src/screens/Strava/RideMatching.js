@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import Mountain from 'lucide-react-native/icons/mountain';
 
-import { Badge } from '../../components/Badge';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { useIgnoredRides, useRidesWithoutGear } from '../../data/hooks/rides';
 import { t } from '../../i18n';
+import { joinDetails } from '../../i18n/format';
 import { GearList } from './GearList';
 
 /** Where the imported rides count. It reads local data only, so it works offline. */
@@ -22,11 +22,13 @@ export function RideMatching() {
         <ListCard>
           {unmatchedCount > 0 ? (
             <ListRow
-              icon={Mountain}
-              tone="neutral"
+              icon={CircleQuestionMark}
               title={t('strava.unmatched.title')}
-              subtitle={t('strava.rideCount', { count: unmatchedCount })}
-              trailing={<Badge tone="accent" label={t('strava.whichBike')} />}
+              subtitle={joinDetails(
+                t('strava.rideCount', { count: unmatchedCount }),
+                t('strava.whichBike'),
+              )}
+              subtitleColor="accentText"
               onPress={() => navigation.navigate('UnmatchedRides')}
             />
           ) : null}

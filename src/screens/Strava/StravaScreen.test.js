@@ -61,6 +61,15 @@ it.each([
   ['Access was removed on Strava', { state: 'revoked' }],
   ['Strava isn’t available', { state: 'unavailable' }],
   ['Private rides are missing', { ...CONNECTED, hasPartialScopes: true }],
+  ['Importing your rides…', { ...CONNECTED, importStatus: 'importing' }],
+  [
+    /^Strava is busy. Importing resumes at \d/,
+    {
+      ...CONNECTED,
+      importStatus: 'rateLimited',
+      importResumesAt: '2026-05-01T10:15:00Z',
+    },
+  ],
 ])('says "%s" for that connection', async (expectedTitle, connection) => {
   await renderStrava(connection);
 
