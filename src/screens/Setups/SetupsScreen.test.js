@@ -10,6 +10,9 @@ import {
 } from '../../../test/renderApp';
 import { buildGarageWithSetups } from '../../../test/setupRecords';
 
+// FlatList updates its state on a timer, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 const PARK_SETUP_LABEL = /^Bike park/;
 const ACTIVE_SETUP_LABEL = /Active/;
 
