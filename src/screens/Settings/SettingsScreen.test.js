@@ -20,6 +20,12 @@ async function openSettings(overrides, options) {
 const getConsentSwitch = () =>
   screen.getByRole('switch', { name: 'AI suggestions' });
 
+/** `toBeChecked` does not read the `on` prop of the Android switch. */
+function getConsentValue() {
+  const { value, on } = getConsentSwitch().props;
+  return value ?? on;
+}
+
 function setAiConsent(hasAiConsent) {
   return fireEvent(getConsentSwitch(), 'valueChange', hasAiConsent);
 }
@@ -71,7 +77,7 @@ describe('notifications', () => {
   it('asks for permission the first time', async () => {
     await openWithPermission('undetermined');
 
-    await pressButton(/^Notifications.*Get a reminder/);
+    await pressButton(/^Notifications.*Turn on/);
 
     expect(await screen.findByText('On for due maintenance')).toBeVisible();
   });
@@ -121,7 +127,7 @@ describe('sync', () => {
 
     // The app reopens at the Garage once the profile has been pulled again.
     await pressButton('Settings');
-    expect(getConsentSwitch()).not.toBeChecked();
+    expect(getConsentValue()).toBe(false);
   });
 
   it('keeps the record on Discard while offline', async () => {
@@ -132,7 +138,7 @@ describe('sync', () => {
     await pressButton('Discard change');
 
     await screen.findByText('Needs connection');
-    expect(getConsentSwitch()).toBeChecked();
+    expect(getConsentValue()).toBe(true);
   });
 });
 
