@@ -80,7 +80,7 @@ test('a guide finished offline syncs as the active setup', async ({
 
   await phone.pressButton('Next: fork sag');
   await phone.fillField('Fork sag', '40');
-  await phone.pressButton('Measure again at 99 psi');
+  await phone.pressButton('Recheck at 99 psi');
   await phone.fillField('Fork sag', '30');
   await phone.pressButton('Next: shock sag');
   await phone.fillField('Shock sag', '15');

@@ -1,6 +1,12 @@
 import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
 import { test } from '../support/screenshotFixtures';
 
+/** Return ends the edit, which keeps the text selection out of the picture. */
+async function enterNumber(phone, label, text) {
+  await phone.fillField(label, text);
+  await phone.page.keyboard.press('Enter');
+}
+
 test('the four steps and the summary', async ({
   phone,
   openBike,
@@ -11,12 +17,13 @@ test('the four steps and the summary', async ({
   await captureScreen('guide-air');
   await phone.pressButton('Next: fork sag');
   await captureScreen('guide-sag-empty');
-  await phone.fillField('Fork sag', '40');
+  await enterNumber(phone, 'Fork sag', '40');
   await captureScreen('guide-sag-deep');
-  await phone.fillField('Fork sag', '28');
+  await enterNumber(phone, 'Fork sag', '28');
   await captureScreen('guide-sag');
   await phone.pressButton('Next: shock sag');
-  await phone.fillField('Shock sag', '15');
+  await enterNumber(phone, 'Shock sag', '15');
+  await captureScreen('guide-sag-shock');
   await phone.pressButton('Next: rebound');
   await captureScreen('guide-rebound');
   await phone.getText('How to set your rebound').scrollIntoViewIfNeeded();
@@ -46,15 +53,15 @@ test('an unlisted hardtail offline', async ({
   await captureScreen('guide-air-offline');
   await phone.fillField('Fork air', '120');
   await phone.pressButton('Next: fork sag');
-  await phone.fillField('Fork sag', '35');
+  await enterNumber(phone, 'Fork sag', '35');
   await phone.getButton('Add the fork’s maximum').scrollIntoViewIfNeeded();
   await captureScreen('guide-sag-limit');
   await phone.pressButton('Add the fork’s maximum');
-  await phone.fillField('Maximum pressure', '163');
   await captureScreen('guide-maximum');
+  await phone.fillField('Maximum pressure', '163');
   await phone.pressButton('Save');
   await phone.pressButton('Move on anyway');
-  await phone.fillField('Clicks on the fork’s dial', '18');
+  await enterNumber(phone, 'Clicks on the fork’s dial', '18');
   await captureScreen('guide-rebound-counted');
 });
 
@@ -79,7 +86,7 @@ test('an AI start in bar, off the chart', async ({
   await phone.getControl('radio', /^AI/).last().scrollIntoViewIfNeeded();
   await captureScreen('guide-air-ai');
   await phone.pressButton('Next: fork sag');
-  await phone.fillField('Fork sag', '1.05');
+  await enterNumber(phone, 'Fork sag', '1.05');
   await captureScreen('guide-sag-maker-range');
 });
 
@@ -94,6 +101,6 @@ test('coil springs', async ({ phone, openBike, captureScreen }) => {
   await captureScreen('guide-coil');
   await phone.pressButton('Next: fork sag');
   await phone.pressButton('Skip fork sag');
-  await phone.fillField('Shock sag', '19');
+  await enterNumber(phone, 'Shock sag', '19');
   await captureScreen('guide-sag-coil');
 });

@@ -5,6 +5,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { useUnits } from '../../data/hooks/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { describeAdjustment } from '../../i18n/describeAdjustment';
 import { formatMeasurement } from '../../i18n/format';
@@ -45,16 +46,17 @@ function describeAirChange(assessment, units) {
       subtitle: t('balance.hints.air.correction', {
         instruction: describeAdjustment(correction, units),
       }),
-      trailing: <ValueChange change={correction} />,
+      change: correction,
     };
   }
   if (direction === 'firmer' && reachedMaxPsi !== null) {
     return {
       icon: TriangleAlert,
-      title: t('balance.hints.air.atMaximumTitle', { position }),
-      subtitle: t('balance.hints.air.atMaximum', {
+      title: t('balance.hints.air.atMaximumTitle', {
+        position,
         maximum: formatMeasurement(reachedMaxPsi, units.suspensionPressure),
       }),
+      subtitle: t('balance.hints.air.atMaximum'),
     };
   }
   return { title, subtitle: t('balance.hints.air.smallSteps') };
@@ -63,12 +65,20 @@ function describeAirChange(assessment, units) {
 /** Says how to correct an `assessment` from `assessSag` or, without `needsChange`, why it can stay. */
 export function SagHintRow({ assessment, needsChange }) {
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const describeChange = assessment.isCoil
     ? describeCoilChange
     : describeAirChange;
-  const rowProps = needsChange
+  const { change, ...rowProps } = needsChange
     ? describeChange(assessment, units)
     : describeMakerRange(assessment);
 
-  return <ListRow icon={Gauge} tone="warning" {...rowProps} />;
+  return (
+    <ListRow
+      icon={Gauge}
+      tone="warning"
+      trailing={change && !isLargeText ? <ValueChange change={change} /> : null}
+      {...rowProps}
+    />
+  );
 }

@@ -13,6 +13,7 @@ import {
   MIN_TIRE_PSI,
 } from '../../domain/tirePressure';
 import { convertChangeToDisplay } from '../../domain/units';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import {
   formatMeasurement,
@@ -27,14 +28,16 @@ import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 
-function TermRow({ psi, isSigned = true, ...rowProps }) {
+function TermRow({ icon, psi, isSigned = true, ...rowProps }) {
   const { colors } = useTheme();
   const unit = useUnits().tirePressure;
+  const isLargeText = useIsLargeText();
   const { to: amount } = convertChangeToDisplay(0, psi, unit);
   const sign = isSigned && amount > 0 ? '+' : '';
 
   return (
     <ListRow
+      icon={isLargeText ? null : icon}
       trailing={
         <View style={styles.term}>
           <Figure
@@ -76,7 +79,6 @@ export function TirePressureTerms({ bike }) {
           subtitle={t('tires.terms.weightParts', {
             rider: formatValue(profile.riderWeightKg, units.weight),
             gear: formatValue(profile.gearWeightKg, units.weight),
-            bikeType: t(`setup.bikeTypes.${bike.type}`),
             bike: formatValue(terms.bikeWeightKg, units.weight),
           })}
           psi={terms.weightPsi}
@@ -106,6 +108,7 @@ export function TirePressureTerms({ bike }) {
       </ListCard>
       <Text variant="caption" color="textMuted" style={styles.footnote}>
         {t('tires.terms.footnote', {
+          bikeType: t(`setup.bikeTypes.${bike.type}`),
           min: formatValue(MIN_TIRE_PSI, units.tirePressure),
           max: formatMeasurement(MAX_TIRE_PSI, units.tirePressure),
         })}

@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { ArticleLink } from '../../components/ArticleLink';
@@ -6,6 +7,7 @@ import { SagHintRow } from '../../components/balance/SagHintRow';
 import { useSagCheck } from '../../components/balance/useSagCheck';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/List';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { findNextAdjustment } from '../../domain/balance';
 import { t } from '../../i18n';
@@ -45,6 +47,14 @@ export function BalanceResult({ header, bike, setup, balance }) {
       <BalanceHero bike={bike} balance={balance} />
       <SagComparison assessments={balance.assessments} />
       <ListCard>
+        {balance.sagHints.length === 0 ? (
+          <ListRow
+            icon={Check}
+            tone="success"
+            title={t('balance.sagMatches')}
+            subtitle={t('balance.sagMatchesHint')}
+          />
+        ) : null}
         {balance.sagHints.map(hint => (
           <SagHintRow
             key={hint.position}

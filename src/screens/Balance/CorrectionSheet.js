@@ -17,10 +17,11 @@ export function CorrectionSheet({ bike, setup, correction, onClose }) {
 
   async function saveCorrection() {
     await updateSetup(dataStore, setup.id, values);
-    showToast(t('balance.applied', { field: t(`setup.fields.${name}`) }));
     onClose();
     if (cause === 'sag') {
       openSagCheck([position]);
+    } else {
+      showToast(t('balance.applied', { field: t(`setup.fields.${name}`) }));
     }
   }
 

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import Info from 'lucide-react-native/icons/info';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 
+import { DividedList } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { ValueChange } from '../../components/setup/ValueChange';
 import { t } from '../../i18n';
@@ -37,13 +39,20 @@ export function ReboundRow({ setup, rebound }) {
   );
 
   return position ? (
-    <ListRow
-      icon={RotateCw}
-      tone="warning"
-      title={t('balance.rebound.slow', { position })}
-      subtitle={`${clicks}. ${t('balance.rebound.curbTest', { position })}`}
-      trailing={correction ? <ValueChange change={correction} /> : null}
-    />
+    <DividedList>
+      <ListRow
+        icon={RotateCw}
+        tone="warning"
+        title={t('balance.rebound.slow', { position })}
+        subtitle={clicks}
+        trailing={correction ? <ValueChange change={correction} /> : null}
+      />
+      <ListRow
+        icon={Info}
+        title={t('balance.rebound.curbTestTitle')}
+        subtitle={t('balance.rebound.curbTest', { position })}
+      />
+    </DividedList>
   ) : (
     <ListRow
       icon={Check}

@@ -1,5 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
@@ -22,14 +23,20 @@ export function GuideLayout({
   heading,
   introduction,
   action,
+  scrollRef,
   children,
 }) {
   const { step } = pager.page;
   const stepCount = STEPS.length;
   const stepNumber = step === 'summary' ? stepCount : STEPS.indexOf(step) + 1;
 
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(heading);
+  }, [heading]);
+
   return (
     <Screen
+      ref={scrollRef}
       header={
         <>
           <ScreenHeader

@@ -1,34 +1,46 @@
+import pick from 'lodash/pick';
+import pickBy from 'lodash/pickBy';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
-import { Dial } from '../../components/drawings/Dial';
 import { StepperRow } from '../../components/form/StepperRow';
 import { DividedList } from '../../components/List';
+import { describeExcess } from '../../components/setup/describeSetting';
+import { StepperRowIcon } from '../../components/setup/StepperRowIcon';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../data/hooks/records';
-import { getFieldName, getFieldValue } from '../../domain/setupFields';
+import { CLICK_TOTAL_FIELDS } from '../../domain/guideDraft';
+import {
+  getFieldName,
+  getFieldValue,
+  getSetupField,
+} from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatMeasurement } from '../../i18n/format';
 import { spacing } from '../../theme';
 
-function DialRow({ form, fieldName, clickTotal }) {
-  const isPastEnd = clickTotal > 0 && form.draft[fieldName] > clickTotal;
+function DialRow({ form, fieldName }) {
+  const units = useUnits();
+  const { draft } = form;
+  // A click total that is blank or mistyped sets no limit.
+  const clickTotals = pickBy(
+    pick(draft, CLICK_TOTAL_FIELDS),
+    total => total > 0,
+  );
+  const limits = { ...form.limits, ...clickTotals };
+  const excess = describeExcess(getSetupField(fieldName), {
+    draft,
+    limits,
+    units,
+  });
 
   return (
     <StepperRow
       label={t(`setup.fields.${fieldName}`)}
-      hint={
-        isPastEnd
-          ? t('editor.hints.aboveMaximum', { value: clickTotal })
-          : t('guide.rebound.origin')
-      }
-      hintColor={isPastEnd ? 'warning' : 'textMuted'}
+      hint={excess ?? t('guide.rebound.origin')}
+      hintColor={excess ? 'warning' : 'textMuted'}
       leading={
-        <Dial
-          damping="rebound"
-          clicks={form.draft[fieldName]}
-          clickTotal={clickTotal > 0 ? clickTotal : null}
-        />
+        <StepperRowIcon fieldName={fieldName} setup={draft} limits={limits} />
       }
       {...form.getStepperProps(fieldName)}
     />
@@ -38,12 +50,11 @@ function DialRow({ form, fieldName, clickTotal }) {
 /** A position's rebound. Without `chartClicks` (from `findChartRebound`), the rider first counts the dial's clicks. */
 export function ReboundCard({ form, position, chartClicks }) {
   const units = useUnits();
-  const { draft, limits } = form;
   const sourceText = chartClicks
     ? t('guide.rebound.chartSource', {
         clicks: chartClicks.rebound,
         pressure: formatMeasurement(
-          getFieldValue(draft, position, 'psi'),
+          getFieldValue(form.draft, position, 'psi'),
           units.suspensionPressure,
         ),
       })
@@ -59,17 +70,9 @@ export function ReboundCard({ form, position, chartClicks }) {
             {...form.getStepperProps(getFieldName(position, 'maxRebound'))}
           />
         )}
-        <DialRow
-          form={form}
-          fieldName={getFieldName(position, 'rebound')}
-          clickTotal={getFieldValue(draft, position, 'maxRebound')}
-        />
+        <DialRow form={form} fieldName={getFieldName(position, 'rebound')} />
         {Number.isFinite(chartClicks?.hsr) ? (
-          <DialRow
-            form={form}
-            fieldName={getFieldName(position, 'hsr')}
-            clickTotal={getFieldValue(limits, position, 'maxHsr')}
-          />
+          <DialRow form={form} fieldName={getFieldName(position, 'hsr')} />
         ) : null}
       </DividedList>
       <Text variant="caption" color="textMuted">

@@ -24,13 +24,13 @@ import { ReboundCard } from './ReboundCard';
 const PARAMETERS = ['maxRebound', 'rebound', 'hsr'];
 const CURB_TEST_CLICKS = 2;
 
-function CurbTest() {
+function CurbTest({ hasShock }) {
   return (
     <>
       <SectionLabel label={t('guide.rebound.curbTest.title')} />
       <ListCard>
         <Text style={styles.instructions}>
-          {t('guide.rebound.curbTest.message')}
+          {t(`guide.rebound.curbTest.${hasShock ? 'bothEnds' : 'forkOnly'}`)}
         </Text>
         <ListRow
           icon={Check}
@@ -81,7 +81,7 @@ export function ReboundStep({ form, pager }) {
           )}
         />
       ))}
-      <CurbTest />
+      <CurbTest hasShock={positions.includes('shock')} />
       <ArticleLink
         articleId="set-your-rebound"
         label={t('guide.rebound.article')}

@@ -15,7 +15,7 @@ import { formatMeasurement, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 
 /** Takes a sag as a length or a percentage, and shows it against the target. */
-export function SagCard({ form, position, sagPercent }) {
+export function SagCard({ form, position, sagPercent, onLayout }) {
   const units = useUnits();
   const [isPercent, setIsPercent] = useState(false);
   const { bike, draft } = form;
@@ -26,7 +26,7 @@ export function SagCard({ form, position, sagPercent }) {
   const { error, ...stepperProps } = form.getStepperProps(fieldName, unit);
 
   return (
-    <Card style={styles.card}>
+    <Card style={styles.card} onLayout={onLayout}>
       <View style={styles.header}>
         <Text variant="label" color="textMuted">
           {joinDetails(
@@ -61,6 +61,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    // The link's touch target reaches over the stepper's blank top edge.
     marginBottom: -spacing.medium,
+    zIndex: 1,
   },
 });

@@ -24,7 +24,7 @@ export function SagCheck({ bike, setup, positions }) {
   async function saveSag() {
     if (form.hasEntries) {
       await updateSetup(dataStore, setup.id, form.draft);
-      showToast(t('guide.sag.saved', { name: setup.name }));
+      showToast(t('guide.sag.saved'));
     }
   }
 

@@ -3,6 +3,7 @@ import Info from 'lucide-react-native/icons/info';
 import { ArticleLink } from '../../components/ArticleLink';
 import { CoilSagDiagram } from '../../components/drawings/coilDiagrams';
 import { SagDiagram } from '../../components/drawings/SagDiagram';
+import { ShockSagDiagram } from '../../components/drawings/ShockSagDiagram';
 import { Notice } from '../../components/Notice';
 import { TextButton } from '../../components/TextButton';
 import { useBikeCharts } from '../../data/hooks/catalog';
@@ -14,8 +15,10 @@ import { GuideLayout } from './GuideLayout';
 import { listSagActions } from './sagActions';
 import { SagAdvice } from './SagAdvice';
 import { SagCard } from './SagCard';
+import { useScrollOnKeyboard } from './useScrollOnKeyboard';
 
 const ARTICLE_IDS = { air: 'set-your-sag', coil: 'set-up-a-coil' };
+const SHOCK_DIAGRAMS = { air: ShockSagDiagram, coil: CoilSagDiagram };
 
 export function SagStep({ form, pager, ...layoutProps }) {
   const { bike, draft } = form;
@@ -23,10 +26,13 @@ export function SagStep({ form, pager, ...layoutProps }) {
   const { style } = useProfile();
   const units = useUnits();
   const charts = useBikeCharts(bike);
+  const { scrollRef, onLayout } = useScrollOnKeyboard();
 
   const springType = getSpringType(bike, position);
   // A coil fork has stanchions, so it is measured like an air spring.
-  const isEyeToEye = springType === 'coil' && position === 'shock';
+  const PartDiagram =
+    position === 'fork' ? SagDiagram : SHOCK_DIAGRAMS[springType];
+  const isEyeToEye = PartDiagram === CoilSagDiagram;
   const assessment = form.getError(getFieldName(position, 'sagMm'))
     ? null
     : assessSag({ setup: draft, bike, style, charts }, position);
@@ -44,13 +50,15 @@ export function SagStep({ form, pager, ...layoutProps }) {
         isEyeToEye ? 'guide.sag.coilIntroduction' : 'guide.sag.introduction',
       )}
       action={mainAction}
+      scrollRef={scrollRef}
       {...layoutProps}
     >
-      {isEyeToEye ? <CoilSagDiagram /> : <SagDiagram />}
+      <PartDiagram />
       <SagCard
         form={form}
         position={position}
         sagPercent={assessment?.sagPercent ?? null}
+        onLayout={onLayout}
       />
       {assessment ? null : (
         <Notice

@@ -43,9 +43,23 @@ it('measures again at the corrected pressure', async () => {
   await renderForkSag();
   await fillField('Fork sag', '40');
 
-  await pressButton('Measure again at 99 psi');
+  await pressButton('Recheck at 99 psi');
 
   expect(screen.getByText('Fork · 99 psi')).toBeVisible();
+  expect(screen.getByLabelText('Fork sag')).toHaveDisplayValue('');
+});
+
+it('asks for a new measurement when a correction returns to an earlier pressure', async () => {
+  await renderForkSag();
+  await fillField('Fork sag', '23');
+  await pressButton('Recheck at 73 psi');
+  await fillField('Fork sag', '40');
+  await pressButton('Previous step');
+  await fillField('Fork air', '86');
+  await pressButton('Next: fork sag');
+
+  await pressButton('Recheck at 73 psi');
+
   expect(screen.getByLabelText('Fork sag')).toHaveDisplayValue('');
 });
 
@@ -77,7 +91,7 @@ it('proposes more than 120 psi once the rider adds a higher maximum', async () =
   await fillField('Maximum pressure', '163');
   await pressButton('Save');
 
-  expect(await screen.findByText('Measure again at 138 psi')).toBeVisible();
+  expect(await screen.findByText('Recheck at 138 psi')).toBeVisible();
 });
 
 it('advises preload and then a spring for a coil, never air', async () => {

@@ -52,16 +52,6 @@ export function SummaryStep({ form, pager }) {
         onPress: form.handleSubmit(['name'], pager.goForward),
       }}
     >
-      <ListCard>
-        <TextField
-          label={t('setup.fields.name')}
-          value={draft.name}
-          error={form.getVisibleError('name')}
-          returnKeyType="done"
-          selectTextOnFocus
-          onChangeText={name => form.setValue('name', name)}
-        />
-      </ListCard>
       <Card>
         <SetupValues bike={bike} setup={draft} />
         <Divider />
@@ -75,6 +65,16 @@ export function SummaryStep({ form, pager }) {
         </View>
       </Card>
       <CompressionReminder draft={draft} />
+      <ListCard>
+        <TextField
+          label={t('setup.fields.name')}
+          value={draft.name}
+          error={form.getVisibleError('name')}
+          returnKeyType="done"
+          selectTextOnFocus
+          onChangeText={name => form.setValue('name', name)}
+        />
+      </ListCard>
     </GuideLayout>
   );
 }

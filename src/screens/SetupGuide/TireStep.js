@@ -1,7 +1,7 @@
 import { TireDiagram } from '../../components/drawings/TireDiagram';
-import { TireIcon } from '../../components/drawings/TireIcon';
 import { StepperRow } from '../../components/form/StepperRow';
 import { ListCard } from '../../components/List';
+import { StepperRowIcon } from '../../components/setup/StepperRowIcon';
 import { TirePressureTerms } from '../../components/tires/TirePressureTerms';
 import { useProfile, useUnits } from '../../data/hooks/records';
 import { calculateTirePressures } from '../../domain/tirePressure';
@@ -30,7 +30,7 @@ export function TireStep({ form, pager }) {
             hint={t('guide.tires.calculated', {
               value: formatMeasurement(pressures[name], units.tirePressure),
             })}
-            leading={<TireIcon />}
+            leading={<StepperRowIcon fieldName={name} />}
             {...form.getStepperProps(name)}
           />
         ))}

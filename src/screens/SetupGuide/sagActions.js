@@ -5,26 +5,32 @@ import { getFieldName } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatChange } from '../../i18n/format';
 
-function buildCorrectionAction(labelKey, correction, { form, units }) {
+function describeCorrection({ isCoil, correction }, units) {
   const { to, symbol } = formatChange(correction, units);
-  return {
-    label: t(labelKey, { value: `${to} ${symbol}` }),
-    onPress: () => form.setValue(correction.field, correction.newValue),
-  };
+  return t(isCoil ? 'guide.sag.applySpring' : 'guide.sag.applyPressure', {
+    value: `${to} ${symbol}`,
+  });
 }
 
-function listCorrectionActions(assessment, fieldName, context) {
+function listCorrectionActions(assessment, fieldName, { form, units }) {
   if (!assessment || !needsCorrection(assessment)) {
     return [];
   }
   const { isCoil, correction } = assessment;
-  const labelKey = isCoil ? 'guide.sag.applySpring' : 'guide.sag.applyPressure';
+  const clearSag = () => form.setValue(fieldName, null);
+
+  function applyCorrection() {
+    form.setValue(correction.field, correction.newValue);
+    // A correction can return to a value that has an earlier reading.
+    clearSag();
+  }
+
   return compact([
-    isCoil && {
-      label: t('guide.sag.applyPreload'),
-      onPress: () => context.form.setValue(fieldName, null),
+    isCoil && { label: t('guide.sag.applyPreload'), onPress: clearSag },
+    correction && {
+      label: describeCorrection(assessment, units),
+      onPress: applyCorrection,
     },
-    correction && buildCorrectionAction(labelKey, correction, context),
   ]);
 }
 

@@ -59,7 +59,9 @@ export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
   }
 
   function setValue(fieldName, value) {
-    setEntries(current => addEntry(current, draft, fieldName, value));
+    setEntries(current =>
+      addEntry(current, buildDraft(current), fieldName, value),
+    );
     setChecked(fieldName, false);
   }
 
