@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 export const EARLIER_TIME = '2026-05-01T09:00:00.000Z';
 export const BASE_TIME = '2026-05-01T10:00:00.000Z';
-export const LATER_TIME = '2026-05-01T11:00:00.000Z';
+const LATER_TIME = '2026-05-01T11:00:00.000Z';
 
 function buildChange(type, fields) {
   return {

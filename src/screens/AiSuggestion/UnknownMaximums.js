@@ -1,4 +1,4 @@
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { getSpringType, POSITIONS } from '../../domain/setupFields';
 
 /** Asks for each air spring's unknown maximum, since a default stands in for it and can refuse a right answer. */

@@ -2,13 +2,13 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 
 import { ArticleLink } from '../../components/ArticleLink';
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { SagHintRow } from '../../components/balance/SagHintRow';
 import { useSagCheck } from '../../components/balance/useSagCheck';
 import { Button } from '../../components/Button';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { findNextAdjustment } from '../../domain/balance';
 import { t } from '../../i18n';
 import { BalanceHero } from './BalanceHero';

@@ -1,9 +1,9 @@
 import Info from 'lucide-react-native/icons/info';
 import { StyleSheet, View } from 'react-native';
 
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { CatalogPlaceholder } from '../../components/factory/CatalogPlaceholder';
 import { usePartPicker } from '../../components/factory/usePartPicker';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { Text } from '../../components/Text';
 import { useCatalogStatus } from '../../data/hooks/factorySuggestions';
 import { getSpringType, getTravelMm } from '../../domain/setupFields';

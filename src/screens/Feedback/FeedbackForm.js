@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/overlays/ToastProvider';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { TextButton } from '../../components/TextButton';
 import { saveFeedback } from '../../data/actions/feedback';
 import { useLatestChange } from '../../data/hooks/feedback';

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
 
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { SagHintRow } from '../../components/balance/SagHintRow';
 import { ListCard } from '../../components/List';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { needsCorrection } from '../../domain/sagAssessment';
 
 /** What to do about a sag outside its band. `children` are the other ways to go on. */

@@ -1,6 +1,6 @@
-import { MaxPressureNotice } from '../../components/balance/MaxPressureNotice';
 import { SpringRateDiagram } from '../../components/drawings/coilDiagrams';
 import { PumpDiagram } from '../../components/drawings/PumpDiagram';
+import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { listSpringFields } from '../../domain/guideDraft';
 import { listStartOptions } from '../../domain/guideStart';
 import { useAction } from '../../hooks/useAction';
