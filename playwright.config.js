@@ -38,6 +38,7 @@ module.exports = defineConfig({
   },
   projects: [
     { name: 'flows', testDir: 'e2e/flows' },
+    { name: 'sync', testDir: 'e2e/sync', timeout: 600_000 },
     { name: 'bench', testDir: 'bench', timeout: 600_000 },
     ...SCREENSHOT_VARIANTS.map(({ name, ...options }) => ({
       name: `screenshots-${name}`,

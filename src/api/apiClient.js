@@ -12,17 +12,26 @@ const REQUEST_TIMEOUT_MS = 15_000;
 export function createApiClient({ baseUrl, fetch, token, onUnauthorized }) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   /** @type {import('openapi-fetch').Client<import('./generated/schema').paths>} */
-  const client = createClient({ baseUrl, fetch, headers });
+  const client = createClient({ baseUrl, headers });
 
   async function sendWithTimeout(method, path, options) {
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    let wasSent = false;
     try {
       return await client.request(method, path, {
         ...options,
         signal: controller.signal,
+        fetch(request) {
+          wasSent = true;
+          return fetch(request);
+        },
       });
     } catch (error) {
+      // A request that cannot be built is a programming error.
+      if (!wasSent) {
+        throw error;
+      }
       throw new ConnectionError(`${method} ${path} failed: ${error.message}`, {
         cause: error,
       });

@@ -64,3 +64,9 @@ it.each([
     expect(isTransientError(error)).toBe(isExpectedTransient);
   },
 );
+
+it('does not report a body that cannot be serialized as no connection', async () => {
+  const request = apiClient.post('/sync', { body: { changes: [1n] } });
+
+  await expect(request).rejects.toMatchObject({ name: 'TypeError' });
+});

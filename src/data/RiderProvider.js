@@ -16,7 +16,7 @@ function createRiderStores({ services, session, sessionStore }) {
     baseUrl: services.config.apiUrl,
     fetch: services.fetch,
     token: session.token,
-    onUnauthorized: sessionStore.endSession,
+    onUnauthorized: () => sessionStore.expireToken(session.token),
   });
   return {
     apiClient,

@@ -1,10 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { buildPendingEntries } from './records/changes';
-import { INITIAL_CHECKPOINT } from './records/recordStorage';
+import { NewerFormatError } from './records/recordStorage';
 import { createRecordStore } from './records/recordStore';
-import { pullChanges } from './sync/pullChanges';
-import { pushChanges } from './sync/pushChanges';
+import { INITIAL_CHECKPOINT } from './records/storedFormat';
+import { exchangeChanges } from './sync/exchangeChanges';
+import { createSyncApi } from './sync/syncApi';
 import { createSyncScheduler } from './sync/syncScheduler';
 
 const INITIAL_STATE = {
@@ -13,7 +14,7 @@ const INITIAL_STATE = {
   /** Whether rides and history entries have loaded too. */
   isHistoryLoaded: false,
   isSyncing: false,
-  /** @type {'connection' | 'storage' | null} */
+  /** @type {'connection' | 'storage' | 'unexpected' | 'newerFormat' | null} */
   syncFailure: null,
   unsyncedEntries: [],
   /** Values that stay on this phone, such as dismissed notes. */
@@ -24,16 +25,29 @@ const INITIAL_STATE = {
 export function createDataStore({ storage, apiClient, getTimeMs = Date.now }) {
   const stateStore = createStore(() => INITIAL_STATE);
   const recordStore = createRecordStore({ storage, stateStore });
-  const scheduler = createSyncScheduler({ exchangeChanges, stateStore });
+  const scheduler = createSyncScheduler({
+    exchangeChanges: () =>
+      exchangeChanges({ syncApi, recordStore, stateStore, getTimeMs }),
+    stateStore,
+  });
+  const syncApi = createSyncApi({ apiClient, isClosed: scheduler.isStopped });
 
-  async function exchangeChanges() {
-    await pushChanges({ apiClient, recordStore });
-    await pullChanges({ apiClient, recordStore, stateStore, getTimeMs });
+  async function loadRecords() {
+    try {
+      await recordStore.load();
+    } catch (error) {
+      // A pull would overwrite the pending edits that did not load.
+      scheduler.stop();
+      if (!(error instanceof NewerFormatError)) {
+        throw error;
+      }
+      stateStore.setState({ isLoaded: true, syncFailure: 'newerFormat' });
+    }
   }
 
   /** Loads the stored records and starts the first sync. */
   async function open() {
-    await scheduler.runBetweenSyncs(recordStore.load);
+    await scheduler.runBetweenSyncs(loadRecords);
     scheduler.requestSync();
   }
 
@@ -50,14 +64,20 @@ export function createDataStore({ storage, apiClient, getTimeMs = Date.now }) {
 
   async function retryRejectedRecord(id) {
     await recordStore.writeEntries(() => {
-      const { type, record } = recordStore.getEntry(id);
-      return [{ type, record, status: 'pending' }];
+      const entry = recordStore.getEntry(id);
+      return entry?.status === 'rejected'
+        ? [{ type: entry.type, record: entry.record, status: 'pending' }]
+        : [];
     });
     scheduler.requestSync();
   }
 
   async function discardRejectedRecord(id) {
-    await scheduler.runBetweenSyncs(() => recordStore.discardEntry(id));
+    await scheduler.runBetweenSyncs(() =>
+      recordStore.discardUnsyncedEntries(
+        ({ record, status }) => record.id === id && status === 'rejected',
+      ),
+    );
     scheduler.requestSync();
   }
 

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import { throwStorageError } from './records/recordStorage';
+
 const ACCOUNT_KEY = 'account';
 
 /**
@@ -33,7 +35,9 @@ export function createSessionStore({ storage, keychain, apiClient }) {
     // With the account removed first, an interrupted sign-in cannot pair this token with another user's id.
     await storage.removeItem(ACCOUNT_KEY);
     await keychain.saveToken(token);
-    await storage.setItem(ACCOUNT_KEY, JSON.stringify({ userId, displayName }));
+    await storage
+      .setItem(ACCOUNT_KEY, JSON.stringify({ userId, displayName }))
+      .catch(throwStorageError);
     stateStore.setState({ session: { token, userId, displayName } });
   }
 
@@ -43,5 +47,12 @@ export function createSessionStore({ storage, keychain, apiClient }) {
     await Promise.all([storage.removeItem(ACCOUNT_KEY), keychain.clearToken()]);
   }
 
-  return { ...stateStore, restoreSession, signIn, endSession };
+  /** Ends the session that `token` belongs to. A late 401 leaves a newer session alone. */
+  async function expireToken(token) {
+    if (stateStore.getState().session?.token === token) {
+      await endSession();
+    }
+  }
+
+  return { ...stateStore, restoreSession, signIn, endSession, expireToken };
 }

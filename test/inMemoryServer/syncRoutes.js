@@ -25,21 +25,32 @@ function resolveChange(server, user, { type, record }) {
   ) {
     return { status: 'stale', record: storedRecord };
   }
+  if (record.bikeId && !user.getRecord(record.bikeId)) {
+    return {
+      status: 'rejected',
+      error: {
+        code: 'PARENT_MISSING',
+        message: 'The bike has not been pushed.',
+      },
+    };
+  }
   user.putRecord(type, record);
   return { status: 'applied' };
 }
 
 export const syncRoutes = {
   'GET /sync': ({ user, query }) => {
-    const since = Number(query.since ?? 0);
+    const cursor = Number(query.since ?? 0);
+    const since = cursor > user.getVersion() ? 0 : cursor;
     const rows = sortBy([...user.rows.values()], 'version').filter(
       row => row.version > since,
     );
     const pageRows = rows.slice(0, PAGE_SIZE);
+    const hasMore = rows.length > PAGE_SIZE;
     return {
       changes: pageRows.map(({ type, record }) => ({ type, record })),
-      cursor: pageRows.at(-1)?.version ?? since,
-      hasMore: rows.length > PAGE_SIZE,
+      cursor: hasMore ? pageRows.at(-1).version : user.getVersion(),
+      hasMore,
     };
   },
   'POST /sync': ({ server, user, body }) => ({

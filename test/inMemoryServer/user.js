@@ -9,6 +9,7 @@ export function createUser(login) {
     id: randomUUID(),
     login,
     rows,
+    getVersion: () => version,
     getRecord: id => rows.get(id)?.record,
     listRecords: type =>
       [...rows.values()]
@@ -17,6 +18,15 @@ export function createUser(login) {
     putRecord(type, record) {
       version += 1;
       rows.set(record.id, { type, record, version });
+    },
+    /** Returns a function that restores the current records, and adds `versionOffset` to the current version. */
+    createBackup() {
+      const backup = { rows: new Map(rows), version };
+      return versionOffset => {
+        rows.clear();
+        backup.rows.forEach((row, id) => rows.set(id, row));
+        version = backup.version + versionOffset;
+      };
     },
   };
 }

@@ -73,9 +73,13 @@ export function createRecordIndex() {
     /** Lists live records, newest first. Every type but profile, bike and ride takes a `bikeId`. */
     listRecords: (type, bikeId) =>
       listsByKey.get(getListKey(type, bikeId)) ?? EMPTY_LIST,
+    listIds: () => [...entriesById.keys()],
     listUnsyncedEntries: () => [...unsyncedEntriesById.values()],
     putEntries: entries =>
       updateEntries(entries.map(entry => ({ id: entry.record.id, entry }))),
-    removeEntry: id => updateEntries([{ id, entry: null }]),
+    removeEntries: entries =>
+      updateEntries(
+        entries.map(({ record }) => ({ id: record.id, entry: null })),
+      ),
   };
 }

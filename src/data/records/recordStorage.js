@@ -1,25 +1,29 @@
 import chunk from 'lodash/chunk';
 
-import { listRequiredFields } from '../../domain/recordSchemas';
+import {
+  CHECKPOINT_KEY,
+  FORMAT_VERSION,
+  FORMAT_VERSION_KEY,
+  getRecordKey,
+  INITIAL_CHECKPOINT,
+  isCursor,
+  isIntactEntry,
+  PREFERENCE_PREFIX,
+  PROFILE_COPY_KEY,
+  RECORD_PREFIX,
+} from './storedFormat';
 
-// The stored format is described in docs/sync.md.
-const FORMAT_VERSION = 1;
-const FORMAT_VERSION_KEY = 'formatVersion';
-const CHECKPOINT_KEY = 'checkpoint';
-const RECORD_PREFIX = 'record:';
-const PREFERENCE_PREFIX = 'preference:';
 // Older Android versions of SQLite accept at most 999 variables in a query.
-const READ_BATCH_SIZE = 500;
-
-export const INITIAL_CHECKPOINT = { cursor: 0, lastSyncedAt: null };
+export const KEY_BATCH_SIZE = 500;
 
 /** The phone refused a write, usually because its storage is full. */
 export class StorageError extends Error {
   name = 'StorageError';
 }
 
-function getRecordKey({ type, record }) {
-  return `${RECORD_PREFIX}${type}:${record.id}`;
+/** A later release of the app wrote the stored data. */
+export class NewerFormatError extends Error {
+  name = 'NewerFormatError';
 }
 
 function parseOrNull(json) {
@@ -30,23 +34,33 @@ function parseOrNull(json) {
   }
 }
 
-function isIntactEntry(key, entry) {
-  if (!entry?.record || getRecordKey(entry) !== key) {
-    return false;
-  }
-  return (
-    Boolean(entry.record.deletedAt) ||
-    listRequiredFields(entry.type).every(field => field in entry.record)
-  );
+export function throwStorageError(error) {
+  throw new StorageError(`Writing to storage failed: ${error.message}`, {
+    cause: error,
+  });
+}
+
+function listEntryPairs(entry) {
+  const pair = [getRecordKey(entry), entry];
+  return entry.type === 'profile' ? [pair, [PROFILE_COPY_KEY, entry]] : [pair];
 }
 
 /** Reads and writes one rider's data in an AsyncStorage instance. */
 export function createRecordStorage(storage) {
   let isCleared = false;
+  let storedVersion = null;
+
+  function throwIfNewerFormat() {
+    if (storedVersion > FORMAT_VERSION) {
+      throw new NewerFormatError(
+        `Stored format version ${storedVersion} is newer than ${FORMAT_VERSION}`,
+      );
+    }
+  }
 
   async function readValues(keys) {
     const pairs = [];
-    for (const batch of chunk(keys, READ_BATCH_SIZE)) {
+    for (const batch of chunk(keys, KEY_BATCH_SIZE)) {
       const jsonByKey = await storage.getMany(batch);
       pairs.push(...batch.map(key => [key, parseOrNull(jsonByKey[key])]));
     }
@@ -55,22 +69,16 @@ export function createRecordStorage(storage) {
 
   /** Writes all pairs in one transaction. */
   async function writeValues(pairs) {
+    throwIfNewerFormat();
     if (isCleared) {
       return;
     }
-    const versionedPairs = [[FORMAT_VERSION_KEY, FORMAT_VERSION], ...pairs];
-    try {
-      await storage.setMany(
-        Object.fromEntries(
-          versionedPairs.map(([key, value]) => [key, JSON.stringify(value)]),
-        ),
-      );
-    } catch (error) {
-      throw new StorageError(
-        `Writing ${pairs.length} keys failed: ${error.message}`,
-        { cause: error },
-      );
-    }
+    const jsonPairs = [[FORMAT_VERSION_KEY, FORMAT_VERSION], ...pairs].map(
+      ([key, value]) => [key, JSON.stringify(value)],
+    );
+    await storage
+      .setMany(Object.fromEntries(jsonPairs))
+      .catch(throwStorageError);
   }
 
   /** Reads everything but the records, which are listed as `{key, type}`. */
@@ -79,12 +87,17 @@ export function createRecordStorage(storage) {
     const preferenceKeys = keys.filter(key =>
       key.startsWith(PREFERENCE_PREFIX),
     );
-    const [[, checkpoint], ...preferencePairs] = await readValues([
+    const [[, version], [, checkpoint], ...preferencePairs] = await readValues([
+      FORMAT_VERSION_KEY,
       CHECKPOINT_KEY,
       ...preferenceKeys,
     ]);
+    storedVersion = version;
+    throwIfNewerFormat();
     return {
-      checkpoint: checkpoint ?? INITIAL_CHECKPOINT,
+      checkpoint: isCursor(checkpoint?.cursor)
+        ? checkpoint
+        : INITIAL_CHECKPOINT,
       preferences: Object.fromEntries(
         preferencePairs.map(([key, value]) => [
           key.slice(PREFERENCE_PREFIX.length),
@@ -110,21 +123,33 @@ export function createRecordStorage(storage) {
     return { entries, corruptKeys };
   }
 
+  /** Returns the entries of `keys` that have an intact second copy. */
+  async function readCopies(keys) {
+    const [[, copy]] = await readValues([PROFILE_COPY_KEY]);
+    return keys.some(key => isIntactEntry(key, copy)) ? [copy] : [];
+  }
+
   function writeEntries(entries, checkpoint) {
-    const pairs = entries.map(entry => [getRecordKey(entry), entry]);
+    const pairs = entries.flatMap(listEntryPairs);
     return writeValues(
       checkpoint ? [...pairs, [CHECKPOINT_KEY, checkpoint]] : pairs,
     );
   }
 
+  async function removeKeys(keys) {
+    for (const batch of chunk(keys, KEY_BATCH_SIZE)) {
+      await storage.removeMany(batch).catch(throwStorageError);
+    }
+  }
+
   return {
     readManifest,
     readEntries,
+    readCopies,
     writeEntries,
     writePreference: (name, value) =>
       writeValues([[`${PREFERENCE_PREFIX}${name}`, value]]),
-    removeEntry: entry => storage.removeMany([getRecordKey(entry)]),
-    removeKeys: keys => storage.removeMany(keys),
+    removeKeys,
     /** Removes every key and drops later writes, so that a response in flight cannot refill the storage. */
     clear() {
       isCleared = true;

@@ -1,8 +1,15 @@
 import { Mutex } from 'async-mutex';
+import chunk from 'lodash/chunk';
+import difference from 'lodash/difference';
 import partition from 'lodash/partition';
 
 import { createRecordIndex } from './recordIndex';
-import { createRecordStorage, INITIAL_CHECKPOINT } from './recordStorage';
+import {
+  createRecordStorage,
+  KEY_BATCH_SIZE,
+  StorageError,
+} from './recordStorage';
+import { getRecordKey, INITIAL_CHECKPOINT } from './storedFormat';
 
 // These grow with a rider's history, so the first render does not wait for them.
 const DEFERRED_TYPES = ['ride', 'historyEntry'];
@@ -23,19 +30,37 @@ export function createRecordStore({ storage, stateStore }) {
     });
   }
 
-  async function restartPull() {
-    await recordStorage.writeEntries([], INITIAL_CHECKPOINT);
+  /** Restarts the pull, which fetches the corrupt records again. */
+  async function repairEntries(corruptKeys) {
+    const copies = await recordStorage.readCopies(corruptKeys);
+    index.putEntries(copies);
     publishState(INITIAL_CHECKPOINT);
+    try {
+      await recordStorage.writeEntries(copies, INITIAL_CHECKPOINT);
+      await recordStorage.removeKeys(
+        difference(corruptKeys, copies.map(getRecordKey)),
+      );
+    } catch (error) {
+      // On a full disk the corrupt keys stay, so the next launch repairs them.
+      if (!(error instanceof StorageError)) {
+        throw error;
+      }
+    }
   }
 
+  /** Takes no lock and works in batches, so that an edit waits for one batch at most. */
   async function loadEntries(records) {
-    const { entries, corruptKeys } = await recordStorage.readEntries(
-      records.map(({ key }) => key),
-    );
-    index.putEntries(entries);
-    if (corruptKeys.length > 0) {
-      await restartPull();
-      await recordStorage.removeKeys(corruptKeys);
+    for (const batch of chunk(records, KEY_BATCH_SIZE)) {
+      const { entries, corruptKeys } = await recordStorage.readEntries(
+        batch.map(({ key }) => key),
+      );
+      // An entry that is already indexed was written during the read.
+      index.putEntries(
+        entries.filter(({ record }) => !index.getEntry(record.id)),
+      );
+      if (corruptKeys.length > 0) {
+        await repairEntries(corruptKeys);
+      }
     }
   }
 
@@ -62,13 +87,20 @@ export function createRecordStore({ storage, stateStore }) {
     });
   }
 
-  /** Drops the local copy of a record. The next pull brings back the server's. */
-  function discardEntry(id) {
+  /**
+   * Drops the unsynced entries that match `predicate` and resolves to their
+   * count. The next pull brings back the server's versions.
+   */
+  function discardUnsyncedEntries(predicate) {
     return writeMutex.runExclusive(async () => {
-      await restartPull();
-      await recordStorage.removeEntry(index.getEntry(id));
-      index.removeEntry(id);
-      publishState();
+      const entries = index.listUnsyncedEntries().filter(predicate);
+      if (entries.length > 0) {
+        await recordStorage.writeEntries([], INITIAL_CHECKPOINT);
+        await recordStorage.removeKeys(entries.map(getRecordKey));
+        index.removeEntries(entries);
+        publishState(INITIAL_CHECKPOINT);
+      }
+      return entries.length;
     });
   }
 
@@ -85,10 +117,11 @@ export function createRecordStore({ storage, stateStore }) {
     load,
     getEntry: index.getEntry,
     getRecord: index.getRecord,
+    listIds: index.listIds,
     listRecords: index.listRecords,
     listUnsyncedEntries: index.listUnsyncedEntries,
     writeEntries,
-    discardEntry,
+    discardUnsyncedEntries,
     setPreference,
     clear: () => writeMutex.runExclusive(recordStorage.clear),
   };

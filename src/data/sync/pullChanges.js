@@ -1,34 +1,43 @@
 import compact from 'lodash/compact';
 
 import { mergeServerRecord } from './mergeEntries';
+import { requeueSyncedEntries, wasServerRestored } from './serverRestore';
 
-/** Downloads every page after the stored cursor. A page and its cursor are stored together. */
+function mergePage(page, recordStore) {
+  return compact(
+    page.changes.map(change =>
+      mergeServerRecord(change, recordStore.getEntry(change.record.id)),
+    ),
+  );
+}
+
+/**
+ * Downloads every page after the stored cursor. A page and its cursor are stored together.
+ * @returns {Promise<{hasRequeued: boolean}>} Whether synced records need another push.
+ */
 export async function pullChanges({
-  apiClient,
+  syncApi,
   recordStore,
   stateStore,
   getTimeMs,
 }) {
   let hasMore = true;
+  let hasRequeued = false;
   while (hasMore) {
     const { cursor, lastSyncedAt } = stateStore.getState();
-    const page = await apiClient.get('/sync', {
-      params: { query: { since: cursor } },
-    });
+    const page = await syncApi.fetchPage(cursor);
     hasMore = page.hasMore;
-    await recordStore.writeEntries(
-      () =>
-        compact(
-          page.changes.map(change =>
-            mergeServerRecord(change, recordStore.getEntry(change.record.id)),
-          ),
-        ),
-      {
-        cursor: page.cursor,
-        lastSyncedAt: hasMore
-          ? lastSyncedAt
-          : new Date(getTimeMs()).toISOString(),
-      },
-    );
+    // A first pull passes the cursors of every earlier restore.
+    if (lastSyncedAt !== null && wasServerRestored(cursor, page.cursor)) {
+      await requeueSyncedEntries(recordStore);
+      hasRequeued = true;
+    }
+    await recordStore.writeEntries(() => mergePage(page, recordStore), {
+      cursor: page.cursor,
+      lastSyncedAt: hasMore
+        ? lastSyncedAt
+        : new Date(getTimeMs()).toISOString(),
+    });
   }
+  return { hasRequeued };
 }

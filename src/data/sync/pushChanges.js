@@ -4,8 +4,8 @@ import sortBy from 'lodash/sortBy';
 
 import { mergePushResult } from './mergeEntries';
 
-// 200 of the largest possible records stay under the server's body limit.
 const PUSH_BATCH_SIZE = 200;
+const REFUSED_BODY_STATUSES = [400, 413, 422];
 const PARENT_FIRST_TYPES = [
   'profile',
   'bike',
@@ -26,10 +26,8 @@ function listPendingEntries(recordStore) {
   );
 }
 
-async function pushBatch({ apiClient, recordStore }, entries) {
-  const changes = entries.map(({ type, record }) => ({ type, record }));
-  const { results } = await apiClient.post('/sync', { body: { changes } });
-  await recordStore.writeEntries(() =>
+function storeResults(recordStore, entries, results) {
+  return recordStore.writeEntries(() =>
     compact(
       entries.map((entry, index) =>
         mergePushResult(
@@ -42,16 +40,40 @@ async function pushBatch({ apiClient, recordStore }, entries) {
   );
 }
 
+/** Bisects a batch whose body the server refused, and rejects the records that it refuses alone. */
+async function isolateRefusedEntries(context, entries, { code, message }) {
+  if (entries.length === 1) {
+    const result = { status: 'rejected', error: { code, message } };
+    await storeResults(context.recordStore, entries, [result]);
+    return;
+  }
+  for (const half of chunk(entries, Math.ceil(entries.length / 2))) {
+    await pushBatch(context, half);
+  }
+}
+
+async function pushBatch(context, entries) {
+  try {
+    const results = await context.syncApi.pushEntries(entries);
+    await storeResults(context.recordStore, entries, results);
+  } catch (error) {
+    if (!REFUSED_BODY_STATUSES.includes(error.status)) {
+      throw error;
+    }
+    await isolateRefusedEntries(context, entries, error);
+  }
+}
+
 /**
  * Uploads the pending records. A pass that settles any of them is followed by
  * another, for the children that were waiting for their parent.
  */
-export async function pushChanges({ apiClient, recordStore }) {
+export async function pushChanges({ syncApi, recordStore }) {
   const entries = listPendingEntries(recordStore);
   for (const batch of chunk(entries, PUSH_BATCH_SIZE)) {
-    await pushBatch({ apiClient, recordStore }, batch);
+    await pushBatch({ syncApi, recordStore }, batch);
   }
   if (entries.some(entry => recordStore.getEntry(entry.record.id) !== entry)) {
-    await pushChanges({ apiClient, recordStore });
+    await pushChanges({ syncApi, recordStore });
   }
 }

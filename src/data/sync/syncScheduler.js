@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import random from 'lodash/random';
 
+import { isTransientError } from '../../api/errors';
 import { StorageError } from '../records/recordStorage';
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -12,6 +13,16 @@ function getRetryDelayMs(failureCount) {
     MAX_RETRY_DELAY_MS,
   );
   return random(delayMs / 2, delayMs);
+}
+
+function classifyFailure(error) {
+  if (error instanceof StorageError) {
+    return 'storage';
+  }
+  // A 401 ends the session, and the changes sync after the next sign-in.
+  return isTransientError(error) || error.status === 401
+    ? 'connection'
+    : 'unexpected';
 }
 
 /** Runs `exchangeChanges` one run at a time, and retries a failed run with backoff and jitter. */
@@ -35,11 +46,12 @@ export function createSyncScheduler({ exchangeChanges, stateStore }) {
       stateStore.setState({ isSyncing: false, syncFailure: null });
       return true;
     } catch (error) {
+      const syncFailure = classifyFailure(error);
+      if (syncFailure === 'unexpected') {
+        console.error('Sync failed', error);
+      }
       failureCount += 1;
-      stateStore.setState({
-        isSyncing: false,
-        syncFailure: error instanceof StorageError ? 'storage' : 'connection',
-      });
+      stateStore.setState({ isSyncing: false, syncFailure });
       retryTimer = setTimeout(requestSync, getRetryDelayMs(failureCount));
       return false;
     }
@@ -61,6 +73,7 @@ export function createSyncScheduler({ exchangeChanges, stateStore }) {
   return {
     requestSync,
     runBetweenSyncs: operation => runMutex.runExclusive(operation),
+    isStopped: () => isStopped,
     stop,
   };
 }

@@ -1,10 +1,11 @@
 import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
-import { NeedsConnection } from '../../components/EmptyState';
+import { EmptyState, NeedsConnection } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
+import { describeSyncError } from '../../components/SyncBanner';
 import { Text } from '../../components/Text';
 import { createProfile } from '../../data/actions/profile';
 import {
@@ -20,21 +21,42 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ProfileForm } from './ProfileForm';
 
-function FirstSync() {
+function FirstSyncFailure({ syncFailure }) {
   const dataStore = useDataStore();
-  const sessionStore = useSessionStore();
-  const hasFailed = useDataState(state => state.syncFailure !== null);
   const isSyncing = useDataState(state => state.isSyncing);
+
+  if (syncFailure === 'connection') {
+    return (
+      <NeedsConnection
+        message={t('profile.firstSyncFailed')}
+        isRetrying={isSyncing}
+        onRetry={dataStore.sync}
+      />
+    );
+  }
+  return (
+    <EmptyState {...describeSyncError(syncFailure)}>
+      {syncFailure === 'newerFormat' ? null : (
+        <Button
+          variant="secondary"
+          label={t('common.retry')}
+          isBusy={isSyncing}
+          onPress={dataStore.sync}
+        />
+      )}
+    </EmptyState>
+  );
+}
+
+function FirstSync() {
+  const sessionStore = useSessionStore();
+  const syncFailure = useDataState(state => state.syncFailure);
 
   return (
     <Screen header={<TabHeader title={t('common.tabs.garage')} />}>
-      {hasFailed ? (
+      {syncFailure ? (
         <>
-          <NeedsConnection
-            message={t('profile.firstSyncFailed')}
-            isRetrying={isSyncing}
-            onRetry={dataStore.sync}
-          />
+          <FirstSyncFailure syncFailure={syncFailure} />
           <Button
             variant="plain"
             label={t('profile.backToSignIn')}
