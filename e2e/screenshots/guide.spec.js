@@ -12,7 +12,7 @@ test('the four steps and the summary', async ({
   openBike,
   captureScreen,
 }) => {
-  await openBike(buildGarage({ setup: null }));
+  await openBike(buildGarage({ bike: { shockStrokeMm: null }, setup: null }));
   await phone.pressButton(/^Setup guide/);
   await captureScreen('guide-air');
   await phone.pressButton('Next: fork sag');
@@ -22,6 +22,8 @@ test('the four steps and the summary', async ({
   await enterNumber(phone, 'Fork sag', '28');
   await captureScreen('guide-sag');
   await phone.pressButton('Next: shock sag');
+  await captureScreen('guide-stroke');
+  await enterNumber(phone, 'Shock stroke', '55');
   await enterNumber(phone, 'Shock sag', '15');
   await captureScreen('guide-sag-shock');
   await phone.pressButton('Next: rebound');

@@ -1,37 +1,20 @@
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 
-import { updateBike } from '../../data/actions/bikes';
 import { useSetupLimits } from '../../data/hooks/catalog';
 import { useUnits } from '../../data/hooks/records';
-import { useDataStore } from '../../data/RiderProvider';
-import { getFieldConstraints } from '../../domain/recordSchemas';
 import { getFieldName } from '../../domain/setupFields';
 import { getPartLimit, getProposalRange } from '../../domain/setupLimits';
-import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatMeasurement } from '../../i18n/format';
-import { Button } from '../Button';
-import { FormNumberField } from '../form/formFields';
 import { Notice } from '../Notice';
 import { Sheet } from '../overlays/Sheet';
 import { useToast } from '../overlays/ToastProvider';
+import { BikeValueForm } from './BikeValueForm';
 
 function MaxPressureSheet({ bike, position, onClose }) {
-  const dataStore = useDataStore();
   const showToast = useToast();
   const units = useUnits();
-  const fieldName = getFieldName(position, 'maxPsi');
-  const form = useForm({ defaultValues: { [fieldName]: null } });
-
-  const [submit] = useAction(
-    form.handleSubmit(async fields => {
-      await updateBike(dataStore, bike.id, fields);
-      showToast(t('balance.maximum.saved'));
-      onClose();
-    }),
-  );
 
   return (
     <Sheet
@@ -39,19 +22,17 @@ function MaxPressureSheet({ bike, position, onClose }) {
       subtitle={t('balance.maximum.hint')}
       onClose={onClose}
     >
-      <FormNumberField
-        form={form}
-        name={fieldName}
-        label={t('balance.maximum.label')}
+      <BikeValueForm
+        bike={bike}
+        fieldName={getFieldName(position, 'maxPsi')}
         unit={units.suspensionPressure}
-        constraints={{
-          ...getFieldConstraints('bike', fieldName),
-          isRequired: true,
+        label={t('balance.maximum.label')}
+        submitLabel={t('common.save')}
+        onSaved={() => {
+          showToast(t('balance.maximum.saved'));
+          onClose();
         }}
-        placeholder={t('common.noValue')}
-        onSubmitEditing={submit}
       />
-      <Button label={t('common.save')} onPress={submit} />
     </Sheet>
   );
 }

@@ -1,15 +1,21 @@
 import Info from 'lucide-react-native/icons/info';
 
 import { ArticleLink } from '../../components/ArticleLink';
+import { Card } from '../../components/Card';
 import { CoilSagDiagram } from '../../components/drawings/coilDiagrams';
 import { SagDiagram } from '../../components/drawings/SagDiagram';
 import { ShockSagDiagram } from '../../components/drawings/ShockSagDiagram';
 import { Notice } from '../../components/Notice';
+import { StrokeForm } from '../../components/setup/StrokeForm';
 import { TextButton } from '../../components/TextButton';
 import { useBikeCharts } from '../../data/hooks/catalog';
 import { useProfile, useUnits } from '../../data/hooks/records';
 import { assessSag } from '../../domain/sagAssessment';
-import { getFieldName, getSpringType } from '../../domain/setupFields';
+import {
+  getFieldName,
+  getSpringType,
+  getTravelMm,
+} from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { GuideLayout } from './GuideLayout';
 import { listSagActions } from './sagActions';
@@ -20,7 +26,30 @@ import { useScrollOnKeyboard } from './useScrollOnKeyboard';
 const ARTICLE_IDS = { air: 'set-your-sag', coil: 'set-up-a-coil' };
 const SHOCK_DIAGRAMS = { air: ShockSagDiagram, coil: CoilSagDiagram };
 
-export function SagStep({ form, pager, ...layoutProps }) {
+function StrokeQuestion({ form, pager, ...layoutProps }) {
+  const PartDiagram = SHOCK_DIAGRAMS[getSpringType(form.bike, 'shock')];
+
+  return (
+    <GuideLayout
+      pager={pager}
+      heading={t('guide.stroke.heading')}
+      introduction={t('guide.stroke.introduction')}
+      action={{
+        label: t('guide.sag.skip', { position: 'shock' }),
+        variant: 'secondary',
+        onPress: pager.goForward,
+      }}
+      {...layoutProps}
+    >
+      <Card>
+        <StrokeForm bike={form.bike} />
+      </Card>
+      <PartDiagram />
+    </GuideLayout>
+  );
+}
+
+function SagMeasurement({ form, pager, ...layoutProps }) {
   const { bike, draft } = form;
   const { position } = pager.page;
   const { style } = useProfile();
@@ -79,5 +108,14 @@ export function SagStep({ form, pager, ...layoutProps }) {
         label={t(`guide.sag.articles.${springType}`)}
       />
     </GuideLayout>
+  );
+}
+
+export function SagStep(props) {
+  const travelMm = getTravelMm(props.form.bike, props.pager.page.position);
+  return travelMm === null ? (
+    <StrokeQuestion {...props} />
+  ) : (
+    <SagMeasurement {...props} />
   );
 }

@@ -94,6 +94,18 @@ it('proposes more than 120 psi once the rider adds a higher maximum', async () =
   expect(await screen.findByText('Recheck at 138 psi')).toBeVisible();
 });
 
+it('asks for a missing stroke, then rates the shock’s sag against it', async () => {
+  await renderForkSag({ bike: { shockStrokeMm: null } });
+  await pressButton('Skip fork sag');
+
+  await fillField('Shock stroke', '62,5');
+  await pressButton('Save stroke');
+  await screen.findByText('Measure shock sag');
+  await fillField('Shock sag', '17.5');
+
+  expect(screen.getByText('28 %')).toBeVisible();
+});
+
 it('advises preload and then a spring for a coil, never air', async () => {
   await renderForkSag(COIL_SHOCK);
   await pressButton('Skip fork sag');
