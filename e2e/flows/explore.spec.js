@@ -56,6 +56,9 @@ test(
       );
     await phone.pressButton('Check sag');
     await expect(phone.getControl('img', /^Sag is the distance/)).toBeVisible();
+
+    await secondPhone.pressButton('Stop sharing');
+    await secondPhone.getButton('Share in Explore').waitFor();
   },
 );
 

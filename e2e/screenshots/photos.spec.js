@@ -13,7 +13,9 @@ test('photos', async ({ phone, openBike, captureScreen }) => {
   await phone.getButton('Photo 5 of 5').waitFor();
   await waitForUploads(phone);
   await captureScreen('photos-full');
-  await phone.pressButton('Photo 2 of 5');
+  await phone.pressButton('Photo 1 of 5');
+  await phone.pressButton('Next photo');
+  await phone.getControl('heading', '2 of 5').waitFor();
   await captureScreen('photo-viewer');
   await phone.getControl('img', 'Photo 2 of 5').dblclick();
   await captureScreen('photo-viewer-zoomed');

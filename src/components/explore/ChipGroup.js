@@ -4,7 +4,7 @@ import { spacing } from '../../theme';
 import { Chip } from '../Chip';
 import { Text } from '../Text';
 
-/** Picks one of `options`, each `{value, label}`, from chips that wrap. `isGrid` gives them equal widths. */
+/** Picks one of `options`, each `{value, label}`, from chips that wrap. `isGrid` lays them out in four columns. */
 export function ChipGroup({ label, options, value, isGrid = false, onChange }) {
   return (
     <View style={styles.group}>
@@ -29,6 +29,6 @@ export function ChipGroup({ label, options, value, isGrid = false, onChange }) {
 
 const styles = StyleSheet.create({
   group: { gap: spacing.small, marginBottom: spacing.small },
-  cell: { flexGrow: 1, minWidth: '22%' },
+  cell: { flexGrow: 1, flexBasis: '22%' },
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.small },
 });

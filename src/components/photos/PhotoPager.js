@@ -3,6 +3,7 @@ import { FlatList, View } from 'react-native';
 
 /** Pages sideways through `photos`. Each page is `pageWidth` wide and holds `renderPhoto(photo, index)`. */
 export function PhotoPager({
+  ref,
   photos,
   pageWidth,
   initialIndex = 0,
@@ -17,6 +18,7 @@ export function PhotoPager({
 
   return (
     <FlatList
+      ref={ref}
       horizontal
       pagingEnabled
       scrollEnabled={isScrollEnabled}

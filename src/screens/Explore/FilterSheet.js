@@ -7,6 +7,7 @@ import { Sheet } from '../../components/overlays/Sheet';
 import { TextButton } from '../../components/TextButton';
 import { useRecords, useUnits } from '../../data/hooks/records';
 import { getFieldConstraints } from '../../domain/recordSchemas';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatValue } from '../../i18n/format';
 
@@ -47,6 +48,7 @@ function listRankingOptions(bikes) {
 export function FilterSheet({ filters, onClose }) {
   const bikes = useRecords('bike');
   const lengthUnit = useUnits().length;
+  const isLargeText = useIsLargeText();
 
   function handleRankingChange(rankingBikeId) {
     filters.update({ rankingBikeId, isRankedByBike: rankingBikeId !== null });
@@ -70,7 +72,7 @@ export function FilterSheet({ filters, onClose }) {
         onChange={type => filters.update({ type })}
       />
       <ChipGroup
-        isGrid
+        isGrid={!isLargeText}
         label={t('explore.filters.travel', { unit: lengthUnit.symbol })}
         options={listTravelOptions(lengthUnit)}
         value={filters.travelMm}

@@ -100,8 +100,8 @@ const useStyles = createThemedStyles(colors => ({
   },
   uploadBadge: {
     position: 'absolute',
-    top: 2 * CARD_PADDING,
-    left: 2 * CARD_PADDING,
+    top: spacing.gap,
+    left: spacing.gap,
     pointerEvents: 'none',
   },
   actions: {

@@ -75,7 +75,7 @@ test('adds the other photos when one is unreadable', async () => {
 test('saves the chosen cover on the bike', async () => {
   const { account, photos } = await renderPhotos(3);
 
-  await pressButton('Make cover: photo 3');
+  await pressButton('Set cover: photo 3');
 
   await waitFor(() =>
     expect(account.listRecords('bike')[0].coverPhotoId).toBe(photos[2].id),

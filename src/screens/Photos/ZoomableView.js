@@ -70,10 +70,7 @@ export function ZoomableView({ width, isZoomed, onZoomChange, children }) {
   }));
 
   return (
-    <GestureDetector
-      gesture={gesture}
-      touchAction={isZoomed ? 'none' : 'pan-x'}
-    >
+    <GestureDetector gesture={gesture}>
       <View style={styles.viewport}>
         <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
           {children}
