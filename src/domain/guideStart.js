@@ -1,7 +1,6 @@
 import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
 
-import { getSuggestedValues } from './factorySetup';
 import {
   calculateFactorySuggestion,
   getChartWeightKg,
@@ -10,6 +9,7 @@ import {
   readClicks,
 } from './factorySuggestion';
 import { getSpringType, getTravelMm, listPositions } from './setupFields';
+import { getSuggestedValues } from './suggestedSetup';
 
 function getFactorySource({ bike, profile, charts, limits }, position) {
   const chart = charts[position];

@@ -1,8 +1,8 @@
 import isEqual from 'lodash/isEqual';
 import mapValues from 'lodash/mapValues';
 
-import { getSuggestedValues } from './factorySetup';
 import { getFieldValue, POSITIONS } from './setupFields';
+import { getSuggestedValues } from './suggestedSetup';
 
 /** Reduces `{fork, shock}` suggestions to the values offered, so that a new weight inside a band is no change. */
 export function summarizeSuggestions(suggestions, limits) {

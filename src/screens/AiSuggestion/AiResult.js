@@ -10,11 +10,12 @@ import { createActiveSetup } from '../../data/actions/setups';
 import { useActiveDrySetup, useProfile } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import {
-  buildFactorySetupValues,
+  buildSuggestedSetupValues,
   compareWithSuggestion,
-} from '../../domain/factorySetup';
+} from '../../domain/suggestedSetup';
 import { calculateTirePressures } from '../../domain/tirePressure';
 import { useAction } from '../../hooks/useAction';
+import { usePressureConfirmation } from '../../hooks/usePressureConfirmation';
 import { t } from '../../i18n';
 import { AiLayout } from './AiLayout';
 import { ComparisonCard } from './ComparisonCard';
@@ -25,6 +26,7 @@ export function AiResult({ bike, values }) {
   const navigation = useNavigation();
   const dataStore = useDataStore();
   const showToast = useToast();
+  const confirmPressures = usePressureConfirmation(bike);
   const profile = useProfile();
   const baseSetup = useActiveDrySetup(bike);
   const [skippedFields, setSkippedFields] = useState([]);
@@ -34,16 +36,20 @@ export function AiResult({ bike, values }) {
   const checkedFields = difference(changedFields, skippedFields);
 
   const [applySuggestion] = useAction(async () => {
+    const setupValues = buildSuggestedSetupValues({
+      baseSetup,
+      suggestedValues: values,
+      skippedFields,
+      tirePressures: calculateTirePressures(profile, bike),
+    });
+    if (!(await confirmPressures(setupValues))) {
+      return;
+    }
     await createActiveSetup(dataStore, {
       bikeId: bike.id,
       name: t('ai.result.setupName'),
       source: 'ai',
-      values: buildFactorySetupValues({
-        baseSetup,
-        suggestedValues: values,
-        skippedFields,
-        tirePressures: calculateTirePressures(profile, bike),
-      }),
+      values: setupValues,
     });
     showToast(t('ai.result.saved'));
     navigation.popTo('BikeDetail', { bikeId: bike.id });

@@ -6,13 +6,13 @@ import { useState } from 'react';
 import { useBikeCharts, useSetupLimits } from '../../data/hooks/catalog';
 import { useFactorySuggestions } from '../../data/hooks/factorySuggestions';
 import { useActiveDrySetup, useProfile } from '../../data/hooks/records';
+import { getFieldValue, getSetupField } from '../../domain/setupFields';
 import {
-  buildFactorySetupValues,
+  buildSuggestedSetupValues,
   compareWithSuggestion,
   getSuggestedValues,
   listLinkedFields,
-} from '../../domain/factorySetup';
-import { getFieldValue, getSetupField } from '../../domain/setupFields';
+} from '../../domain/suggestedSetup';
 import { calculateTirePressures } from '../../domain/tirePressure';
 
 /**
@@ -51,7 +51,7 @@ export function useFactorySetup(bike) {
     offers,
     toggleField,
     hasSuggestion: Object.values(suggestions).some(Boolean),
-    values: buildFactorySetupValues({
+    values: buildSuggestedSetupValues({
       baseSetup,
       suggestedValues: {
         ...offers.fork.suggestedValues,

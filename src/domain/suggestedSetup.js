@@ -93,7 +93,7 @@ export function listLinkedFields(changes, fieldName) {
  * `skippedFields` over `baseSetup`, which may be null, and `tirePressures`
  * where it has none.
  */
-export function buildFactorySetupValues({
+export function buildSuggestedSetupValues({
   baseSetup,
   suggestedValues,
   skippedFields,

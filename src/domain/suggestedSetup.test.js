@@ -1,13 +1,13 @@
 import { loadFactoryChart } from '../../test/catalog';
 import { buildBike, buildSetup } from '../../test/records';
+import { calculateFactorySuggestion } from './factorySuggestion';
+import { getSetupLimits } from './setupLimits';
 import {
-  buildFactorySetupValues,
+  buildSuggestedSetupValues,
   compareWithSuggestion,
   getSuggestedValues,
   listLinkedFields,
-} from './factorySetup';
-import { calculateFactorySuggestion } from './factorySuggestion';
-import { getSetupLimits } from './setupLimits';
+} from './suggestedSetup';
 
 const CLOSED_LSC = { forkCompressionOrigin: 'closed', forkLsc: 10 };
 
@@ -88,9 +88,9 @@ it.each([
   expect(listLinkedFields(changes, 'forkLsc')).toEqual(expected);
 });
 
-describe('buildFactorySetupValues', () => {
+describe('buildSuggestedSetupValues', () => {
   function buildValues(baseSetup, suggestedValues, skippedFields = []) {
-    return buildFactorySetupValues({
+    return buildSuggestedSetupValues({
       baseSetup,
       suggestedValues,
       skippedFields,
