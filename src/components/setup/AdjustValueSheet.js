@@ -10,6 +10,7 @@ import { Button } from '../Button';
 import { Sheet } from '../overlays/Sheet';
 import { useToast } from '../overlays/ToastProvider';
 import { TextButton } from '../TextButton';
+import { StrokeForm } from './StrokeForm';
 import { useSetupForm } from './useSetupForm';
 import { ValueAdjuster } from './ValueAdjuster';
 
@@ -32,6 +33,19 @@ export function AdjustValueSheet({ bike, setup, fieldName, onClose }) {
       onClose();
     }),
   );
+
+  if (fieldName === 'shockSagMm' && bike.shockStrokeMm === null) {
+    return (
+      <Sheet
+        key={sheetKey}
+        title={t('guide.stroke.heading')}
+        subtitle={t('guide.stroke.introduction')}
+        onClose={handleDismiss}
+      >
+        <StrokeForm bike={bike} />
+      </Sheet>
+    );
+  }
 
   return (
     <Sheet
