@@ -318,6 +318,11 @@ components:
         rearTireWidthIn: *tireWidth
         tubeless: { type: boolean, default: true }
         stravaGearId: { type: [string, 'null'], maxLength: 40, default: null }
+        otherStravaGearIds:
+          description: Further gears that count for the bike, such as a second wheelset.
+          type: array
+          maxItems: 200
+          items: { type: string, maxLength: 40 }
         activeSetupId:
           { $ref: '#/components/schemas/NullableId', default: null }
         coverPhotoId: { $ref: '#/components/schemas/NullableId', default: null }

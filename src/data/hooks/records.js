@@ -4,9 +4,14 @@ import { useStore } from 'zustand';
 import { getUnits } from '../../domain/units';
 import { useDataStore } from '../RiderProvider';
 
-/** Selects from the data store's state, such as `isHistoryLoaded` or `syncFailure`. */
+/** Selects from the data store's state, such as `isSyncing` or `syncFailure`. */
 export function useDataState(selector) {
   return useStore(useDataStore(), selector);
+}
+
+/** Rides and history entries load after the first render. */
+export function useIsHistoryLoaded() {
+  return useDataState(state => state.isHistoryLoaded);
 }
 
 /** Returns the live record, or null when it is unknown or deleted. */
