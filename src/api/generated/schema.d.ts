@@ -606,6 +606,8 @@ export interface components {
             tubeless: boolean;
             /** @default null */
             stravaGearId: string | null;
+            /** @description Further gears that count for the bike, such as a second wheelset. */
+            otherStravaGearIds?: string[];
             /** @default null */
             activeSetupId: components["schemas"]["NullableId"];
             /** @default null */
