@@ -23,6 +23,14 @@ export function useScrollProps() {
   };
 }
 
+export function ScreenFooter({ style, children }) {
+  const styles = useStyles();
+  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
+  return (
+    <View style={[styles.footer, { paddingBottom }, style]}>{children}</View>
+  );
+}
+
 /**
  * The frame of a screen that brings its own list or scroll view. `footer`
  * holds the main action, pinned above the home indicator and the keyboard.
@@ -35,7 +43,6 @@ export function ScreenFrame({
 }) {
   const { isDark } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
 
   return (
@@ -47,16 +54,7 @@ export function ScreenFrame({
       ) : null}
       {header}
       <View style={styles.body}>{children}</View>
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            { paddingBottom: Math.max(insets.bottom, spacing.gutter) },
-          ]}
-        >
-          {footer}
-        </View>
-      ) : null}
+      {footer ? <ScreenFooter>{footer}</ScreenFooter> : null}
     </KeyboardAvoidingView>
   );
 }

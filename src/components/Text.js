@@ -1,7 +1,8 @@
+import mapValues from 'lodash/mapValues';
 import { memo } from 'react';
-import { Text as NativeText } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 
-import { typography, useTheme } from '../theme';
+import { createThemedStyles, typography } from '../theme';
 
 const LARGE_FONT_SIZE = 24;
 
@@ -13,14 +14,24 @@ export const Text = memo(function Text({
   style,
   ...textProps
 }) {
-  const { colors } = useTheme();
-  const variantStyle = typography[variant];
+  const colorStyles = useColorStyles();
+  const variantStyle = variantStyles[variant];
 
   return (
     <NativeText
       maxFontSizeMultiplier={variantStyle.fontSize >= LARGE_FONT_SIZE ? 1.4 : 2}
-      style={[variantStyle, { color: colors[color], textAlign: align }, style]}
+      style={[
+        variantStyle,
+        colorStyles[color],
+        align && { textAlign: align },
+        style,
+      ]}
       {...textProps}
     />
   );
 });
+
+const variantStyles = StyleSheet.create(typography);
+const useColorStyles = createThemedStyles(colors =>
+  mapValues(colors, color => ({ color })),
+);
