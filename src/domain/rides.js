@@ -1,20 +1,23 @@
+import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
 import sumBy from 'lodash/sumBy';
-import uniq from 'lodash/uniq';
 
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
+function listGearIds(bike) {
+  return compact([bike.stravaGearId, ...(bike.otherStravaGearIds ?? [])]);
+}
+
 function findLinkedBike(gearId, bikes) {
-  return gearId ? bikes.find(bike => bike.stravaGearId === gearId) : undefined;
+  return bikes.find(bike => listGearIds(bike).includes(gearId)) ?? null;
 }
 
 /** Returns the bike that the rider chose for a ride, else the bike with its Strava gear, else null. */
 export function findRideBike(ride, bikes) {
   return (
     bikes.find(bike => bike.id === ride.bikeId) ??
-    findLinkedBike(ride.stravaGearId, bikes) ??
-    null
+    findLinkedBike(ride.stravaGearId, bikes)
   );
 }
 
@@ -25,7 +28,13 @@ export function isBikeRide(ride, bikeId, bikes) {
 
 /** Lists the rides that count for a bike, in their given order. */
 export function listBikeRides(bikeId, rides, bikes) {
-  return rides.filter(ride => isBikeRide(ride, bikeId, bikes));
+  const gearIds = bikes.filter(bike => bike.id === bikeId).flatMap(listGearIds);
+  // `isBikeRide` searches all bikes, so it gets only the rides that name this bike or its gear.
+  return rides
+    .filter(
+      ride => ride.bikeId === bikeId || gearIds.includes(ride.stravaGearId),
+    )
+    .filter(ride => isBikeRide(ride, bikeId, bikes));
 }
 
 export function sumRides(rides) {
@@ -63,11 +72,6 @@ export function listRidesWithoutGear(rides, bikes) {
   );
 }
 
-function findCommonBike(rides, bikes) {
-  const rideBikes = uniq(rides.map(ride => findRideBike(ride, bikes)));
-  return rideBikes.length === 1 ? rideBikes[0] : null;
-}
-
 /**
  * Lists the Strava gears of `rides` as `{id, name, rides, bike, isIgnored, unmatchedRideCount}`.
  * Unmatched rides wait for the rider to choose a bike.
@@ -81,7 +85,7 @@ export function listGears(rides, bikes, ignoredGearIds) {
     id,
     name: gearRides.find(ride => ride.stravaGearName)?.stravaGearName ?? null,
     rides: gearRides,
-    bike: findLinkedBike(id, bikes) ?? findCommonBike(gearRides, bikes),
+    bike: findLinkedBike(id, bikes),
     isIgnored: ignoredGearIds.includes(id),
     unmatchedRideCount: ignoredGearIds.includes(id)
       ? 0
