@@ -30,5 +30,6 @@ module.exports = {
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/mockNativeModules.js',
     ],
+    setupFilesAfterEnv: ['<rootDir>/test/mountedApp.js'],
   })),
 };

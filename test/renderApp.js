@@ -1,3 +1,4 @@
+import { timeoutManager } from '@tanstack/react-query';
 import {
   act,
   configure,
@@ -9,24 +10,38 @@ import {
 import { App } from '../src/App';
 import { createFakeServices } from './fakes/services';
 import { createInMemoryServer } from './inMemoryServer';
+import { expectLabeledControls, setMountedApp } from './mountedApp';
 import { listChanges } from './records';
 
 // The default of one second is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+// A query that is in flight at unmount starts its garbage collection timer
+// after the cache is cleared, which would keep Jest running for minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
+
+async function mountApp(services) {
+  setMountedApp(await render(<App services={services} />));
+}
 
 /** Launches the app signed out, as on a fresh install. */
 export async function renderApp({
   server = createInMemoryServer(),
   services = createFakeServices(server),
 } = {}) {
-  await render(<App services={services} />);
+  await mountApp(services);
 
   return {
     server,
     services,
     async restartApp() {
       await screen.unmount();
-      await render(<App services={services} />);
+      await mountApp(services);
     },
     async setOffline(isOffline) {
       server.isOffline = isOffline;
@@ -35,9 +50,11 @@ export async function renderApp({
   };
 }
 
-/** Waits for a control and presses it. */
+/** Waits for a control and presses it. Every control on screen must have a label. */
 export async function pressControl(role, name) {
-  await userEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  expectLabeledControls();
+  await userEvent.press(control);
 }
 
 export function pressButton(name) {

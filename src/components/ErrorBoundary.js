@@ -1,16 +1,18 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component } from 'react';
-import { View } from 'react-native';
+import { StatusBar, View } from 'react-native';
 
 import { t } from '../i18n';
-import { createThemedStyles, spacing } from '../theme';
+import { createThemedStyles, spacing, useTheme } from '../theme';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
 function CrashNotice({ onRetry }) {
+  const { isDark } = useTheme();
   const styles = useStyles();
   return (
     <View style={styles.page}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <EmptyState
         icon={TriangleAlert}
         title={t('common.crash.title')}

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { useImperativeHandle, useRef } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -8,6 +9,11 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing, useTheme } from '../theme';
+import { useRevealFocusedInput } from './form/useRevealFocusedInput';
+
+function useFooterPadding() {
+  return Math.max(useSafeAreaInsets().bottom, spacing.gutter);
+}
 
 /** Returns the padding and keyboard props of a screen's ScrollView, FlatList or SectionList. */
 export function useScrollProps() {
@@ -25,7 +31,7 @@ export function useScrollProps() {
 
 export function ScreenFooter({ style, children }) {
   const styles = useStyles();
-  const paddingBottom = Math.max(useSafeAreaInsets().bottom, spacing.gutter);
+  const paddingBottom = useFooterPadding();
   return (
     <View style={[styles.footer, { paddingBottom }, style]}>{children}</View>
   );
@@ -44,9 +50,15 @@ export function ScreenFrame({
   const { isDark } = useTheme();
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const footerPadding = useFooterPadding();
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home indicator, so the footer's room for it can go under too.
+      keyboardVerticalOffset={footer ? spacing.gap - footerPadding : 0}
+      style={styles.screen}
+    >
       {isFocused ? (
         <StatusBar
           barStyle={isDark || hasDarkHeader ? 'light-content' : 'dark-content'}
@@ -60,12 +72,20 @@ export function ScreenFrame({
 }
 
 /** A ScreenFrame whose children scroll, with the page gutter and a gap between them. */
-export function Screen({ header, footer, children, ...scrollViewProps }) {
+export function Screen({ ref, header, footer, children, ...scrollViewProps }) {
+  const scrollRef = useRef(null);
   const scrollProps = useScrollProps();
+  const revealProps = useRevealFocusedInput(scrollRef);
+  useImperativeHandle(ref, () => scrollRef.current);
 
   return (
     <ScreenFrame header={header} footer={footer}>
-      <ScrollView {...scrollProps} {...scrollViewProps}>
+      <ScrollView
+        ref={scrollRef}
+        {...scrollProps}
+        {...revealProps}
+        {...scrollViewProps}
+      >
         {children}
       </ScrollView>
     </ScreenFrame>

@@ -12,7 +12,8 @@ export function SwitchRow({ title, value, onChange, ...rowProps }) {
       trailing={
         <Switch
           accessible
-          aria-label={title}
+          // Switch does not convert `aria-label` for the native view.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onChange}
           thumbColor={colors.onAccent}

@@ -1,5 +1,11 @@
-import { createContext, use, useCallback, useState } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
+import {
+  createContext,
+  startTransition,
+  use,
+  useCallback,
+  useState,
+} from 'react';
+import { Keyboard, Modal, ScrollView, View } from 'react-native';
 
 import { t } from '../../i18n';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
@@ -52,13 +58,14 @@ function Dialog({
 
 export function DialogProvider({ children }) {
   const [request, setRequest] = useState(null);
-  const confirm = useCallback(
-    options => new Promise(resolve => setRequest({ options, resolve })),
-    [],
-  );
+  const confirm = useCallback(options => {
+    Keyboard.dismiss();
+    return new Promise(resolve => setRequest({ options, resolve }));
+  }, []);
 
   function handleAnswer(isConfirmed) {
-    setRequest(null);
+    // A question that follows at once then reuses the Modal: iOS cannot present one while it dismisses another.
+    startTransition(() => setRequest(null));
     request.resolve(isConfirmed);
   }
 

@@ -3,8 +3,9 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../data/AppProvider';
@@ -43,12 +44,20 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-/**
- * A bottom sheet that is open while it is mounted. `onClose` runs when the
- * rider drags it down, taps the backdrop or presses Android back, and must
- * unmount it. The content renders outside the screen's navigation context.
- */
-export function Sheet({ title, subtitle, accessory, onClose, children }) {
+// VoiceOver ignores only the siblings of a modal view, and this one is the navigator's sibling.
+function Container({ children }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.container]}
+    >
+      {children}
+    </View>
+  );
+}
+
+function PresentedSheet({ title, subtitle, accessory, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { backButton, SheetTextInput } = useServices();
@@ -57,6 +66,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }) {
 
   useEffect(() => {
     isMountedRef.current = true;
+    Keyboard.dismiss();
     modalRef.current.present();
     const unsubscribe = backButton.subscribe(() => modalRef.current.dismiss());
     return () => {
@@ -80,6 +90,7 @@ export function Sheet({ title, subtitle, accessory, onClose, children }) {
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + spacing.small}
       keyboardBlurBehavior="restore"
+      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
@@ -114,7 +125,18 @@ export function Sheet({ title, subtitle, accessory, onClose, children }) {
   );
 }
 
+/**
+ * A bottom sheet that is open while it is mounted. `onClose` runs when the
+ * rider drags it down, taps the backdrop or presses Android back, and must
+ * unmount it. The content renders outside the screen's navigation context.
+ */
+export function Sheet(props) {
+  // Sheets draw above the navigator, where one would cover a screen that a notification opens.
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
 const useStyles = createThemedStyles(colors => ({
+  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

@@ -1,7 +1,12 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { createContext, use, useCallback, useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import {
+  AccessibilityInfo,
+  KeyboardAvoidingView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import {
@@ -39,7 +44,7 @@ function Toast({ message, isError, action, onHide }) {
       role="status"
       style={[
         styles.toast,
-        { bottom: insets.bottom + BOTTOM_OFFSET },
+        { marginBottom: insets.bottom + BOTTOM_OFFSET },
         !action && styles.inert,
       ]}
     >
@@ -58,6 +63,7 @@ function Toast({ message, isError, action, onHide }) {
 }
 
 export function ToastProvider({ children }) {
+  const styles = useStyles();
   const [toast, setToast] = useState(null);
   const showToast = useCallback(
     (message, options) => setToast({ message, ...options }),
@@ -78,9 +84,15 @@ export function ToastProvider({ children }) {
   return (
     <ToastContext value={showToast}>
       {children}
-      <HeroTheme>
-        {toast ? <Toast {...toast} onHide={() => setToast(null)} /> : null}
-      </HeroTheme>
+      {/* It stays mounted, since it misses a keyboard that opened before it. */}
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[StyleSheet.absoluteFill, styles.layer]}
+      >
+        <HeroTheme>
+          {toast ? <Toast {...toast} onHide={() => setToast(null)} /> : null}
+        </HeroTheme>
+      </KeyboardAvoidingView>
     </ToastContext>
   );
 }
@@ -91,10 +103,9 @@ export function useToast() {
 }
 
 const useStyles = createThemedStyles(colors => ({
+  layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
   toast: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
+    marginHorizontal: spacing.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,
