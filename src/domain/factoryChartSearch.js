@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import difference from 'lodash/difference';
 import groupBy from 'lodash/groupBy';
 import intersection from 'lodash/intersection';
 import isEqual from 'lodash/isEqual';
@@ -7,7 +8,14 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { getTravelDistance, getYearDistance } from './chartCoverage';
-import { buildVocabulary, parsePartQuery, splitWords } from './partQuery';
+import {
+  buildVocabulary,
+  DISTINGUISHING_WORDS,
+  parsePartQuery,
+  splitWords,
+} from './partQuery';
+
+const DIAMETER_PATTERN = /^(3\d|40)$/;
 
 const indexesByCatalog = new WeakMap();
 
@@ -63,34 +71,53 @@ function getIndex(factoryCharts) {
   return indexesByCatalog.get(factoryCharts);
 }
 
+function isDiameter(word) {
+  return DIAMETER_PATTERN.test(word);
+}
+
+/**
+ * Whether a wholly named model stays the same model beside unknown words. A
+ * number or a family's name may not: "Era 36", "Fox 32 TC 40", "Float DPX2".
+ */
+function isUnambiguous(model, words, { getWords, familyNames }) {
+  return isDiameter(model.model)
+    ? difference(getWords(model.brand), words).length === 0 &&
+        words.find(isDiameter) === model.model
+    : !familyNames.has(model.name);
+}
+
+/** Lists the numbers that give a stanchion diameter: the 35 of "SID 35", but not of "35 Gold" or "Zeron 35". */
+function listDiameterWords(words, nameWords) {
+  const nameIndex = words.findIndex(word => nameWords.includes(word));
+  return nameIndex === -1 || nameWords.some(isDiameter)
+    ? []
+    : words.slice(nameIndex).filter(isDiameter);
+}
+
 /**
  * Compares a parsed query with a model. Returns null when the query may mean
  * another model, else `{model, rank}`. A rank's fields are in order of priority.
  */
-function matchModel(
-  model,
-  { words, requiredWords },
-  { getWords, familyNames },
-) {
-  const isNamed = name => getWords(name).every(word => words.includes(word));
-  const wholeName = model.model.split('/').find(isNamed);
+function matchModel(model, { words, requiredWords }, index) {
+  const nameWords = index.getWords(model.model);
+  const isWhollyNamed = model.model
+    .split('/')
+    .some(name => difference(index.getWords(name), words).length === 0);
   const unknownWords = requiredWords.filter(
     word => !model.words.some(modelWord => modelWord.startsWith(word)),
   );
-  // An unknown word can turn a number or a family into another model: "Era 36", "Float DPX2".
-  const isDistinctive = /^\d+$/.test(model.model)
-    ? isNamed(model.brand)
-    : !familyNames.has(model.name);
-  const allowsUnknownWords =
-    wholeName && isDistinctive && !unknownWords.includes('coil');
+  const conflictingWords =
+    isWhollyNamed && isUnambiguous(model, words, index)
+      ? intersection(unknownWords, DISTINGUISHING_WORDS)
+      : difference(unknownWords, listDiameterWords(words, nameWords));
 
-  if (unknownWords.length > 0 && !allowsUnknownWords) {
+  if (conflictingWords.length > 0) {
     return null;
   }
   const rank = {
     unknownWordCount: unknownWords.length,
-    isPartialName: !wholeName,
-    nameWordCount: intersection(getWords(model.model), words).length,
+    isPartialName: !isWhollyNamed,
+    nameWordCount: intersection(nameWords, words).length,
   };
   return { model, rank };
 }

@@ -30,6 +30,13 @@ describe('searchFactoryCharts', () => {
     ['RockShox Zed', 'RockShox ZEB'],
     ['LyrikUltimate', 'RockShox Lyrik'],
     ['SID Ultimate 3P', 'RockShox SID'],
+    ['SID 35', 'RockShox SID'],
+    ['SID Select+ 3P Remote 29" 120mm 44 Offset', 'RockShox SID'],
+    ['Marzocchi Z1 36mm', 'Marzocchi Bomber Z1'],
+    ['Fox 32 TC 40', 'Fox 32'],
+    ['Fox 34 Step-Cast Grip SL', 'Fox 34'],
+    ['Fox Float DPS 7.5”x2.0”', 'Fox FLOAT DPS'],
+    ['Fox Racing Shox Float Rhythm 210/55', 'Fox FLOAT'],
     ['lyirk', 'RockShox Lyrik'],
     ['RS Pike Select+ 27.5', 'RockShox Pike'],
     ['pyke', 'RockShox Pike'],
@@ -64,7 +71,14 @@ describe('searchFactoryCharts', () => {
     'Fox Float DPX 2',
     'Factory 160',
     'Öhlins RXF34',
-    'RockShox Psylo',
+    'RockShox Psylo Gold RC 35mm',
+    'RockShox 30 Gold RL',
+    'RockShox Pike DJ',
+    'Suntour Zeron 35',
+    'Formula 35',
+    'Formula Nero R',
+    'Fox 36 Van RC2',
+    'Super Deluxe Ultimate 450lb',
     'RockShox Rudy',
     'Suntour Axon',
     'Formula Selva C',
@@ -100,6 +114,12 @@ describe('searchFactoryCharts', () => {
     expect(
       findBestChartId({ query: 'lyrik 2027 150', year: 2023, travelMm: 160 }),
     ).toBe('rockshox-lyrik-e1-linear-xl-2027-150');
+  });
+
+  it.each(['lyrik MY27', 'lyrik ’27'])('reads the year in "%s"', query => {
+    expect(findBestChartId({ query, year: 2023, travelMm: 160 })).toBe(
+      'rockshox-lyrik-e1-linear-xl-2027-160',
+    );
   });
 
   it('ranks a named damper first', () => {

@@ -6,13 +6,16 @@ import SearchableMap from 'minisearch/SearchableMap';
 
 const SEPARATOR_PATTERN = /[\s!-/:-@[-`{-~‘’“”″–—·™®]+/;
 const SIZE_PATTERNS = [
-  /\b(\d{3}|\d[.,]\d+|15|20) ?(mm)? ?[x×] ?\d+([.,]\d+)?/g, // 210x55, 15x110
+  /\b(\d{3}|\d[.,]\d+|15|20) ?(mm|in|qr|["”″])? ?[x×] ?\d+([.,]\d+)?/g, // 210x55, 8.5" x 2.5"
+  /\b\d{3}\/\d\d([.,]\d)?(?!\d)/g, // 210/55
+  /\b\d\d ?(mm)? (offset|rake)/g, // 37 mm offset
   /\b(26|29|650b)(er|in)?\b/g, // 29er
   /\b\d{1,2}[.,]\d{1,2}(?!\d)/g, // 27.5
   /\b(4[1-9]|[5-7]\d) ?mm/g, // 44 mm, but not the 36 of a model's name
   /\b\d[ -]?pos\w*/g, // 2-position
 ];
 const YEAR_PATTERN = /^20\d\d$/;
+const SHORT_YEAR_PATTERN = /(?:['‘’]|\bmy ?)([12]\d)\b/g; // '23, MY23
 const MIN_LENGTH_MM = 80;
 const MAX_LENGTH_MM = 250;
 const MAX_JOINED_WORDS = 4;
@@ -24,12 +27,17 @@ const TRIM_WORDS = splitWords(`
   factory performance elite series kashima ultimate select plus base pro expert
   comp world cup flight attendant live valve neo charger race day motion control
   buttercups debonair evol lv rc rc2 rc3 rct rct3 rl rlc rt rt3 remote lockout
-  boost offset tapered trunnion 2p 3p air fork shock front rear suspension
-  travel stroke mm in inch my with
+  rhythm boost offset tapered trunnion metric 2p 3p adj black racing shox air
+  fork shock front rear suspension travel stroke bike mm in inch my with
 `);
 
-// Real models that are one letter from another (DPS, Judy, Aion), and so are not typos.
-const NEAR_MODEL_NAMES = ['dpx', 'rudy', 'axon'];
+/**
+ * Words that make a part another model or a coil, however much of the name
+ * matches. They are never corrected as typos (Rudy is not Judy) or ignored.
+ */
+export const DISTINGUISHING_WORDS = splitWords(`
+  awl axon dj dpx nero psylo rudy sektor coil van lb lbs
+`);
 
 const ALIASES = {
   rs: 'rockshox',
@@ -43,6 +51,8 @@ export function splitWords(text) {
     deburr(text)
       .toLowerCase()
       .replace(/([a-z])\.(?=\d)/g, '$1')
+      // The damper's "SL" must not complete the model name "34 SL".
+      .replace(/\bgrip sl\b/g, 'gripsl')
       .replace(/\d{2,}/g, ' $& ')
       .split(SEPARATOR_PATTERN),
   );
@@ -54,7 +64,11 @@ export function buildVocabulary(names) {
   Object.entries(ALIASES).forEach(([alias, word]) =>
     vocabulary.set(alias, [word]),
   );
-  for (const name of new Set([...TRIM_WORDS, ...NEAR_MODEL_NAMES, ...names])) {
+  for (const name of new Set([
+    ...TRIM_WORDS,
+    ...DISTINGUISHING_WORDS,
+    ...names,
+  ])) {
     const words = splitWords(name);
     vocabulary.set(words.join(''), words);
     words.forEach(word => vocabulary.set(word, [word]));
@@ -153,7 +167,7 @@ export function parsePartQuery(query, vocabulary) {
   const tokens = splitWords(
     SIZE_PATTERNS.reduce(
       (text, pattern) => text.replace(pattern, ' '),
-      query.toLowerCase(),
+      query.toLowerCase().replace(SHORT_YEAR_PATTERN, ' 20$1'),
     ),
   );
   const terms = readTerms(
