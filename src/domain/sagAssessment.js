@@ -32,7 +32,9 @@ function getMakerBand(chart) {
     : null;
 }
 
-function getStatus(sagPercent, band, makerBand) {
+/** Like `getSagStatus`, but 'inMakerRange' outside `band` and inside the range of `chart`, which may be null. */
+export function rateSag(sagPercent, band, chart) {
+  const makerBand = getMakerBand(chart);
   const status = getSagStatus(sagPercent, band);
   const isInMakerRange =
     makerBand !== null && getSagStatus(sagPercent, makerBand) === 'inRange';
@@ -77,7 +79,6 @@ export function assessSag({ setup, bike, style, charts = {} }, position) {
     return null;
   }
   const band = getSagBand(style, position);
-  const makerBand = getMakerBand(charts[position]);
   const ratio = sagPercent / getBandMidpoint(band);
 
   return {
@@ -85,8 +86,8 @@ export function assessSag({ setup, bike, style, charts = {} }, position) {
     isCoil: getSpringType(bike, position) === 'coil',
     sagPercent,
     band,
-    makerBand,
-    status: getStatus(sagPercent, band, makerBand),
+    makerBand: getMakerBand(charts[position]),
+    status: rateSag(sagPercent, band, charts[position]),
     direction: ratio > 1 ? 'firmer' : 'softer',
     ...calculateCorrection(
       getSpringField(bike, position),

@@ -2,8 +2,10 @@ import upperFirst from 'lodash/upperFirst';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
+import { useBikeCharts } from '../../data/hooks/catalog';
 import { useProfile, useUnits } from '../../data/hooks/records';
-import { getSagBand, getSagStatus } from '../../domain/sag';
+import { getSagBand } from '../../domain/sag';
+import { rateSag } from '../../domain/sagAssessment';
 import { getTravelMm } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
@@ -14,6 +16,9 @@ import { Text } from '../Text';
 import { SagGauge } from './SagGauge';
 
 function StatusBadge({ status }) {
+  if (status === 'inMakerRange') {
+    return <Badge tone="accent" label={t('guide.sag.inMakerRange')} />;
+  }
   const isInRange = status === 'inRange';
   return (
     <Badge
@@ -28,6 +33,7 @@ function StatusBadge({ status }) {
 export function SagReading({ bike, position, sagPercent }) {
   const { style } = useProfile();
   const units = useUnits();
+  const chart = useBikeCharts(bike)[position];
   const band = getSagBand(style, position);
   const travelMm = getTravelMm(bike, position);
   const lengthRange = [
@@ -47,7 +53,7 @@ export function SagReading({ bike, position, sagPercent }) {
           })}
         />
         {sagPercent === null ? null : (
-          <StatusBadge status={getSagStatus(sagPercent, band)} />
+          <StatusBadge status={rateSag(sagPercent, band, chart)} />
         )}
       </View>
       <SagGauge sagPercent={sagPercent} band={band} />

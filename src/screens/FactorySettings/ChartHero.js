@@ -120,7 +120,8 @@ export function ChartHero({ bike, offer }) {
   const travelMm = getTravelMm(bike, position);
   const details = joinDetails(
     formatChartYears(chart),
-    travelMm && formatMeasurement(travelMm, units.length),
+    // Parts are sold in mm, whatever the rider's length unit.
+    travelMm && formatMeasurement(travelMm, UNITS.mm),
   );
   const notes = suggestion ? listNotes(offer, units) : [];
 

@@ -8,10 +8,11 @@ import { ListRow } from '../../components/ListRow';
 import { ChangeChecklist } from '../../components/setup/ChangeChecklist';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../data/hooks/records';
-import { getSetupField } from '../../domain/setupFields';
+import { getFieldName, getSetupField } from '../../domain/setupFields';
 import { isOriginChange } from '../../domain/suggestedSetup';
 import { t } from '../../i18n';
 import { describeClickOrigins, formatMeasurement } from '../../i18n/format';
+import { getPartNoun } from '../../i18n/formatChart';
 import { spacing } from '../../theme';
 
 // Riders expect these of any chart, so their absence is stated.
@@ -42,7 +43,9 @@ function describeOriginChange({ chart, changes, clearedFields }) {
   ]).join(' ');
 }
 
-function listFootnotes({ suggestion, suggestedValues, matchingFields }, units) {
+function listFootnotes(offer, units) {
+  const { position, suggestion, suggestedValues, changes, matchingFields } =
+    offer;
   const matchingValues = matchingFields.map(fieldName => {
     const { parameter, quantity } = getSetupField(fieldName);
     const count = suggestedValues[fieldName];
@@ -57,8 +60,13 @@ function listFootnotes({ suggestion, suggestedValues, matchingFields }, units) {
   const hasClicks = Object.keys(suggestedValues).some(
     fieldName => getSetupField(fieldName).damping,
   );
+  const offersSpacers = changes.some(
+    ({ field }) => field === getFieldName(position, 'tokens'),
+  );
 
   return compact([
+    offersSpacers &&
+      t('factory.comparison.stockSpacers', { part: getPartNoun(position) }),
     describeList('matching', matchingValues),
     describeList('unpublished', unpublishedNames),
     hasClicks && describeClickOrigins(suggestedValues),

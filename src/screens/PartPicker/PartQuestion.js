@@ -2,6 +2,7 @@ import compact from 'lodash/compact';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { StyleSheet, View } from 'react-native';
 
+import { LocationHint } from '../../components/factory/LocationHint';
 import { usePartPicker } from '../../components/factory/usePartPicker';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
@@ -12,7 +13,6 @@ import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import { getPartNoun } from '../../i18n/formatChart';
 import { spacing } from '../../theme';
-import { LocationHint } from './LocationHint';
 import { QuestionOptions } from './QuestionOptions';
 
 function describeContext({ position, year }, question, answers) {

@@ -5,6 +5,7 @@ import { Card } from '../../components/Card';
 import { CoilSagDiagram } from '../../components/drawings/coilDiagrams';
 import { SagDiagram } from '../../components/drawings/SagDiagram';
 import { ShockSagDiagram } from '../../components/drawings/ShockSagDiagram';
+import { LocationHint } from '../../components/factory/LocationHint';
 import { Notice } from '../../components/Notice';
 import { StrokeForm } from '../../components/setup/StrokeForm';
 import { TextButton } from '../../components/TextButton';
@@ -27,8 +28,6 @@ const ARTICLE_IDS = { air: 'set-your-sag', coil: 'set-up-a-coil' };
 const SHOCK_DIAGRAMS = { air: ShockSagDiagram, coil: CoilSagDiagram };
 
 function StrokeQuestion({ form, pager, ...layoutProps }) {
-  const PartDiagram = SHOCK_DIAGRAMS[getSpringType(form.bike, 'shock')];
-
   return (
     <GuideLayout
       pager={pager}
@@ -41,10 +40,10 @@ function StrokeQuestion({ form, pager, ...layoutProps }) {
       }}
       {...layoutProps}
     >
+      <LocationHint position="shock" questionName="travelMm" />
       <Card>
         <StrokeForm bike={form.bike} />
       </Card>
-      <PartDiagram />
     </GuideLayout>
   );
 }
@@ -59,9 +58,9 @@ function SagMeasurement({ form, pager, ...layoutProps }) {
 
   const springType = getSpringType(bike, position);
   // A coil fork has stanchions, so it is measured like an air spring.
-  const PartDiagram =
+  const MeasurementDiagram =
     position === 'fork' ? SagDiagram : SHOCK_DIAGRAMS[springType];
-  const isEyeToEye = PartDiagram === CoilSagDiagram;
+  const isEyeToEye = MeasurementDiagram === CoilSagDiagram;
   const assessment = form.getError(getFieldName(position, 'sagMm'))
     ? null
     : assessSag({ setup: draft, bike, style, charts }, position);
@@ -82,7 +81,7 @@ function SagMeasurement({ form, pager, ...layoutProps }) {
       scrollRef={scrollRef}
       {...layoutProps}
     >
-      <PartDiagram />
+      <MeasurementDiagram />
       <SagCard
         form={form}
         position={position}

@@ -83,6 +83,14 @@ it('names both bands and asks for no correction inside the maker’s', async () 
   expect(screen.getByRole('button', { name: 'Next: shock sag' })).toBeVisible();
 });
 
+it('does not warn about a sag inside the maker’s band', async () => {
+  await renderForkSag({ profile: { style: 'enduro' } });
+
+  await fillField('Fork sag', '26');
+
+  expect(screen.getByText('Maker’s range')).toBeVisible();
+});
+
 it('proposes more than 120 psi once the rider adds a higher maximum', async () => {
   await renderForkSag({ bike: { forkChartId: null }, setup: { forkPsi: 120 } });
   await fillField('Fork sag', '40');

@@ -16,7 +16,7 @@ function listCorrectionActions(assessment, fieldName, { form, units }) {
   if (!assessment || !needsCorrection(assessment)) {
     return [];
   }
-  const { isCoil, correction } = assessment;
+  const { isCoil, direction, correction } = assessment;
   const clearSag = () => form.setValue(fieldName, null);
 
   function applyCorrection() {
@@ -26,7 +26,10 @@ function listCorrectionActions(assessment, fieldName, { form, units }) {
   }
 
   return compact([
-    isCoil && { label: t('guide.sag.applyPreload'), onPress: clearSag },
+    isCoil && {
+      label: t(`guide.sag.applyPreload.${direction}`),
+      onPress: clearSag,
+    },
     correction && {
       label: describeCorrection(assessment, units),
       onPress: applyCorrection,

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { HeroCard } from '../../components/Card';
-import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { PartDiagram } from './PartDiagram';
+import { HeroCard } from '../Card';
+import { PartDiagram } from '../drawings/PartDiagram';
+import { Text } from '../Text';
 
 /** Shows and says where on the part a question's answer is printed. */
 export function LocationHint({ position, questionName }) {
