@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFactoryChart } from '../../data/hooks/catalog';
@@ -18,6 +19,9 @@ import { MissingValue } from './MissingValue';
 import { SagGauge } from './SagGauge';
 
 function describeSpring({ value, change, unit, units }) {
+  if (value === null) {
+    return { figure: null };
+  }
   if (!change || change.oldValue === null) {
     return { figure: formatValue(value, unit), suffix: unit.symbol };
   }
@@ -28,16 +32,82 @@ function describeSpring({ value, change, unit, units }) {
   };
 }
 
+// A preview disables both cells but rarely changes their content, so that is memoized.
+const SpringContent = memo(function SpringContent({
+  label,
+  figure,
+  suffix,
+  color,
+  canAdd,
+}) {
+  return (
+    <>
+      <Text variant="label" color="textMuted" numberOfLines={1}>
+        {label}
+      </Text>
+      <View style={styles.springValue}>
+        {figure ? (
+          <Figure
+            variant="numeric"
+            value={figure}
+            suffix={suffix}
+            color={color}
+          />
+        ) : (
+          <MissingValue variant="heading" canAdd={canAdd} />
+        )}
+      </View>
+    </>
+  );
+});
+
+const SagContent = memo(function SagContent({
+  position,
+  sagPercent,
+  sagText,
+  canAdd,
+}) {
+  const band = getSagBand(useProfile().style, position);
+
+  return (
+    <>
+      <View style={styles.sagRow}>
+        <Text variant="caption" color="textMuted">
+          {t('setup.parameters.sagMm')}
+        </Text>
+        {sagText ? (
+          <Text variant="captionStrong">{sagText}</Text>
+        ) : (
+          <MissingValue variant="captionStrong" canAdd={canAdd} />
+        )}
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="right"
+          style={styles.band}
+        >
+          {`${band.min}–${band.max}`}
+        </Text>
+      </View>
+      <SagGauge sagPercent={sagPercent} band={band} />
+    </>
+  );
+});
+
+/** Leaves out the brand, which would push the model out of the column, unless the model starts with a number. */
+function getShortModelName({ brand, model }) {
+  return /^\d/.test(model) ? `${brand} ${model}` : model;
+}
+
 function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   const chart = useFactoryChart(getFieldValue(bike, position, 'chartId'));
-  const { name, quantity } = getSpringField(bike, position);
   const units = useUnits();
+  const { name, quantity } = getSpringField(bike, position);
   const partName = chart
-    ? `${chart.brand} ${chart.model}`
+    ? getShortModelName(chart)
     : getFieldValue(bike, position, 'model');
-  const value = setup[name];
   const { figure, suffix } = describeSpring({
-    value,
+    value: setup[name],
     change,
     unit: units[quantity],
     units,
@@ -46,34 +116,24 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   return (
     <FieldCell
       fieldName={name}
-      valueText={value === null ? null : `${figure} ${suffix}`}
+      valueText={figure && `${figure} ${suffix}`}
       onPressField={onPressField}
     >
-      <Text variant="label" color="textMuted" numberOfLines={1}>
-        {joinDetails(t(`setup.positions.${position}`), partName)}
-      </Text>
-      <View style={styles.springValue}>
-        {value === null ? (
-          <MissingValue variant="heading" canAdd={Boolean(onPressField)} />
-        ) : (
-          <Figure
-            variant="numeric"
-            value={figure}
-            suffix={suffix}
-            color={change ? TONES[tone].foreground : 'text'}
-          />
-        )}
-      </View>
+      <SpringContent
+        label={joinDetails(t(`setup.positions.${position}`), partName)}
+        figure={figure}
+        suffix={suffix}
+        color={change ? TONES[tone].foreground : 'text'}
+        canAdd={!figure && Boolean(onPressField)}
+      />
     </FieldCell>
   );
 }
 
 function SagCell({ bike, setup, position, onPressField }) {
-  const band = getSagBand(useProfile().style, position);
   const sagPercent = calculateSagPercent(setup, bike, position);
   const sagText =
     sagPercent === null ? null : t('setup.percent', { value: sagPercent });
-  const bandText = `${band.min}–${band.max}`;
 
   return (
     <FieldCell
@@ -82,28 +142,12 @@ function SagCell({ bike, setup, position, onPressField }) {
       onPressField={onPressField}
       style={styles.sagCell}
     >
-      <View style={styles.sagRow}>
-        <Text variant="caption" color="textMuted">
-          {t('setup.parameters.sagMm')}
-        </Text>
-        {sagText ? (
-          <Text variant="captionStrong">{sagText}</Text>
-        ) : (
-          <MissingValue
-            variant="captionStrong"
-            canAdd={Boolean(onPressField)}
-          />
-        )}
-        <Text
-          variant="caption"
-          color="textMuted"
-          align="right"
-          style={styles.band}
-        >
-          {bandText}
-        </Text>
-      </View>
-      <SagGauge sagPercent={sagPercent} band={band} />
+      <SagContent
+        position={position}
+        sagPercent={sagPercent}
+        sagText={sagText}
+        canAdd={!sagText && Boolean(onPressField)}
+      />
     </FieldCell>
   );
 }
