@@ -5,7 +5,6 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Wrench from 'lucide-react-native/icons/wrench';
 
 import { useUnits } from '../../data/hooks/records';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { describeAdjustment } from '../../i18n/describeAdjustment';
 import { formatMeasurement } from '../../i18n/format';
@@ -65,7 +64,6 @@ function describeAirChange(assessment, units) {
 /** Says how to correct an `assessment` from `assessSag` or, without `needsChange`, why it can stay. */
 export function SagHintRow({ assessment, needsChange }) {
   const units = useUnits();
-  const isLargeText = useIsLargeText();
   const describeChange = assessment.isCoil
     ? describeCoilChange
     : describeAirChange;
@@ -77,7 +75,7 @@ export function SagHintRow({ assessment, needsChange }) {
     <ListRow
       icon={Gauge}
       tone="warning"
-      trailing={change && !isLargeText ? <ValueChange change={change} /> : null}
+      trailing={change ? <ValueChange change={change} /> : null}
       {...rowProps}
     />
   );

@@ -22,6 +22,7 @@ function TableRow({ cells, isHeader = false }) {
           variant={getVariant(columnIndex)}
           color={isHeader ? 'textMuted' : 'text'}
           align={cell.align ?? undefined}
+          maxFontSizeMultiplier={1.4}
           style={styles.cell}
         >
           <InlineTokens tokens={cell.tokens} />

@@ -49,5 +49,5 @@ export function ValueChange({ change }) {
 
 const styles = StyleSheet.create({
   change: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
-  wrapping: { maxWidth: '42%', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wrapping: { maxWidth: '100%', flexWrap: 'wrap', justifyContent: 'flex-end' },
 });

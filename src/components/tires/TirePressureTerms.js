@@ -13,7 +13,6 @@ import {
   MIN_TIRE_PSI,
 } from '../../domain/tirePressure';
 import { convertChangeToDisplay } from '../../domain/units';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import {
   formatMeasurement,
@@ -28,16 +27,14 @@ import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
 import { Text } from '../Text';
 
-function TermRow({ icon, psi, isSigned = true, ...rowProps }) {
+function TermRow({ psi, isSigned = true, ...rowProps }) {
   const { colors } = useTheme();
   const unit = useUnits().tirePressure;
-  const isLargeText = useIsLargeText();
   const { to: amount } = convertChangeToDisplay(0, psi, unit);
   const sign = isSigned && amount > 0 ? '+' : '';
 
   return (
     <ListRow
-      icon={isLargeText ? null : icon}
       trailing={
         <View style={styles.term}>
           <Figure

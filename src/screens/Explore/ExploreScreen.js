@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { ScreenFrame } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
@@ -13,14 +12,9 @@ export function ExploreScreen() {
   const filters = useExploreFilters();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   return (
     <ScreenFrame header={<TabHeader title={t('common.tabs.explore')} />}>
-      <FilterBar filters={filters} onOpenSheet={openSheet} />
+      <FilterBar filters={filters} onOpenSheet={() => setIsSheetOpen(true)} />
       <ListingResults filters={filters} />
       {isSheetOpen ? (
         <FilterSheet filters={filters} onClose={() => setIsSheetOpen(false)} />

@@ -11,6 +11,7 @@ import { KeyFigures } from '../../components/setup/KeyFigures';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useUnits } from '../../data/hooks/records';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/format';
 import {
@@ -38,6 +39,7 @@ function ListingPicture({ listing: { bike, setup, photos, isOwn } }) {
 export const ListingCard = memo(function ListingCard({ listing }) {
   const navigation = useNavigation();
   const units = useUnits();
+  const isInline = !useIsLargeText();
   const { bike, setup } = listing;
 
   return (
@@ -48,15 +50,15 @@ export const ListingCard = memo(function ListingCard({ listing }) {
         <ListingPicture listing={listing} />
         <View style={styles.content}>
           <View>
-            <View style={styles.titleRow}>
-              <Text variant="subheading" style={styles.title}>
+            <View style={isInline && styles.titleRow}>
+              <Text variant="subheading" style={isInline && styles.title}>
                 {getListingTitle(listing)}
               </Text>
               <Text
                 variant="caption"
                 color="textMuted"
                 numberOfLines={1}
-                style={styles.owner}
+                style={isInline && styles.owner}
               >
                 {getOwnerName(listing)}
               </Text>

@@ -13,6 +13,7 @@ import {
 } from '../../domain/factorySuggestion';
 import { getFieldValue, getTravelMm } from '../../domain/setupFields';
 import { UNITS } from '../../domain/units';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { formatChartYears, formatMeasuredRange } from '../../i18n/formatChart';
@@ -115,6 +116,7 @@ function OffChartMessage({ chart, weightKg }) {
 export function ChartHero({ bike, offer }) {
   const { chart, suggestion, position } = offer;
   const units = useUnits();
+  const isLargeText = useIsLargeText();
   const weightKg = getChartWeightKg(chart, useProfile());
 
   const travelMm = getTravelMm(bike, position);
@@ -128,7 +130,7 @@ export function ChartHero({ bike, offer }) {
   return (
     <HeroCard>
       <View style={styles.header}>
-        <View style={styles.title}>
+        <View style={isLargeText ? styles.fullWidth : styles.title}>
           <Text role="heading" variant="subheading">
             {chart.name}
           </Text>
@@ -167,5 +169,6 @@ const styles = StyleSheet.create({
     gap: spacing.small,
   },
   title: { flexGrow: 1, flexBasis: 130 },
+  fullWidth: { width: '100%' },
   offChart: { gap: spacing.tight },
 });

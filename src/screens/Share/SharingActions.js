@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Globe from 'lucide-react-native/icons/globe';
 import { useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useProfile } from '../../data/hooks/records';
@@ -14,10 +13,7 @@ function StartSharingButton({ sharing }) {
   const { hasAcceptedCommunityRules } = useProfile();
   const [areRulesOpen, setAreRulesOpen] = useState(false);
 
-  const openRules = sharing.form.handleSubmit(() => {
-    Keyboard.dismiss();
-    setAreRulesOpen(true);
-  });
+  const openRules = sharing.form.handleSubmit(() => setAreRulesOpen(true));
 
   function acceptRules() {
     setAreRulesOpen(false);
