@@ -3,7 +3,7 @@ info:
   title: Stanchion API
   version: 1.0.0
   description: >-
-    Values are in psi, mm, kg, metres, seconds and UTC. Status 401 means only
+    Values are in psi, mm, kg, meters, seconds and UTC. Status 401 means only
     that the session token is missing, expired or revoked.
 servers:
   - url: /

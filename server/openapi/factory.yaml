@@ -3,7 +3,7 @@ paths:
     get:
       operationId: listFactorySettings
       summary: List the makers' settings, ordered by chart and then by weight
-      description: No parameters gives the whole catalogue. No match gives an empty list.
+      description: No parameters gives the whole catalog. No match gives an empty list.
       security: []
       parameters:
         - name: model
@@ -34,7 +34,7 @@ paths:
                 type: array
                 items: { $ref: '#/components/schemas/FactorySetting' }
         '304': &notModified
-          description: The catalogue still has the ETag in If-None-Match.
+          description: The catalog still has the ETag in If-None-Match.
         default: { $ref: '../openapi.yaml#/components/responses/Error' }
 
   charts:

@@ -86,7 +86,7 @@ export interface paths {
         };
         /**
          * List the makers' settings, ordered by chart and then by weight
-         * @description No parameters gives the whole catalogue. No match gives an empty list.
+         * @description No parameters gives the whole catalog. No match gives an empty list.
          */
         get: operations["listFactorySettings"];
         put?: never;
@@ -1305,7 +1305,7 @@ export interface operations {
                     "application/json": components["schemas"]["FactorySetting"][];
                 };
             };
-            /** @description The catalogue still has the ETag in If-None-Match. */
+            /** @description The catalog still has the ETag in If-None-Match. */
             304: {
                 headers: {
                     [name: string]: unknown;
@@ -1336,7 +1336,7 @@ export interface operations {
                     "application/json": components["schemas"]["FactoryChart"][];
                 };
             };
-            /** @description The catalogue still has the ETag in If-None-Match. */
+            /** @description The catalog still has the ETag in If-None-Match. */
             304: {
                 headers: {
                     [name: string]: unknown;
