@@ -6,17 +6,21 @@ const REQUEST_TIMEOUT_MS = 15_000;
 
 /**
  * Creates a client for the routes of server/openapi.yaml. Its methods take
- * openapi-fetch's `params` and `body`, resolve to the response body, and
- * reject with an ApiError or a ConnectionError.
+ * openapi-fetch's `params` and `body` and an optional `timeoutMs`, resolve to
+ * the response body, and reject with an ApiError or a ConnectionError.
  */
 export function createApiClient({ baseUrl, fetch, token, onUnauthorized }) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   /** @type {import('openapi-fetch').Client<import('./generated/schema').paths>} */
   const client = createClient({ baseUrl, headers });
 
-  async function sendWithTimeout(method, path, options) {
+  async function sendWithTimeout(
+    method,
+    path,
+    { timeoutMs = REQUEST_TIMEOUT_MS, ...options } = {},
+  ) {
     const controller = new AbortController();
-    const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+    const timer = setTimeout(() => controller.abort(), timeoutMs);
     let wasSent = false;
     try {
       return await client.request(method, path, {
