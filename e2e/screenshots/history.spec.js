@@ -2,6 +2,7 @@ import { diffSetups } from '../../src/domain/setupChanges';
 import {
   buildGarage,
   buildRecord,
+  buildSetup,
   getTimestampDaysAgo,
 } from '../../test/records';
 import { test } from '../support/screenshotFixtures';
@@ -18,6 +19,13 @@ function buildGarageWithHistory() {
     frontRating: 4,
     rearRating: 2,
     tags: ['harsh'],
+  });
+  const wetSetup = buildSetup({
+    bikeId,
+    name: 'Home trails (wet)',
+    condition: 'wet',
+    frontTirePsi: 20.5,
+    rearTirePsi: 22.5,
   });
   const diffFrom = oldValues => diffSetups({ ...setup, ...oldValues }, setup);
   const buildEntry = (dayCount, fields) =>
@@ -39,6 +47,7 @@ function buildGarageWithHistory() {
 
   return {
     ...garage,
+    setup: [setup, wetSetup],
     feedback: [feedback],
     ride: [buildRide(0, 6720, 21_400), buildRide(12, 9000, 26_000)],
     historyEntry: [
@@ -54,9 +63,14 @@ function buildGarageWithHistory() {
       }),
       buildEntry(13, {
         event: 'activated',
-        changes: diffFrom({ frontTirePsi: 20.5, rearTirePsi: 22.5 }),
+        changes: diffSetups(wetSetup, setup),
       }),
-      buildEntry(14, { event: 'wetCopySaved', summary: 'Home trails (wet)' }),
+      buildEntry(14, {
+        event: 'wetCopySaved',
+        refId: wetSetup.id,
+        summary: wetSetup.name,
+        changes: diffSetups(setup, wetSetup),
+      }),
       buildEntry(15, { event: 'settled', changes: diffFrom({ shockLsc: 9 }) }),
       buildEntry(16, { event: 'deleted', refId: null, summary: LONG_NAME }),
       buildEntry(17, {
@@ -83,12 +97,15 @@ test('history', async ({ phone, openBike, captureScreen }) => {
   await phone.pressButton(/^History/);
   await captureScreen('history');
   await phone.pressControl('radio', 'Setup');
-  await phone.pressText('Made active');
+  await phone.pressText('Wet copy saved');
   await captureScreen('history-setups');
   await phone.getText('For Fox 36 and Float X').scrollIntoViewIfNeeded();
   await captureScreen('history-long-name');
   await phone.getButton('Undo').first().click();
   await captureScreen('history-undo');
+  await phone.pressText('Close');
+  await phone.getButton('Undo').nth(1).click();
+  await captureScreen('history-undo-switch');
 });
 
 test('empty history', async ({ phone, openBike, captureScreen }) => {

@@ -1,11 +1,13 @@
+import find from 'lodash/find';
 import reject from 'lodash/reject';
 
 import { applySetupValues, diffSetups } from './setupChanges';
 import { getSetupField, listBikeFields } from './setupFields';
 import { getClickOrigin } from './setupLimits';
 
-// The changes of any other event compare two setups.
 const EDIT_EVENTS = ['edited', 'undone', 'trialApplied', 'settled', 'stopped'];
+// The changes of these events compare two setups.
+const SWITCH_EVENTS = ['created', 'activated', 'wetCopySaved'];
 
 /** Whether a history entry's changes were made to one setup. */
 export function isSetupEdit({ kind, event }) {
@@ -64,4 +66,28 @@ export function getUndoValues(entry, setup, bike) {
     applySetupValues(setup, values),
   ).some(change => !(change.field in values) && !isSagChange(change));
   return clearsLaterValue ? null : values;
+}
+
+/** Whether a history entry made its setup the active one. A copy is created inactive. */
+function isSetupSwitch({ kind, event, setupSource }) {
+  return (
+    kind === 'setup' &&
+    SWITCH_EVENTS.includes(event) &&
+    setupSource !== 'copied'
+  );
+}
+
+/**
+ * Returns the id of the setup that was active before `entry`, or null unless
+ * `entry` is the bike's latest switch. `entries` are the bike's, newest first.
+ */
+export function findPreviousSetupId(entry, entries, bike) {
+  const latestIndex = entries.findIndex(isSetupSwitch);
+  if (entries[latestIndex] !== entry || entry.refId !== bike.activeSetupId) {
+    return null;
+  }
+  const previousSwitch = find(entries, isSetupSwitch, latestIndex + 1);
+  return previousSwitch && previousSwitch.refId !== entry.refId
+    ? previousSwitch.refId
+    : null;
 }

@@ -1,6 +1,6 @@
 import { buildBike, buildSetup, COIL_SHOCK } from '../../test/records';
 import { diffSetups } from './setupChanges';
-import { getUndoValues } from './setupUndo';
+import { findPreviousSetupId, getUndoValues } from './setupUndo';
 
 // The fork has 86 psi, 28 mm of sag, rebound 6 and LSC 10 from closed.
 const SETUP = buildSetup({ forkHsc: null });
@@ -98,4 +98,41 @@ it('refuses when the setup is deleted', () => {
   };
 
   expect(getUndoValues(entry, null, buildBike())).toBeNull();
+});
+
+describe('findPreviousSetupId', () => {
+  const BIKE = { activeSetupId: 'park' };
+  const PARK_ACTIVATION = { kind: 'setup', event: 'activated', refId: 'park' };
+  const TRAIL_CREATION = { kind: 'setup', event: 'created', refId: 'trail' };
+
+  it('skips a copy, which never became active', () => {
+    const copyCreation = {
+      ...TRAIL_CREATION,
+      refId: 'copy',
+      setupSource: 'copied',
+    };
+    const entries = [PARK_ACTIVATION, copyCreation, TRAIL_CREATION];
+
+    expect(findPreviousSetupId(PARK_ACTIVATION, entries, BIKE)).toBe('trail');
+  });
+
+  it('finds none for a switch that is not the latest', () => {
+    const laterActivation = { ...PARK_ACTIVATION };
+    const entries = [laterActivation, PARK_ACTIVATION, TRAIL_CREATION];
+
+    expect(findPreviousSetupId(PARK_ACTIVATION, entries, BIKE)).toBeNull();
+  });
+
+  it('finds none for an update of the active wet copy', () => {
+    const update = { ...PARK_ACTIVATION, event: 'wetCopySaved' };
+    const entries = [update, PARK_ACTIVATION, TRAIL_CREATION];
+
+    expect(findPreviousSetupId(update, entries, BIKE)).toBeNull();
+  });
+
+  it('finds none for the bike’s first setup', () => {
+    expect(
+      findPreviousSetupId(PARK_ACTIVATION, [PARK_ACTIVATION], BIKE),
+    ).toBeNull();
+  });
 });

@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 
+import { findPreviousSetupId } from '../../domain/setupUndo';
 import { listTimelineRows } from '../../domain/timeline';
-import { useRecords } from './records';
+import { useRecord, useRecords } from './records';
 
 const PAGE_SIZE = 30;
 
@@ -17,4 +18,10 @@ export function useTimeline(bikeId, kind) {
   );
 
   return { rows, loadNextPage: () => setLimit(rows.length + PAGE_SIZE) };
+}
+
+/** Returns the setup that undoing the switch `entry` activates, or null when it cannot be undone. */
+export function usePreviousSetup(bike, entry) {
+  const entries = useRecords('historyEntry', bike.id);
+  return useRecord('setup', findPreviousSetupId(entry, entries, bike));
 }

@@ -67,7 +67,7 @@ export function ChangeList({ changes }) {
 
 const styles = StyleSheet.create({
   list: {
-    gap: 6,
+    gap: spacing.gap,
     marginTop: -spacing.tight,
     paddingBottom: spacing.medium,
   },

@@ -3,14 +3,14 @@ import { useState } from 'react';
 import { Screen, ScreenFrame } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { useDataState } from '../../data/hooks/records';
+import { useIsHistoryLoaded } from '../../data/hooks/records';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
 import { KindFilter } from './KindFilter';
 import { Timeline } from './Timeline';
 
 function History({ bike }) {
-  const isLoaded = useDataState(state => state.isHistoryLoaded);
+  const isLoaded = useIsHistoryLoaded();
   const [kind, setKind] = useState('all');
 
   const header = (

@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import {
   buildGarage,
   buildRecord,
+  buildSetup,
   getTimestampDaysAgo,
 } from '../../../test/records';
 import {
@@ -29,10 +30,10 @@ function buildEdit(field, oldValue, newValue) {
   return buildEntry({ changes: [{ field, oldValue, newValue }] });
 }
 
-async function openHistory(entry, otherRecords) {
+async function openHistory(entry, { historyEntry = [], ...otherRecords } = {}) {
   const app = await renderBikeDetail({
     ...GARAGE,
-    historyEntry: [entry],
+    historyEntry: [entry, ...historyEntry],
     ...otherRecords,
   });
   await pressButton(/^History/);
@@ -120,6 +121,27 @@ describe('undo', () => {
         event: 'undone',
         changes: [{ field: 'forkRebound', oldValue: 6, newValue: 8 }],
       },
+    ]);
+  });
+
+  it('makes the previous setup active again after a new one', async () => {
+    const previousSetup = buildSetup({ bikeId, name: 'Bike park' });
+    const { account } = await openHistory(buildEntry({ event: 'created' }), {
+      setup: [...GARAGE.setup, previousSetup],
+      historyEntry: [
+        buildEntry({
+          event: 'activated',
+          refId: previousSetup.id,
+          createdAt: getTimestampDaysAgo(9),
+        }),
+      ],
+    });
+
+    await pressButton('Undo');
+    await pressButton('Undo change');
+
+    await waitForRecords(account, 'bike', [
+      { activeSetupId: previousSetup.id },
     ]);
   });
 
