@@ -3,6 +3,19 @@ import { test } from '../support/screenshotFixtures';
 import { createAthlete } from '../support/strava';
 
 const RIDE_GEAR_IDS = ['b1', 'b1', 'b1', 'b2', null, null, null];
+const CONNECTION = {
+  state: 'connected',
+  hasPartialScopes: false,
+  importedRideCount: 0,
+  importStatus: 'idle',
+  importResumesAt: '2026-05-01T10:15:00Z',
+};
+// The stand-in imports too fast to capture, and its rate limit would pause every rider's imports.
+const SERVER_STATES = [
+  ['strava-importing', { importStatus: 'importing' }, /^Importing/],
+  ['strava-rate-limited', { importStatus: 'rateLimited' }, /^Strava is busy/],
+  ['strava-unavailable', { state: 'unavailable' }, /isn’t available/],
+];
 
 test.beforeEach(async ({ phone, openBike }) => {
   await openBike(buildGarage());
@@ -77,4 +90,16 @@ test('connection problems', async ({ phone, request, captureScreen }) => {
   await phone.setOffline(true);
   await phone.getText('Needs connection').waitFor();
   await captureScreen('strava-offline');
+});
+
+test('states of the server', async ({ phone, captureScreen }) => {
+  for (const [name, fields, text] of SERVER_STATES) {
+    await phone.pressButton('Back');
+    await phone.page.route('**/api/strava/connection', route =>
+      route.fulfill({ json: { ...CONNECTION, ...fields } }),
+    );
+    await phone.pressText('Rides from Strava');
+    await phone.getText(text).waitFor();
+    await captureScreen(name);
+  }
 });

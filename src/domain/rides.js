@@ -5,7 +5,8 @@ import sumBy from 'lodash/sumBy';
 const SECONDS_PER_MINUTE = 60;
 const MINUTES_PER_HOUR = 60;
 
-function listGearIds(bike) {
+/** Lists the Strava gears that count for a bike. Some riders have one per wheelset. */
+export function listGearIds(bike) {
   return compact([bike.stravaGearId, ...(bike.otherStravaGearIds ?? [])]);
 }
 

@@ -16,7 +16,7 @@ export function useRideAssignment() {
       return;
     }
     const { name } = dataStore.getRecord('bike', bikeId);
-    await updateRides(dataStore, rides, { bikeId });
+    await updateRides(dataStore, rides, { bikeId, isIgnored: false });
     showToast(t('maintenance.ride.moved', { bike: name }));
   });
 

@@ -1,7 +1,6 @@
-import union from 'lodash/union';
-import without from 'lodash/without';
+import xor from 'lodash/xor';
 
-import { findRideBike } from '../../domain/rides';
+import { listGearIds } from '../../domain/rides';
 import { buildCreation, buildDeletion, buildUpdate } from '../records/changes';
 
 export function createRide(dataStore, fields) {
@@ -19,42 +18,30 @@ export function deleteRide(dataStore, rideId) {
   return dataStore.saveChanges([buildDeletion('ride', rideId)]);
 }
 
+function buildGearLinkUpdates(bike, gearId, isLinked) {
+  const gearIds = listGearIds(bike);
+  if (gearIds.includes(gearId) === isLinked) {
+    return [];
+  }
+  const [stravaGearId = null, ...otherStravaGearIds] = xor(gearIds, [gearId]);
+  return [buildUpdate('bike', bike.id, { stravaGearId, otherStravaGearIds })];
+}
+
 function buildIgnoredGearUpdates(profile, gearId, isIgnored) {
   if (profile.ignoredGearIds.includes(gearId) === isIgnored) {
     return [];
   }
-  const ignoredGearIds = isIgnored
-    ? union(profile.ignoredGearIds, [gearId])
-    : without(profile.ignoredGearIds, gearId);
+  const ignoredGearIds = xor(profile.ignoredGearIds, [gearId]);
   return [buildUpdate('profile', profile.id, { ignoredGearIds })];
 }
 
-/**
- * Matches a gear from `listGears` to `bike`, or with null marks it as not in
- * the garage. A bike links to one gear, so a second gear's rides get the bike's
- * id instead. Rides that the rider has moved to another bike stay there.
- */
-export function matchGear(dataStore, gear, bike) {
-  const bikes = dataStore.listRecords('bike');
+/** Links a Strava gear to one bike. A null `bikeId` marks the gear as not in the garage. */
+export function matchGear(dataStore, gearId, bikeId) {
   const [profile] = dataStore.listRecords('profile');
-  const canLink = bike !== null && (bike.stravaGearId ?? gear.id) === gear.id;
-  const rideBikeId = bike && !canLink ? bike.id : null;
-
-  const unlinkUpdates = bikes
-    .filter(({ stravaGearId }) => stravaGearId === gear.id)
-    .map(({ id }) => buildUpdate('bike', id, { stravaGearId: null }));
-  const linkUpdates = canLink
-    ? [buildUpdate('bike', bike.id, { stravaGearId: gear.id })]
-    : [];
-  const rideUpdates = gear.rides
-    .filter(ride => ride.bikeId !== rideBikeId)
-    .filter(ride => [null, gear.bike].includes(findRideBike(ride, bikes)))
-    .map(ride => buildUpdate('ride', ride.id, { bikeId: rideBikeId }));
-
   return dataStore.saveChanges([
-    ...unlinkUpdates,
-    ...linkUpdates,
-    ...rideUpdates,
-    ...buildIgnoredGearUpdates(profile, gear.id, bike === null),
+    ...dataStore
+      .listRecords('bike')
+      .flatMap(bike => buildGearLinkUpdates(bike, gearId, bike.id === bikeId)),
+    ...buildIgnoredGearUpdates(profile, gearId, bikeId === null),
   ]);
 }

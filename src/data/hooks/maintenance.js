@@ -5,22 +5,18 @@ import { isTaskDue, trackTasks } from '../../domain/maintenance';
 import { listBikeRides } from '../../domain/rides';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDataStore } from '../RiderProvider';
-import { useDataState, useRecords } from './records';
+import { useDataState, useIsHistoryLoaded, useRecords } from './records';
 import { useBikeRides } from './rides';
-
-export function useAreRidesLoaded() {
-  return useDataState(state => state.isHistoryLoaded);
-}
 
 /** Lists a bike's `{task, progress}`, most urgent first. Returns null until the rides have loaded. */
 export function useTrackedTasks(bike) {
   const tasks = useRecords('maintenanceTask', bike.id);
   const bikeRides = useBikeRides(bike);
-  const areRidesLoaded = useAreRidesLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded();
   const nowMs = useCurrentTime();
   return useMemo(
-    () => (areRidesLoaded ? trackTasks(tasks, bikeRides, nowMs) : null),
-    [areRidesLoaded, tasks, bikeRides, nowMs],
+    () => (isHistoryLoaded ? trackTasks(tasks, bikeRides, nowMs) : null),
+    [isHistoryLoaded, tasks, bikeRides, nowMs],
   );
 }
 
@@ -34,11 +30,11 @@ export function useGarageTasks() {
       bikes.map(bike => dataStore.listRecords('maintenanceTask', bike.id)),
     ),
   );
-  const areRidesLoaded = useAreRidesLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded();
   const nowMs = useCurrentTime();
 
   return useMemo(() => {
-    if (!areRidesLoaded) {
+    if (!isHistoryLoaded) {
       return null;
     }
     return bikes.flatMap((bike, index) => {
@@ -47,7 +43,7 @@ export function useGarageTasks() {
         trackedTask => ({ ...trackedTask, bike }),
       );
     });
-  }, [areRidesLoaded, bikes, rides, taskLists, nowMs]);
+  }, [isHistoryLoaded, bikes, rides, taskLists, nowMs]);
 }
 
 export function useDueTaskCount() {

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { SEALANT_TASK } from '../../../test/maintenanceRecords';
 import { fillField, pressButton, pressControl } from '../../../test/renderApp';
 import { renderMaintenance } from '../../../test/renderMaintenance';
+import { waitForRecords } from '../../../test/waitForRecords';
 
 function findButton(name) {
   return screen.findByRole('button', { name });
@@ -59,7 +60,7 @@ it('removes the history entry when Mark done is undone later from the task', asy
   await pressButton('Undo the last Mark done');
 
   await screen.findByText('51 / 50 h');
-  await waitFor(() => expect(account.listRecords('historyEntry')).toEqual([]));
+  await waitForRecords(account, 'historyEntry', []);
 });
 
 it('stores the rider’s own task in kilometers when it is typed in miles', async () => {
@@ -75,11 +76,9 @@ it('stores the rider’s own task in kilometers when it is typed in miles', asyn
   await fillField('Every', '1000');
   await pressButton('Save task');
 
-  await waitFor(() =>
-    expect(account.listRecords('maintenanceTask')).toMatchObject([
-      { type: 'Hubs', intervalKind: 'km', intervalValue: 1609.344 },
-    ]),
-  );
+  await waitForRecords(account, 'maintenanceTask', [
+    { type: 'Hubs', intervalKind: 'km', intervalValue: 1609.344 },
+  ]);
 });
 
 it('requires the days of a task that counts nothing else', async () => {

@@ -44,7 +44,7 @@ export function GearList() {
   const openedGear = gears.find(gear => gear.id === openedGearId);
 
   const [matchOpenedGear] = useAction(bikeId =>
-    matchGear(dataStore, openedGear, dataStore.getRecord('bike', bikeId)),
+    matchGear(dataStore, openedGearId, bikeId),
   );
 
   if (gears.length === 0) {

@@ -8,7 +8,7 @@ import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
-import { useAreRidesLoaded } from '../../data/hooks/maintenance';
+import { useIsHistoryLoaded } from '../../data/hooks/records';
 import { useStravaActions, useStravaConnection } from '../../data/hooks/strava';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
@@ -35,7 +35,7 @@ function ProblemNotice({ connection, failedOutcome }) {
 
 export function StravaScreen() {
   const query = useStravaConnection();
-  const areRidesLoaded = useAreRidesLoaded();
+  const isHistoryLoaded = useIsHistoryLoaded();
   const { connectStrava } = useStravaActions();
   const [failedOutcome, setFailedOutcome] = useState(null);
 
@@ -60,7 +60,7 @@ export function StravaScreen() {
       </Screen>
     );
   }
-  if (!connection || !areRidesLoaded) {
+  if (!connection || !isHistoryLoaded) {
     return (
       <Screen header={header}>
         <Skeleton heights={[280, 190]} />

@@ -118,6 +118,20 @@ it('assigns only the checked rides that have no gear', async () => {
   expect(await findTaskOnMaintenance(/^2 of 50 h/)).toBeVisible();
 });
 
+it('counts an ignored ride again once it gets a bike', async () => {
+  await renderStrava(CONNECTED, {
+    rides: [{ ...IMPORTED_RIDE, stravaGearId: null, isIgnored: true }],
+  });
+
+  await pressButton(/^Ignored rides/);
+  await pressButton(/^2 h/);
+  await pressButton('Bike, No bike chosen');
+  await pressControl('radio', /^Trail 1/);
+
+  await screen.findByText('Moved to Trail 1');
+  expect(screen.getByRole('switch', { name: 'Count this ride' })).toBeChecked();
+});
+
 it('keeps only the logged rides after disconnecting', async () => {
   await renderStrava(CONNECTED, {
     bike: LINKED_BIKE,
