@@ -10,7 +10,7 @@ const PROMPT_DELAY_DAYS = 3;
 const RATED_EVENTS = ['settled', 'stopped'];
 
 /** Lists the changes of a history entry that alter how the bike rides, unlike sag, a name or notes. */
-export function listAdjustments(historyEntry) {
+export function listEntryAdjustments(historyEntry) {
   return historyEntry.changes.filter(
     change => getSetupField(change.field) && isAdjustment(change),
   );
@@ -20,7 +20,7 @@ export function listAdjustments(historyEntry) {
 export function findLatestChange(historyEntries, setup) {
   const setupCreatedAtMs = Date.parse(setup.createdAt);
   for (const entry of historyEntries) {
-    if (entry.refId === setup.id && listAdjustments(entry).length > 0) {
+    if (entry.refId === setup.id && listEntryAdjustments(entry).length > 0) {
       return entry;
     }
     if (Date.parse(entry.createdAt) < setupCreatedAtMs) {

@@ -11,7 +11,7 @@ import { useFormField } from '../form/formFields';
 import { Stepper } from '../form/Stepper';
 import { SegmentedControl } from '../SegmentedControl';
 import { AdjustmentSummary } from './AdjustmentSummary';
-import { FieldIcon } from './FieldIcon';
+import { FieldIllustration } from './FieldIllustration';
 import { SagReading } from './SagReading';
 
 // The largest pair of buttons that fits beside the number on a 320 pt screen.
@@ -85,7 +85,7 @@ function SettingAdjuster({ setupForm, field }) {
   return (
     <>
       <View style={styles.centered}>
-        <FieldIcon
+        <FieldIllustration
           fieldName={field.name}
           setup={draft}
           limits={limits}

@@ -6,7 +6,7 @@ import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDataStore } from '../RiderProvider';
 import {
   useActiveSetup,
-  useDataState,
+  useIsHistoryLoaded,
   usePreference,
   useRecords,
 } from './records';
@@ -44,7 +44,7 @@ export function useFeedbackPrompt(bike) {
   const bikes = useRecords('bike');
   const nowMs = useCurrentTime();
   const dismissedPromptId = usePreference(preferenceName);
-  const isHistoryLoaded = useDataState(state => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
 
   const isDue =
     change !== null &&

@@ -9,7 +9,7 @@ import { saveFeedback } from '../../data/actions/feedback';
 import { useLatestChange } from '../../data/hooks/feedback';
 import { useProfile, useUnits } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
-import { listAdjustments } from '../../domain/feedbackPrompt';
+import { listEntryAdjustments } from '../../domain/feedbackPrompt';
 import { getRecommendation } from '../../domain/recommendation';
 import { choosePositionToTune } from '../../domain/symptoms';
 import { useAction } from '../../hooks/useAction';
@@ -27,7 +27,7 @@ import { useScrollToSymptoms } from './useScrollToSymptoms';
 const NO_RATINGS = { frontRating: null, rearRating: null };
 
 function describeSubject(latestChange, setup, units) {
-  const adjustments = latestChange ? listAdjustments(latestChange) : [];
+  const adjustments = latestChange ? listEntryAdjustments(latestChange) : [];
   if (adjustments.length !== 1) {
     return t('feedback.withSetup', { name: setup.name });
   }
@@ -126,7 +126,7 @@ export function FeedbackForm({ bike, setup, limits }) {
           position={position}
         />
       )}
-      {remedy?.parameter === 'psi' ? (
+      {remedy?.parameter === 'psi' && kind !== 'spring' ? (
         <MaxPressureNotice bike={bike} position={position} />
       ) : null}
       {trial ? (

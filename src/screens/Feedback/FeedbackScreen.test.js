@@ -55,11 +55,9 @@ it('saves feedback without starting a run', async () => {
 
   await pressButton('Save without changing anything');
 
-  await waitFor(() =>
-    expect(account.listRecords('feedback')).toMatchObject([
-      { frontRating: 4, rearRating: 2, tags: ['harsh'], bracketRunId: null },
-    ]),
-  );
+  await waitForRecords(account, 'feedback', [
+    { frontRating: 4, rearRating: 2, tags: ['harsh'], bracketRunId: null },
+  ]);
 });
 
 it('restores the best value so far when the rider stops', async () => {
@@ -149,6 +147,12 @@ it('suggests a stiffer spring for a coil that bottoms out', async () => {
   expect(
     screen.getByRole('heading', { name: 'Try a stiffer spring' }),
   ).toBeOnTheScreen();
+});
+
+it('asks for no maximum pressure on a coil', async () => {
+  await reportRearSymptom('Bottoms out', COIL_SHOCK);
+
+  expect(screen.queryByText('What’s your shock’s maximum?')).toBeNull();
 });
 
 it('does not carry a rear symptom over to the front', async () => {

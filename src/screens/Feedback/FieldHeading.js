@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { FieldIcon } from '../../components/setup/FieldIcon';
+import { FieldIllustration } from '../../components/setup/FieldIllustration';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -28,7 +28,7 @@ export function FieldHeading({
             {caption}
           </Text>
         </View>
-        <FieldIcon
+        <FieldIllustration
           fieldName={fieldName}
           setup={{ ...setup, [fieldName]: value }}
           limits={limits}
