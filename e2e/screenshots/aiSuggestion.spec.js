@@ -59,6 +59,20 @@ test('a first setup in bar, with a coil and a long name', async ({
   await captureScreen('ai-result-unknown-maximum');
 });
 
+test('a setup that already matches', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  await phone.page.route(AI_ROUTE, route => route.fulfill({ json: ANSWER }));
+  await openBike(
+    buildGarage({ profile: { hasAiConsent: true }, setup: ANSWER }),
+  );
+  await phone.pressButton('AI suggestion');
+  await phone.getText('Your setup already matches').waitFor();
+  await captureScreen('ai-result-matching');
+});
+
 test('failures', async ({ phone, openBike, captureScreen }) => {
   await openBike(buildGarage({ profile: { hasAiConsent: true } }));
   for (const [name, status, code] of FAILURES) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import difference from 'lodash/difference';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import { useState } from 'react';
 
@@ -33,6 +34,7 @@ export function AiResult({ bike, values }) {
 
   const comparison = compareWithSuggestion(baseSetup, values);
   const changedFields = comparison.changes.map(change => change.field);
+  const hasChanges = changedFields.length > 0;
   const checkedFields = difference(changedFields, skippedFields);
 
   const [applySuggestion] = useAction(async () => {
@@ -58,22 +60,37 @@ export function AiResult({ bike, values }) {
   return (
     <AiLayout
       footer={
-        <Button
-          label={t('ai.result.apply')}
-          isDisabled={checkedFields.length === 0}
-          onPress={applySuggestion}
-        />
+        hasChanges ? (
+          <Button
+            label={t('ai.result.apply')}
+            isDisabled={checkedFields.length === 0}
+            onPress={applySuggestion}
+          />
+        ) : (
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+        )
       }
     >
       <SuggestionHero bike={bike} values={values} />
-      <ComparisonCard
-        values={values}
-        comparison={comparison}
-        checkedFields={checkedFields}
-        onCheckedFieldsChange={fields =>
-          setSkippedFields(difference(changedFields, fields))
-        }
-      />
+      {hasChanges ? (
+        <ComparisonCard
+          values={values}
+          comparison={comparison}
+          checkedFields={checkedFields}
+          onCheckedFieldsChange={fields =>
+            setSkippedFields(difference(changedFields, fields))
+          }
+        />
+      ) : (
+        <Notice
+          icon={CircleCheck}
+          tone="success"
+          title={t('ai.result.allMatching')}
+        />
+      )}
       <Notice
         icon={Info}
         tone="neutral"

@@ -73,6 +73,27 @@ it('saves the ticked values over the active setup, with source ai', async () => 
   });
 });
 
+it('names the maximum before it keeps the rider’s higher pressure', async () => {
+  await openAiSuggestion({ setup: { forkPsi: 130 } });
+
+  await pressControl('checkbox', /^Fork air/);
+  await pressButton('Use as new setup');
+
+  expect(screen.getByText(/fork’s maximum of 120 psi/)).toBeOnTheScreen();
+});
+
+it('has nothing to apply when the setup already matches', async () => {
+  await openAiSuggestion();
+  await pressButton('Use as new setup');
+
+  await pressButton('AI suggestion');
+
+  expect(
+    await screen.findByText('Your setup already matches'),
+  ).toBeOnTheScreen();
+  expect(screen.queryByText('Use as new setup')).toBeNull();
+});
+
 it('gives a first setup the calculator’s tire pressures', async () => {
   const { account } = await openAiSuggestion({ setup: null });
 

@@ -29,9 +29,7 @@ export function ComparisonCard({
           </Text>
         ) : null}
       </View>
-      {changes.length > 0 ? (
-        <ChangeChecklist changes={changes} {...checklistProps} />
-      ) : null}
+      <ChangeChecklist changes={changes} {...checklistProps} />
       <View style={styles.section}>
         {matchingLabels.length > 0 ? (
           <Text variant="caption" color="textMuted">
