@@ -2,9 +2,11 @@ import { randomBytes } from 'node:crypto';
 
 import pg from 'pg';
 import { parseIntoClientConfig } from 'pg-connection-string';
+import pino from 'pino';
 
 import { resolveConnection } from '../src/database/connection.js';
 import { runMigrations } from '../src/database/migrations.js';
+import { createPool } from '../src/database/pool.js';
 
 function getConfiguredConnection() {
   const connection = resolveConnection(process.env);
@@ -55,14 +57,18 @@ function buildDatabaseUrl(database) {
 
 /**
  * Creates a migrated database with a random name. `environment` holds the
- * variables that point a child process at it.
+ * variables that point a child process at it, and `drop` also closes `pool`.
  */
 export async function createScratchDatabase() {
   const database = `stanchion_scratch_${randomBytes(6).toString('hex')}`;
-  return {
-    connection: await prepareDatabase(database),
-    environment: { DATABASE_URL: buildDatabaseUrl(database) },
-    drop: () =>
-      queryMaintenanceDatabase(`DROP DATABASE ${database} WITH (FORCE)`),
-  };
+  const connection = await prepareDatabase(database);
+  const pool = createPool(connection, pino({ level: 'silent' }));
+
+  async function drop() {
+    await pool.end();
+    await queryMaintenanceDatabase(`DROP DATABASE ${database} WITH (FORCE)`);
+  }
+
+  const environment = { DATABASE_URL: buildDatabaseUrl(database) };
+  return { connection, pool, environment, drop };
 }

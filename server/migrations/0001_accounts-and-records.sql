@@ -30,8 +30,7 @@ CREATE TABLE records (
   ),
   version integer NOT NULL,
   data jsonb NOT NULL,
-  bike_id uuid GENERATED ALWAYS AS ((data ->> 'bikeId')::uuid) STORED,
-  is_deleted boolean GENERATED ALWAYS AS (data ->> 'deletedAt' IS NOT NULL) STORED
+  bike_id uuid GENERATED ALWAYS AS ((data ->> 'bikeId')::uuid) STORED
 );
 
 CREATE INDEX records_pull_index ON records (user_id, version);

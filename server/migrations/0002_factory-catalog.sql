@@ -147,7 +147,7 @@ CREATE CONSTRAINT TRIGGER check_chart AFTER INSERT OR UPDATE ON factory_settings
   INITIALLY DEFERRED FOR EACH ROW EXECUTE FUNCTION check_factory_chart('chart_id');
 
 -- One row, replaced on every write. A server instance compares it with the
--- revision of its cached catalogue. It is random, not a counter, so that a
+-- revision of its cached catalog. It is random, not a counter, so that a
 -- restored backup cannot reach a cached revision with other contents.
 CREATE TABLE factory_revision (revision uuid PRIMARY KEY);
 INSERT INTO factory_revision VALUES (gen_random_uuid());
@@ -158,7 +158,7 @@ BEGIN
   RETURN NULL;
 END $$;
 
--- BEFORE, so that the revision's row lock also serialises writers.
+-- BEFORE, so that the revision's row lock also serializes writers.
 CREATE TRIGGER renew_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON factory_charts
   EXECUTE FUNCTION renew_factory_revision();
 CREATE TRIGGER renew_revision BEFORE INSERT OR UPDATE OR DELETE OR TRUNCATE ON factory_settings

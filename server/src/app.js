@@ -1,5 +1,6 @@
+import querystring from 'node:querystring';
+
 import express from 'express';
-import pino from 'pino';
 
 import { createContractValidator } from './middleware/contractValidator.js';
 import { handleError, rejectUnknownRoute } from './middleware/errorHandler.js';
@@ -13,10 +14,13 @@ import { createArticleRouter } from './routes/articles.js';
 import { createExploreRouter } from './routes/explore.js';
 import { createFactoryRouter } from './routes/factory.js';
 import { createHealthRouter } from './routes/health.js';
+import { createModerationRouter } from './routes/moderation.js';
 import { createPhotoRouter } from './routes/photos.js';
 import { createSessionRouter } from './routes/sessions.js';
+import { createSharingRouter } from './routes/sharing.js';
 import { createStravaRouter } from './routes/strava.js';
 import { createSyncRouter } from './routes/sync.js';
+import { createCatalogCache } from './services/catalog/catalogCache.js';
 
 const MAX_JSON_BODY_SIZE = '5mb';
 
@@ -30,8 +34,16 @@ const ROUTER_FACTORIES = [
   createAiRouter,
   createStravaRouter,
   createPhotoRouter,
+  createSharingRouter,
   createExploreRouter,
+  createModerationRouter,
 ];
+
+/** An empty parameter, as in `/sync?since=`, counts as omitted. */
+function parseQuery(queryString) {
+  const entries = Object.entries(querystring.parse(queryString));
+  return Object.fromEntries(entries.filter(([, value]) => value !== ''));
+}
 
 /** Builds the Express application. Every router and service receives the same `context`. */
 export function createApp({
@@ -39,13 +51,15 @@ export function createApp({
   config,
   providers,
   jobQueue,
-  logger = pino({ level: config.logLevel }),
+  logger,
   validateResponses = false,
 }) {
-  const context = { pool, config, providers, jobQueue, logger };
+  const catalogCache = createCatalogCache(pool);
+  const context = { pool, config, providers, jobQueue, logger, catalogCache };
   const app = express();
 
   app.disable('x-powered-by');
+  app.set('query parser', parseQuery);
   app.set('trust proxy', config.trustedProxyCount);
   app.use(createRequestLogger(logger));
   app.use(createSecurityHeaders());

@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 const requiredText = z.string({ error: 'Required' }).min(1);
 const httpUrl = z
-  .url({ protocol: /^https?$/ })
+  .url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' })
   .transform(url => url.replace(/\/$/, ''));
 const positiveInteger = z.coerce.number().int().positive();
 
@@ -49,7 +49,10 @@ function omitBlankVariables(environment) {
 
 const environmentSchema = z
   .object({
-    DATABASE_URL: z.string({ error: 'Required' }).regex(/^postgres(ql)?:\/\//),
+    DATABASE_URL: requiredText.regex(
+      /^postgres(ql)?:\/\//,
+      'Expected a postgres:// URL',
+    ),
     HOST: requiredText.optional(),
     PORT: z.coerce.number().int().min(0).max(65535).default(3000),
     PUBLIC_URL: httpUrl,
@@ -94,7 +97,10 @@ export function parseConfig(environment) {
     omitBlankVariables(environment),
   );
   if (error) {
-    throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
+    const lines = error.issues.map(({ path, message }) =>
+      [...path, message].join(': '),
+    );
+    throw new Error(['Invalid configuration.', ...lines].join('\n'));
   }
   return {
     databaseUrl: variables.DATABASE_URL,

@@ -7,7 +7,7 @@ export const CATALOG_DIRECTORY = path.join(
   '../../content/catalog',
 );
 
-/** Imports the shipped catalogue, unless the database already has a chart. */
+/** Imports the shipped catalog, unless the database already has a chart. */
 export async function seedCatalog({ pool }) {
   const { rowCount } = await pool.query('SELECT FROM factory_charts LIMIT 1');
   if (rowCount === 0) {

@@ -4,6 +4,7 @@ import { buildIdFields } from './activities.js';
 import { SUBSCRIPTION_ID } from './credentials.js';
 import { buildDemoActivities, DEMO_GEAR } from './demoAthlete.js';
 import { Fault } from './Fault.js';
+import { getEpochSeconds } from './grants.js';
 
 const WEBHOOK_TIMEOUT_MS = 2000;
 
@@ -63,7 +64,7 @@ export async function sendEvent(
       ...buildIdFields('owner_id', athleteId),
       ...buildIdFields('object_id', objectId),
       subscription_id: SUBSCRIPTION_ID,
-      event_time: Math.floor(Date.now() / 1000),
+      event_time: getEpochSeconds(),
       updates: {},
       ...fields,
     }),

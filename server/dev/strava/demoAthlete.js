@@ -85,6 +85,6 @@ export function buildDemoActivities() {
   const firstDay = Math.floor(Date.now() / DAY_MS) - DAY_COUNT;
   return Array.from(
     { length: DAY_COUNT },
-    (_, index) => firstDay + index,
+    (value, index) => firstDay + index,
   ).flatMap(buildDayActivities);
 }

@@ -1,21 +1,14 @@
-import { parseArgs } from 'node:util';
-
 import { exportCatalog } from '../services/catalog/exportCatalog.js';
-import { resolveArgumentPath, runEditorCommand } from './editorCommand.js';
-
-const USAGE =
-  'Usage: npm run catalog:export --prefix server -- [--overwrite] OUTPUT_DIRECTORY';
+import { parseEditorArguments, runEditorCommand } from './editorCommand.js';
 
 await runEditorCommand(async pool => {
-  const { values, positionals } = parseArgs({
-    options: { overwrite: { type: 'boolean', default: false } },
-    allowPositionals: true,
+  const { paths, hasFlag: shouldOverwrite } = parseEditorArguments({
+    usage:
+      'npm run catalog:export --prefix server -- [--overwrite] OUTPUT_DIRECTORY',
+    flag: 'overwrite',
+    minPathCount: 1,
+    maxPathCount: 1,
   });
-  if (positionals.length !== 1) {
-    throw new Error(USAGE);
-  }
-  const files = await exportCatalog(pool, resolveArgumentPath(positionals[0]), {
-    shouldOverwrite: values.overwrite,
-  });
+  const files = await exportCatalog(pool, paths[0], { shouldOverwrite });
   console.log(files.map(file => `Wrote ${file}`).join('\n'));
 });

@@ -2,19 +2,19 @@ import {
   DEFAULT_ARTICLE_DIRECTORY,
   importArticles,
 } from '../services/articles/importArticles.js';
-import { resolveArgumentPath, runEditorCommand } from './editorCommand.js';
-
-const USAGE = 'Usage: npm run articles:import --prefix server -- [DIRECTORY]';
+import { parseEditorArguments, runEditorCommand } from './editorCommand.js';
 
 await runEditorCommand(async pool => {
-  const [directory = DEFAULT_ARTICLE_DIRECTORY, ...extraArguments] =
-    process.argv.slice(2);
-  if (extraArguments.length > 0) {
-    throw new Error(USAGE);
-  }
-  const articleCount = await importArticles(
-    { pool },
-    resolveArgumentPath(directory),
+  const { paths, hasFlag: isDryRun } = parseEditorArguments({
+    usage: 'npm run articles:import --prefix server -- [--dry-run] [DIRECTORY]',
+    flag: 'dry-run',
+    maxPathCount: 1,
+  });
+  const { addedCount, replacedCount } = await importArticles(
+    pool,
+    paths[0] ?? DEFAULT_ARTICLE_DIRECTORY,
+    { isDryRun },
   );
-  console.log(`Imported articles: ${articleCount}`);
+  console.log(`articles: ${addedCount} added, ${replacedCount} replaced`);
+  console.log(isDryRun ? 'Dry run. Nothing was imported.' : 'Import complete.');
 });

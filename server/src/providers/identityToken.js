@@ -41,9 +41,7 @@ export async function verifyIdentityToken(
       503,
       'IDENTITY_PROVIDER_UNAVAILABLE',
       "The provider's signing keys are not reachable.",
-      {
-        cause: error,
-      },
+      { cause: error },
     );
   }
 }

@@ -1,5 +1,5 @@
 /** Returns the articles of `kind`, or all of them when `kind` is undefined. */
-export async function findArticles(database, kind) {
+export async function listStoredArticles(database, kind) {
   const { rows } = await database.query(
     `SELECT id, kind, title, summary, body, related_params AS "relatedParams",
             illustration, tools, duration_minutes AS "durationMinutes",
@@ -12,7 +12,7 @@ export async function findArticles(database, kind) {
   return rows;
 }
 
-export async function findArticleIds(database) {
+export async function listArticleIds(database) {
   const { rows } = await database.query('SELECT id FROM articles');
   return rows.map(row => row.id);
 }

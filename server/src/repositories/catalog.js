@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 export async function findCatalogRevision(database) {
-  // Every catalogue request runs this query, so it is a named (prepared) statement.
+  // Every catalog request runs this query, so it is a named (prepared) statement.
   const { rows } = await database.query({
     name: 'findCatalogRevision',
     text: 'SELECT revision FROM factory_revision',
@@ -9,7 +9,7 @@ export async function findCatalogRevision(database) {
   return rows[0].revision;
 }
 
-/** Blocks other writers of the catalogue, but no reader, until the transaction ends. */
+/** Blocks other writers of the catalog, but no reader, until the transaction ends. */
 export async function lockCatalog(client) {
   await client.query('SELECT FROM factory_revision FOR UPDATE');
 }

@@ -1,8 +1,6 @@
 import { Router } from 'express';
 
 import { getListing, searchListings } from '../services/explore/listings.js';
-import { createModerationRouter } from './moderation.js';
-import { createSharingRouter } from './sharing.js';
 
 export function createExploreRouter(context) {
   const router = Router();
@@ -19,6 +17,5 @@ export function createExploreRouter(context) {
     );
   });
 
-  router.use(createSharingRouter(context), createModerationRouter(context));
   return router;
 }

@@ -1,5 +1,3 @@
-import { hash, randomBytes } from 'node:crypto';
-
 import { runTransaction } from '../database/pool.js';
 import {
   deleteExpiredSessions,
@@ -9,13 +7,9 @@ import {
 } from '../repositories/sessions.js';
 import { upsertUser } from '../repositories/users.js';
 import { storeAppleGrant } from './appleGrants.js';
+import { generateSecret, hashSecret } from './secrets.js';
 
-const TOKEN_BYTE_COUNT = 32;
 const SESSION_LIFETIME_DAYS = 365;
-
-function hashToken(token) {
-  return hash('sha256', token, 'buffer');
-}
 
 /** One transaction, so that a concurrent account deletion cannot remove the user before the insert. */
 function storeSession(pool, identity, token) {
@@ -23,7 +17,7 @@ function storeSession(pool, identity, token) {
     const userId = await upsertUser(client, identity);
     await deleteExpiredSessions(client, userId);
     await insertSession(client, {
-      tokenHash: hashToken(token),
+      tokenHash: hashSecret(token),
       userId,
       lifetimeDays: SESSION_LIFETIME_DAYS,
     });
@@ -36,7 +30,7 @@ export async function createSession(context, credential) {
   const { provider, authorizationCode } = credential;
   const { subject } =
     await context.providers[provider].verifyIdentity(credential);
-  const token = randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+  const token = generateSecret();
   const userId = await storeSession(context.pool, { provider, subject }, token);
   if (provider === 'apple' && authorizationCode) {
     await storeAppleGrant(context, userId, authorizationCode);
@@ -46,7 +40,7 @@ export async function createSession(context, credential) {
 
 /** Returns `{tokenHash, userId, syncVersion}`, or null for an unknown or expired token. */
 export function resolveSession({ pool }, token) {
-  return findSession(pool, hashToken(token));
+  return findSession(pool, hashSecret(token));
 }
 
 export function revokeSession({ pool }, session) {

@@ -4,7 +4,7 @@ import { consumeAiQuota } from '../../src/repositories/aiUsage.js';
 import { storeAppleGrant } from '../../src/services/appleGrants.js';
 import { addSharedBike, createOwner } from '../explore/exploreFixtures.js';
 import { addPhoto } from '../photos/photoFixtures.js';
-import { startStravaTestServer } from '../strava/stravaTestServer.js';
+import { startStravaTestServer } from '../strava/stravaFixtures.js';
 import { buildBikeChange, buildChangesByType } from '../support/changes.js';
 
 // Every other table must be filled by `createFullAccount`.

@@ -1,10 +1,6 @@
-import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
-import {
-  createRider,
-  startTestInstance,
-  startTestServer,
-} from '../support/testServer.js';
+import { createRider, startTestServer } from '../support/testServer.js';
 import { requestSuggestion, startAiTestProvider } from './aiFixtures.js';
 
 const provider = await startAiTestProvider();
@@ -58,8 +54,7 @@ describe('a daily quota of 2', () => {
 });
 
 it('reports a server without an AI provider', async () => {
-  const instance = await startTestInstance(server.database.connection);
-  onTestFinished(instance.stop);
+  const instance = await server.startSecondInstance({ environment: {} });
 
   const { status, body } = await requestSuggestion(
     createRider(instance.url, rider),

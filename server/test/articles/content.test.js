@@ -66,8 +66,8 @@ const PSI_PER_BAR = 14.504;
 const PRESSURE_PAIR_PATTERN =
   /(?<psi>[\d.]+) psi \((?<bar>\d+\.(?<decimals>\d+)) bar\)/g;
 
-const { api, context } = await startTestServer();
-await importArticles(context, DEFAULT_ARTICLE_DIRECTORY);
+const { api, pool } = await startTestServer();
+await importArticles(pool, DEFAULT_ARTICLE_DIRECTORY);
 const { body: allArticles } = await api.get('/articles').expect(200);
 
 function getArticles(kind) {
@@ -117,7 +117,7 @@ describe('bodies', () => {
     ['an external link', /\]\((?!article:)/],
     ['a nested list', /^ +(-|\d+\.) /m],
     ['a table of more than 3 columns', /^(\|[^|\n]*){4,}\|$/m],
-  ])('never contain %s', (_name, pattern) => {
+  ])('never contain %s', (description, pattern) => {
     expect(findIds(allArticles, ({ body }) => pattern.test(body))).toEqual([]);
   });
 
@@ -130,7 +130,7 @@ describe('bodies', () => {
       'slower or firmer with counter-clockwise',
       /(slower|firmer)[^.,|\n]*,\** counter-clockwise/,
     ],
-  ])('never pair %s', (_name, pattern) => {
+  ])('never pair %s', (description, pattern) => {
     expect(findIds(allArticles, ({ body }) => pattern.test(body))).toEqual([]);
   });
 
@@ -168,7 +168,7 @@ describe('manuals', () => {
     ['start with a safety warning', /^## Safety first\n\n> /],
     ['have numbered steps', /^## Steps\n[^#]*^1\. /m],
     ['say when to go to a workshop', /^## When to go to a workshop$/m],
-  ])('%s', (_name, pattern) => {
+  ])('%s', (description, pattern) => {
     expect(findIds(manuals, ({ body }) => !pattern.test(body))).toEqual([]);
   });
 

@@ -1,11 +1,11 @@
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { runTransaction } from '../../src/database/pool.js';
-import { createCatalogFixture } from './support.js';
+import { createTestCatalog } from './catalogFixtures.js';
 
-const { pool, listRows } = await createCatalogFixture();
+const { pool, listRows } = await createTestCatalog();
 
-test.each([
+it.each([
   ["chart_id = 'fork-z'", 'foreign key'],
   ['weight_from = 69', 'overlaps'],
   ['weight_from = NULL', 'overlaps'],
@@ -20,28 +20,34 @@ test.each([
   ['lsc_to = 13', 'lsc exceeds max_lsc'],
   ['lsc = -1', 'outside the range of compression_origin'],
   ['secondary_psi = 90', 'requires secondary_chamber'],
-])('the database refuses a band with %s', async (assignment, cause) => {
-  await expect(
-    pool.query(
-      `UPDATE factory_settings SET ${assignment} WHERE weight_from = 70`,
-    ),
-  ).rejects.toThrow(cause);
-});
+])(
+  'refuses a database edit of a band that sets %s',
+  async (assignment, cause) => {
+    await expect(
+      pool.query(
+        `UPDATE factory_settings SET ${assignment} WHERE weight_from = 70`,
+      ),
+    ).rejects.toThrow(cause);
+  },
+);
 
-test.each([
+it.each([
   ['max_psi = 79', 'Chart fork-a, band 70-80 kg: psi exceeds max_psi'],
   ['max_rebound = 7', 'rebound exceeds max_rebound'],
   ['compression_origin = NULL', 'require compression_origin'],
   ["id = 'fork-c'", 'foreign key'],
   ["brand = ''", 'factory_text'],
   ["source_url = 'javascript:alert(1)'", 'source_url'],
-])('the database refuses a chart with %s', async (assignment, cause) => {
-  await expect(
-    pool.query(`UPDATE factory_charts SET ${assignment} WHERE id = 'fork-a'`),
-  ).rejects.toThrow(cause);
-});
+])(
+  'refuses a database edit of a chart that sets %s',
+  async (assignment, cause) => {
+    await expect(
+      pool.query(`UPDATE factory_charts SET ${assignment} WHERE id = 'fork-a'`),
+    ).rejects.toThrow(cause);
+  },
+);
 
-test('one transaction can raise pressures before it raises max_psi', async () => {
+it('lets one transaction raise pressures before it raises max_psi', async () => {
   await runTransaction(pool, async client => {
     await client.query('UPDATE factory_settings SET psi = psi + 50');
     await client.query('UPDATE factory_charts SET max_psi = max_psi + 50');

@@ -1,17 +1,18 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, it } from 'vitest';
 
 import { CATALOG_DIRECTORY } from '../../dev/seed/seedCatalog.js';
 import { exportCatalog } from '../../src/services/catalog/exportCatalog.js';
 import { importCatalog } from '../../src/services/catalog/importCatalog.js';
-import { createCatalogFixture } from './support.js';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
+import { createTestCatalog } from './catalogFixtures.js';
 
-const { pool, listRows, writeFiles } = await createCatalogFixture();
+const { pool, listRows } = await createTestCatalog();
 
 async function exportToNewDirectory() {
-  const directory = await writeFiles({});
+  const directory = await createTemporaryDirectory();
   await exportCatalog(pool, directory);
   return directory;
 }
@@ -27,7 +28,7 @@ async function readSortedLines(directory, name) {
   return text.trim().split(/\r?\n/).sort();
 }
 
-test('an export of the shipped catalogue imports with no change', async () => {
+it('writes files that import with no change', async () => {
   await importCatalog(pool, [CATALOG_DIRECTORY]);
 
   const { changes } = await importCatalog(pool, [await exportToNewDirectory()]);
@@ -35,7 +36,7 @@ test('an export of the shipped catalogue imports with no change', async () => {
   expect(changes).toEqual([]);
 });
 
-test('an export of the shipped catalogue has the shipped lines', async () => {
+it('reproduces the lines of the shipped files', async () => {
   await pool.query('DELETE FROM factory_charts');
   await importCatalog(pool, [CATALOG_DIRECTORY]);
 
@@ -48,7 +49,7 @@ test('an export of the shipped catalogue has the shipped lines', async () => {
   }
 });
 
-test('text that starts like a formula is escaped', async () => {
+it('escapes text that starts like a formula', async () => {
   await pool.query("UPDATE factory_charts SET variant = '=1+1'");
 
   const lines = await readSortedLines(
@@ -59,8 +60,8 @@ test('text that starts like a formula is escaped', async () => {
   expect(lines[0]).toContain("fork-a,fork,Maker,Fork A,'=1+1,");
 });
 
-test.each(['=1+1', '+Plus', '@home', '29", "boost"; Ö', "'24"])(
-  'the text %s survives a round trip',
+it.each(['=1+1', '+Plus', '@home', '29", "boost"; Ö', "'24"])(
+  'keeps the text %s through a round trip',
   async variant => {
     await pool.query('UPDATE factory_charts SET variant = $1', [variant]);
 
@@ -70,7 +71,7 @@ test.each(['=1+1', '+Plus', '@home', '29", "boost"; Ö', "'24"])(
   },
 );
 
-test('negative clicks survive a round trip', async () => {
+it('keeps negative clicks through a round trip', async () => {
   await pool.query("UPDATE factory_charts SET compression_origin = 'middle'");
   await pool.query('UPDATE factory_settings SET lsc = -2');
 
@@ -79,8 +80,10 @@ test('negative clicks survive a round trip', async () => {
   expect(await listRows('settings', 'shock-b')).toMatchObject([{ lsc: -2 }]);
 });
 
-test('an export refuses to replace an existing file', async () => {
-  const directory = await writeFiles({ 'settings.csv': 'edited' });
+it('refuses to replace an existing file', async () => {
+  const directory = await createTemporaryDirectory({
+    'settings.csv': 'edited',
+  });
 
   await expect(exportCatalog(pool, directory)).rejects.toThrow(
     'settings.csv exists',

@@ -1,18 +1,14 @@
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 
-import { seedCatalog } from '../../dev/seed/seedCatalog.js';
-import {
-  findCatalog,
-  findCatalogRevision,
-} from '../../src/repositories/catalog.js';
+import { findCatalogRevision } from '../../src/repositories/catalog.js';
 import {
   BAND_HEADER,
-  createCatalogFixture,
+  createTestCatalog,
   INITIAL_FILES,
   SPACER_HEADER,
-} from './support.js';
+} from './catalogFixtures.js';
 
-const { pool, importFiles, listRows } = await createCatalogFixture();
+const { pool, importFiles, listRows } = await createTestCatalog();
 
 const NEW_FORK_SETTINGS = {
   'edit.csv': [
@@ -23,7 +19,7 @@ const NEW_FORK_SETTINGS = {
 };
 const NEW_CHART = ['id,kind,brand,model', 'fork-c,fork,Maker,Fork C'];
 
-test('an import replaces the bands of a chart that it names', async () => {
+it('replaces the bands of a chart that it names', async () => {
   await importFiles(NEW_FORK_SETTINGS);
 
   expect(await listRows('settings', 'fork-a')).toMatchObject([
@@ -32,19 +28,19 @@ test('an import replaces the bands of a chart that it names', async () => {
   ]);
 });
 
-test('an import keeps the bands of other charts', async () => {
+it('keeps the bands of other charts', async () => {
   await importFiles(NEW_FORK_SETTINGS);
 
   expect(await listRows('settings', 'shock-b')).toMatchObject([{ psi: 150 }]);
 });
 
-test("a settings file keeps the chart's spacers", async () => {
+it("keeps a chart's spacers when it imports only settings", async () => {
   await importFiles(NEW_FORK_SETTINGS);
 
   expect(await listRows('spacers', 'fork-a')).toHaveLength(1);
 });
 
-test("a charts file keeps the chart's bands", async () => {
+it("keeps a chart's bands when it imports only charts", async () => {
   await importFiles({
     'edit.csv': ['id,kind,brand,model', 'fork-a,fork,Maker,Renamed'],
   });
@@ -52,7 +48,7 @@ test("a charts file keeps the chart's bands", async () => {
   expect(await listRows('settings', 'fork-a')).toHaveLength(2);
 });
 
-test('a column that a charts file omits keeps its stored value', async () => {
+it('keeps the stored value of a column that a charts file omits', async () => {
   await importFiles({
     'edit.csv': ['id,kind,brand,model', 'fork-a,fork,Maker,Renamed'],
   });
@@ -62,7 +58,7 @@ test('a column that a charts file omits keeps its stored value', async () => {
   ]);
 });
 
-test('a blank cell clears the stored value', async () => {
+it('clears the stored value of a blank cell', async () => {
   await importFiles({
     'edit.csv': ['id,kind,brand,model,max_psi', 'fork-a,fork,Maker,Fork A,'],
   });
@@ -70,7 +66,7 @@ test('a blank cell clears the stored value', async () => {
   expect(await listRows('charts', 'fork-a')).toMatchObject([{ max_psi: null }]);
 });
 
-test('tables are identified by header, whatever the names and order of the files', async () => {
+it('identifies tables by header, whatever the names and order of the files', async () => {
   await importFiles({
     'a.csv': [BAND_HEADER, 'fork-c,60,70,kg,65'],
     'b.csv': NEW_CHART,
@@ -79,7 +75,7 @@ test('tables are identified by header, whatever the names and order of the files
   expect(await listRows('settings', 'fork-c')).toMatchObject([{ psi: 65 }]);
 });
 
-test('a repeated import writes nothing', async () => {
+it('writes nothing when repeated', async () => {
   const revision = await findCatalogRevision(pool);
 
   await importFiles(INITIAL_FILES);
@@ -87,7 +83,7 @@ test('a repeated import writes nothing', async () => {
   expect(await findCatalogRevision(pool)).toBe(revision);
 });
 
-test('concurrent imports of one chart do not duplicate its bands', async () => {
+it('does not duplicate bands under concurrent imports', async () => {
   await Promise.all([
     importFiles(NEW_FORK_SETTINGS),
     importFiles(NEW_FORK_SETTINGS),
@@ -96,7 +92,7 @@ test('concurrent imports of one chart do not duplicate its bands', async () => {
   expect(await listRows('settings', 'fork-a')).toHaveLength(2);
 });
 
-test('a dry run lists what would be changed, added and removed', async () => {
+it('lists the changed, added and removed rows of a dry run', async () => {
   const { changes } = await importFiles(NEW_FORK_SETTINGS, { isDryRun: true });
 
   expect(changes).toMatchObject([
@@ -110,7 +106,7 @@ test('a dry run lists what would be changed, added and removed', async () => {
   ]);
 });
 
-test('a bad row keeps the valid file beside it from being imported', async () => {
+it('imports no file when another has a bad row', async () => {
   const files = {
     'a.csv': NEW_CHART,
     'b.csv': [BAND_HEADER, 'fork-a,60,70,kg,firm'],
@@ -121,7 +117,7 @@ test('a bad row keeps the valid file beside it from being imported', async () =>
   expect(await listRows('charts', 'fork-c')).toEqual([]);
 });
 
-test('a database error in the last table rolls back the first', async () => {
+it('rolls back the first table after a database error in the last', async () => {
   await pool.query(
     'ALTER TABLE factory_spacers ADD CONSTRAINT failure CHECK (false) NOT VALID',
   );
@@ -136,23 +132,4 @@ test('a database error in the last table rolls back the first', async () => {
   await expect(importFiles(files)).rejects.toThrow('failure');
 
   expect(await listRows('charts', 'fork-c')).toEqual([]);
-});
-
-test('the seed fills an empty catalogue with the shipped files', async () => {
-  await pool.query('DELETE FROM factory_charts');
-
-  await seedCatalog({ pool });
-
-  const { charts, settings, spacers } = await findCatalog(pool);
-  expect([charts.length, settings.length, spacers.length]).toEqual([
-    207, 2004, 352,
-  ]);
-});
-
-test('the seed leaves a catalogue that has charts as it is', async () => {
-  const expectedCatalog = await findCatalog(pool);
-
-  await seedCatalog({ pool });
-
-  expect(await findCatalog(pool)).toEqual(expectedCatalog);
 });

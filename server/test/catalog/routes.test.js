@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { seedCatalog } from '../../dev/seed/seedCatalog.js';
 import { startTestServer } from '../support/testServer.js';
@@ -25,11 +25,11 @@ async function findChart(chartId) {
   return body.find(chart => chart.id === chartId);
 }
 
-test('GET /factory with no parameters is the whole catalogue', async () => {
+it('returns the whole catalog without parameters', async () => {
   expect(await listSettings({})).toHaveLength(2004);
 });
 
-test('a row has its weights in kg, and null for what is not published', async () => {
+it('returns weights in kg, and null for what is not published', async () => {
   expect(await listSettings({ model: FOX_36, weight: 80 })).toMatchObject([
     {
       chartId: FOX_36,
@@ -44,7 +44,7 @@ test('a row has its weights in kg, and null for what is not published', async ()
   ]);
 });
 
-test("a chart's rows are ordered by weight, the open start first", async () => {
+it("orders a chart's rows by weight, the open start first", async () => {
   const settings = await listSettings({ model: LYRIK });
 
   expect(settings.map(setting => setting.weightFromKg)).toEqual([
@@ -58,7 +58,7 @@ test("a chart's rows are ordered by weight, the open start first", async () => {
   ]);
 });
 
-test('a chart has its name, limits and spacers', async () => {
+it('returns a chart with its name, limits and spacers', async () => {
   expect(await findChart(FOX_36)).toMatchObject({
     name: 'Fox 36 FLOAT GRIP2',
     maxPsi: 120,
@@ -71,11 +71,11 @@ test('a chart has its name, limits and spacers', async () => {
 });
 
 describe('model', () => {
-  test('a chart id matches that chart alone', async () => {
+  it('matches only its chart when it is a chart id', async () => {
     expect(await listChartIds(FOX_36)).toEqual([FOX_36]);
   });
 
-  test.each([
+  it.each([
     ['Fox 36 160', FOX_36],
     ['grip2  FOX36 160mm', FOX_36],
     ['Fox 36 160', 'fox-36-rhythm-grip-2019'],
@@ -85,7 +85,7 @@ describe('model', () => {
     expect(await listChartIds(model)).toContain(chartId);
   });
 
-  test.each([
+  it.each([
     ['Fox 36 180', FOX_36],
     ['Fox 34', 'fox-36-rhythm-grip-2019'],
     ['Fox 36 GRIP2', 'fox-36-float-grip-x2-2025'],
@@ -94,7 +94,7 @@ describe('model', () => {
     expect(await listChartIds(model)).not.toContain(chartId);
   });
 
-  test.each(['Fox Lyrik', 'Fox 3', '%'])(
+  it.each(['Fox Lyrik', 'Fox 3', '%'])(
     '"%s" gives an empty list',
     async model => {
       expect(await listSettings({ model })).toEqual([]);
@@ -103,7 +103,7 @@ describe('model', () => {
 });
 
 describe('weight', () => {
-  test.each([
+  it.each([
     ['on a shared edge takes the heavier band', FOX_36, 81.65, [89]],
     ['at the end of the last band takes that band', FOX_36, 113.4, [117]],
     ['below the chart has no row', FOX_36, 45, []],
@@ -117,17 +117,17 @@ describe('weight', () => {
     expect(settings.map(setting => setting.psi)).toEqual(expectedPressures);
   });
 
-  test('that is not a number is refused', async () => {
+  it('is refused when it is not a number', async () => {
     await api.get('/factory').query({ weight: 'heavy' }).expect(400);
   });
 });
 
 describe.each(['/factory', '/factory/charts'])('GET %s', route => {
-  test('is compressed', async () => {
+  it('is compressed', async () => {
     await api.get(route).expect('Content-Encoding', 'gzip');
   });
 
-  test('answers a fetch that has the current ETag with 304', async () => {
+  it('answers a fetch that has the current ETag with 304', async () => {
     const { headers } = await api.get(route);
 
     const response = await fetch(`${url}${route}`, {
@@ -137,7 +137,7 @@ describe.each(['/factory', '/factory/charts'])('GET %s', route => {
     expect(response.status).toBe(304);
   });
 
-  test('answers an ETag from before a console edit with 200', async () => {
+  it('answers an ETag from before a console edit with 200', async () => {
     const { headers } = await api.get(route);
 
     await pool.query(
@@ -149,7 +149,7 @@ describe.each(['/factory', '/factory/charts'])('GET %s', route => {
   });
 });
 
-test('a console edit of a band arrives with no restart', async () => {
+it('a console edit of a band arrives with no restart', async () => {
   await listSettings({ model: MATTOC });
 
   await pool.query(
@@ -162,7 +162,7 @@ test('a console edit of a band arrives with no restart', async () => {
   ]);
 });
 
-test('a console edit of spacers arrives with no restart', async () => {
+it('a console edit of spacers arrives with no restart', async () => {
   await findChart(LYRIK);
 
   await pool.query('INSERT INTO factory_spacers VALUES ($1, 155, 2, 3)', [

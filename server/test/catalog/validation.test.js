@@ -1,8 +1,12 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
-import { BAND_HEADER, createCatalogFixture, SPACER_HEADER } from './support.js';
+import {
+  BAND_HEADER,
+  createTestCatalog,
+  SPACER_HEADER,
+} from './catalogFixtures.js';
 
-const { listProblems } = await createCatalogFixture();
+const { listProblems } = await createTestCatalog();
 
 function listFileProblems(...lines) {
   return listProblems({ 'edit.csv': lines });
@@ -25,10 +29,11 @@ describe('one band', () => {
     psi: 70,
   };
 
-  test.each([
+  it.each([
     ['an unknown chart', { chart_id: 'fork-z' }, 'chart_id', 'fork-z'],
     ['a missing unit', { weight_unit: '' }, 'weight_unit', ''],
     ['an unknown unit', { weight_unit: 'stone' }, 'weight_unit', 'stone'],
+    ['a weight in another unit', { weight_to: '70 lb' }, 'weight_to', '70 lb'],
     ['no weight', { weight_from: '', weight_to: '' }, 'weight_from', ''],
     ['reversed weights', { weight_to: 50 }, 'weight_to', '50'],
     ['a pressure over max_psi', { psi: 121 }, 'psi', '121'],
@@ -44,19 +49,23 @@ describe('one band', () => {
     ['compression with no origin', { chart_id: 'shock-b', hsc: 0 }, 'hsc', '0'],
     ['negative clicks from closed', { lsc: -1 }, 'lsc', '-1'],
     ['an unnamed second chamber', { secondary_psi: 90 }, 'secondary_psi', '90'],
-  ])('%s is a problem', async (description, values, column, value) => {
+  ])('is refused with %s', async (description, values, column, value) => {
     expect(await listRowProblems({ ...band, ...values })).toMatchObject([
       { file: 'edit.csv', line: 2, column, value },
     ]);
   });
 
-  test("values at the chart's limits are accepted", async () => {
+  it("may have values at the chart's limits", async () => {
     expect(
       await listRowProblems({ ...band, psi: 120, rebound: 10, lsc: 12 }),
     ).toEqual([]);
   });
 
-  test('negative clicks are accepted from the middle', async () => {
+  it('may have "clicks" after a count', async () => {
+    expect(await listRowProblems({ ...band, rebound: '9 clicks' })).toEqual([]);
+  });
+
+  it('may have negative clicks from the middle', async () => {
     const problems = await listProblems({
       'a.csv': [
         'id,kind,brand,model,compression_origin',
@@ -77,7 +86,7 @@ describe("a chart's bands", () => {
     );
   }
 
-  test.each([
+  it.each([
     ['overlap', '60,70,kg,70,', '69,80,kg,80,', 'weight_from'],
     ['repeat a single weight', '60,60,kg,70,', '60,60,kg,70,', 'weight_from'],
     ['contain a single weight', '60,70,kg,70,', '65,65,kg,75,', 'weight_from'],
@@ -92,7 +101,7 @@ describe("a chart's bands", () => {
     ]);
   });
 
-  test.each([
+  it.each([
     ['share an edge', '60,70,kg,70,', '70,80,kg,80,'],
     ['leave a gap', '60,70,kg,70,', '75,80,kg,80,'],
     ['come in any order', '70,80,kg,80,', '60,70,kg,70,'],
@@ -101,7 +110,7 @@ describe("a chart's bands", () => {
     expect(await listBandProblems(firstBand, secondBand)).toEqual([]);
   });
 
-  test('are each reported when one wide band overlaps them', async () => {
+  it('are each reported when one wide band overlaps them', async () => {
     const problems = await listBandProblems(
       '50,100,kg,60,',
       '60,70,kg,70,',
@@ -116,7 +125,7 @@ describe('a chart', () => {
   const chart = { id: 'fork-a', kind: 'fork', brand: 'Maker', model: 'Fork A' };
   const longText = 'x'.repeat(60);
 
-  test.each([
+  it.each([
     ['an id with spaces', { id: 'fork a' }, 'id'],
     ['an unknown kind', { kind: 'dropper' }, 'kind'],
     ['no brand', { brand: '' }, 'brand'],
@@ -139,13 +148,13 @@ describe('a chart', () => {
     ],
     ['a max_psi below a stored band', { max_psi: 75 }, 'max_psi'],
     ['a click total below a stored band', { max_rebound: 7 }, 'max_rebound'],
-  ])('with %s is a problem', async (description, values, column) => {
+  ])('is refused with %s', async (description, values, column) => {
     expect(await listRowProblems({ ...chart, ...values })).toMatchObject([
       { line: 2, column },
     ]);
   });
 
-  test('may not be in two files', async () => {
+  it('may not be in two files', async () => {
     const lines = ['id,kind,brand,model', 'fork-c,fork,Maker,C'];
 
     expect(
@@ -155,20 +164,20 @@ describe('a chart', () => {
 });
 
 describe('spacers', () => {
-  test('may not repeat a travel', async () => {
+  it('may not repeat a travel', async () => {
     expect(
       await listFileProblems(SPACER_HEADER, 'fork-a,160,1,4', 'fork-a,160,2,4'),
     ).toMatchObject([{ line: 3, column: 'travel_mm' }]);
   });
 
-  test('may not have a stock count over the maximum', async () => {
+  it('may not have a stock count over the maximum', async () => {
     expect(
       await listFileProblems(SPACER_HEADER, 'fork-a,160,5,4'),
     ).toMatchObject([{ column: 'max_count' }]);
   });
 });
 
-test('one run lists every problem of every file', async () => {
+it('lists every problem of every file in one run', async () => {
   const problems = await listProblems({
     'a.csv': [
       `${BAND_HEADER},rebound`,

@@ -1,22 +1,18 @@
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import {
   buildBikeChange,
   buildDeletion,
   buildEdit,
 } from '../support/changes.js';
-import { startTestInstance, startTestServer } from '../support/testServer.js';
+import { startTestServer } from '../support/testServer.js';
 
 const server = await startTestServer({
   environment: { MAX_RECORDS_PER_USER: '2' },
 });
 
-async function startLimitedInstance(environment) {
-  const instance = await startTestInstance(server.database.connection, {
-    environment,
-  });
-  onTestFinished(instance.stop);
-  return instance;
+function startLimitedInstance(environment) {
+  return server.startSecondInstance({ environment });
 }
 
 it('refuses a body over 5 MiB', async () => {

@@ -76,9 +76,9 @@ it.each(["'); DROP TABLE records; --", 'Öhlins 🚵 山', '\\u0000 "29"'])(
 );
 
 it('does not store an unknown field', async () => {
-  await rider.pushChanges(buildEdit(bike, { colour: 'green' }));
+  await rider.pushChanges(buildEdit(bike, { color: 'green' }));
 
-  expect(await rider.pullRecord(bike.record.id)).not.toHaveProperty('colour');
+  expect(await rider.pullRecord(bike.record.id)).not.toHaveProperty('color');
 });
 
 it.each(['{"changes":[', '[]', '{"changes":[null]}', ''])(
@@ -107,3 +107,10 @@ it('accepts a cursor beyond the range of a PostgreSQL integer', async () => {
 
   expect(page.cursor).toBe(0);
 });
+
+it.each(['/sync?since=', '/articles?kind=', '/factory?model=&weight='])(
+  'ignores the empty parameters of %s',
+  async url => {
+    await rider.api.get(url).expect(200);
+  },
+);

@@ -11,13 +11,12 @@ import {
 
 import { createScratchDatabase } from '../../dev/databases.js';
 import { startServerProcess } from '../../dev/serverProcess.js';
-import { createPool } from '../../src/database/pool.js';
 import { buildBikeChange, buildEdit } from '../support/changes.js';
 import { lockRecord } from '../support/recordLock.js';
 import { createRider, startTestServer } from '../support/testServer.js';
 
 // The production entry has no test login, so a second instance issues the sessions.
-const { context, database, signIn } = await startTestServer();
+const { database, signIn } = await startTestServer();
 
 describe('without Strava and AI', () => {
   let server;
@@ -57,9 +56,9 @@ it('exits with status 1 and the name of an invalid variable', async () => {
 it('exits with status 1 and the name of a pending migration', async () => {
   const outdatedDatabase = await createScratchDatabase();
   onTestFinished(outdatedDatabase.drop);
-  const pool = createPool(outdatedDatabase.connection, context.logger);
-  await pool.query("DELETE FROM migrations WHERE name = '0007_ai-usage'");
-  await pool.end();
+  await outdatedDatabase.pool.query(
+    "DELETE FROM migrations WHERE name = '0007_ai-usage'",
+  );
 
   const start = startServerProcess(outdatedDatabase.environment);
 

@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { startStravaTestServer } from './stravaTestServer.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 let athlete;

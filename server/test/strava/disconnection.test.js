@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { STRAVA_REVOCATION_QUEUE } from '../../src/jobs/queues.js';
 import { findImportState } from '../../src/repositories/stravaImports.js';
 import { importRides } from '../../src/services/strava/importRides.js';
-import { POLL_OPTIONS, startStravaTestServer } from './stravaTestServer.js';
+import { POLL_OPTIONS, startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 const { strava } = server.context.providers;
@@ -34,7 +36,7 @@ describe('disconnecting', () => {
   it('deletes the imported rides and keeps the manual ones', async () => {
     const manualRide = {
       ...ride,
-      id: crypto.randomUUID(),
+      id: randomUUID(),
       source: 'manual',
       stravaActivityId: null,
     };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
 
 import { BASE_TIME, buildBikeChange } from '../support/changes.js';
-import { formatDaysAgo, startStravaTestServer } from './stravaTestServer.js';
+import { formatDaysAgo, startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 let athlete;

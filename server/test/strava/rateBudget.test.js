@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { calculateResumeTime } from '../../src/providers/strava/rateLimit.js';
-import { startStravaTestServer } from './stravaTestServer.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 // A first import of no activities is one read, which spends the daily limit.
 const server = await startStravaTestServer({ readLimits: [100, 1] });

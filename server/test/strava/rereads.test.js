@@ -6,7 +6,7 @@ import {
   formatDaysAgo,
   POLL_OPTIONS,
   startStravaTestServer,
-} from './stravaTestServer.js';
+} from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 let athlete;

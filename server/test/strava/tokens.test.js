@@ -3,7 +3,7 @@ import { beforeEach, expect, it, onTestFinished } from 'vitest';
 import { startStravaStandIn } from '../../dev/strava/startStravaStandIn.js';
 import { createStravaProvider } from '../../src/providers/strava/stravaProvider.js';
 import { getAccessToken } from '../../src/services/strava/tokens.js';
-import { startStravaTestServer } from './stravaTestServer.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 let athlete;

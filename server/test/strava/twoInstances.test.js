@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { findImportState } from '../../src/repositories/stravaImports.js';
 import { importRides } from '../../src/services/strava/importRides.js';
-import { startStravaTestServer } from './stravaTestServer.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 const ACTIVITY_IDS = ['1', '2', '3', '4', '5'];
 

@@ -4,7 +4,7 @@ import {
   SUBSCRIPTION_ID,
   WEBHOOK_SECRET,
 } from '../../dev/strava/credentials.js';
-import { formatDaysAgo, startStravaTestServer } from './stravaTestServer.js';
+import { formatDaysAgo, startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 

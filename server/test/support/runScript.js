@@ -3,8 +3,8 @@ import path from 'node:path';
 
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../..');
 
-/** Returns `runScript(workingDirectory, command)`, which runs an npm script against `database`. */
-export function createScriptRunner(database) {
+/** Returns `runScript(workingDirectory, command)`, which runs an npm script with `environment`. */
+export function createScriptRunner(environment) {
   return (workingDirectory, command) =>
     spawnSync(
       'npm',
@@ -12,7 +12,7 @@ export function createScriptRunner(database) {
       {
         cwd: workingDirectory,
         encoding: 'utf8',
-        env: { ...process.env, ...database.environment },
+        env: { ...process.env, ...environment },
       },
     );
 }

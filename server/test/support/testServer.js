@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import pino from 'pino';
 import supertest from 'supertest';
-import { afterAll } from 'vitest';
+import { afterAll, onTestFinished } from 'vitest';
 
 import { createScratchDatabase } from '../../dev/databases.js';
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
@@ -86,5 +86,16 @@ export async function startTestServer(options) {
     await instance.stop();
     await database.drop();
   });
-  return { ...instance, database };
+
+  /** Starts another instance on the same database, until the test ends. */
+  async function startSecondInstance(instanceOptions = options) {
+    const secondInstance = await startTestInstance(
+      database.connection,
+      instanceOptions,
+    );
+    onTestFinished(secondInstance.stop);
+    return secondInstance;
+  }
+
+  return { ...instance, database, startSecondInstance };
 }

@@ -20,9 +20,9 @@ async function enforceQuota(pool, userId, dailyQuota) {
 }
 
 export async function suggestSettings(
-  { pool, config, providers },
+  { pool, config, providers, catalogCache },
   userId,
-  { suggestionRequest, catalog },
+  suggestionRequest,
 ) {
   if (!providers.ai) {
     throw new HttpError(
@@ -32,6 +32,7 @@ export async function suggestSettings(
     );
   }
   await enforceQuota(pool, userId, config.ai.dailyQuota);
+  const catalog = await catalogCache.getCatalog();
   const positions = resolvePositions(suggestionRequest, catalog);
   const answer = await providers.ai.requestAnswer(
     buildPrompt(suggestionRequest, positions),

@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { findArticleIds, upsertArticles } from '../../repositories/articles.js';
+import { listArticleIds, upsertArticles } from '../../repositories/articles.js';
 import { parseArticleFile } from './parseArticleFile.js';
 
 export const DEFAULT_ARTICLE_DIRECTORY = path.join(
@@ -11,16 +11,12 @@ export const DEFAULT_ARTICLE_DIRECTORY = path.join(
 
 const ARTICLE_LINK_PATTERN = /\]\(article:(?<id>[^)]*)\)/g;
 
-const utf8Decoder = new TextDecoder('utf-8', { fatal: true });
-
 async function readArticleFile(directory, relativePath) {
-  try {
-    const bytes = await readFile(path.join(directory, relativePath));
-    const text = utf8Decoder.decode(bytes);
-    return { relativePath, ...parseArticleFile(relativePath, text) };
-  } catch (error) {
-    throw new Error(`${relativePath}: ${error.message}`, { cause: error });
-  }
+  const filePath = path.join(directory, relativePath);
+  return {
+    relativePath,
+    ...parseArticleFile(filePath, await readFile(filePath)),
+  };
 }
 
 async function readArticleFiles(directory) {
@@ -60,16 +56,27 @@ function collectErrors(files, storedIds) {
 }
 
 /**
- * Upserts every `<kind>/<id>.md` under `directory` and returns their count.
- * If any file is invalid, it writes nothing and throws with every error.
+ * Upserts every `<kind>/<id>.md` under `directory` and returns
+ * `{addedCount, replacedCount}`. If any file is invalid, it writes nothing and
+ * throws with every error.
  */
-export async function importArticles({ pool }, directory) {
+export async function importArticles(
+  pool,
+  directory,
+  { isDryRun = false } = {},
+) {
   const files = await readArticleFiles(directory);
-  const errors = collectErrors(files, await findArticleIds(pool));
+  const storedIds = await listArticleIds(pool);
+  const errors = collectErrors(files, storedIds);
   if (errors.length > 0) {
-    throw new Error(['No articles were imported.', ...errors].join('\n'));
+    throw new Error([...errors, 'Nothing was imported.'].join('\n'));
   }
   const articles = files.map(file => file.article);
-  await upsertArticles(pool, articles);
-  return articles.length;
+  if (!isDryRun) {
+    await upsertArticles(pool, articles);
+  }
+  const replacedCount = articles.filter(({ id }) =>
+    storedIds.includes(id),
+  ).length;
+  return { addedCount: articles.length - replacedCount, replacedCount };
 }

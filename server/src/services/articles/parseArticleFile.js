@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import path from 'node:path';
 
 import YAML from 'yaml';
@@ -11,15 +12,20 @@ function formatIssue(issue) {
 }
 
 /**
- * Parses the `text` of the file at `relativePath`, which is `<kind>/<id>.md`.
+ * Parses the `bytes` of the file at `filePath`, which ends in `<kind>/<id>.md`.
  * Returns `{id, article, errors}`: `article` is null unless `errors` is empty,
  * and each error reads "<field>: <message>".
  */
-export function parseArticleFile(relativePath, text) {
-  const { dir: kind, name: id } = path.parse(relativePath);
+export function parseArticleFile(filePath, bytes) {
+  const id = path.parse(filePath).name;
+  const kind = path.basename(path.dirname(filePath));
   const createFailure = errors => ({ id, article: null, errors });
 
-  const match = FILE_PATTERN.exec(text.replaceAll('\r\n', '\n'));
+  if (!isUtf8(bytes)) {
+    return createFailure(['encoding: File must be saved as UTF-8']);
+  }
+  const text = new TextDecoder().decode(bytes).replaceAll('\r\n', '\n');
+  const match = FILE_PATTERN.exec(text);
   if (!match) {
     return createFailure([
       'front matter: File must start with YAML between two "---" lines',

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 
 import {
   findCatalog,
@@ -12,14 +12,12 @@ async function loadCatalog(pool) {
   return {
     charts: catalog.charts,
     searchIndex: buildSearchIndex(catalog),
-    contentHash: createHash('sha256')
-      .update(JSON.stringify(catalog))
-      .digest('base64url'),
+    contentHash: hash('sha256', JSON.stringify(catalog), 'base64url'),
   };
 }
 
 /**
- * Keeps the catalogue in memory. `getCatalog` costs one single-row query, and
+ * Keeps the catalog in memory. `getCatalog` costs one single-row query, and
  * reloads after any write to the tables, also one from the database console.
  */
 export function createCatalogCache(pool) {

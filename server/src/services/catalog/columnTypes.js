@@ -11,27 +11,33 @@ const NUMBER_AND_UNIT_PATTERN = /^([+-]?[\d.,]+(?:e[+-]?\d+)?) ?(.*)$/i;
  * No decimal column reaches 1,000, so a comma is a decimal separator. Read as
  * a thousands separator, it would give a value that is out of range.
  */
-function parseNumber(text, unit) {
+function parseNumber(text, units) {
   const match = NUMBER_AND_UNIT_PATTERN.exec(text.replace('−', '-'));
-  const isValid = match !== null && ['', unit].includes(match[2].toLowerCase());
+  const isValid =
+    match !== null && ['', ...units].includes(match[2].toLowerCase());
   return isValid ? Number(match[1].replace(',', '.')) : NaN;
 }
 
-/** A cell may repeat `unit` after the number, as in "85 psi". */
-export function createDecimalType(minimum, maximum, unit) {
+/** Returns the unit after a cell's number, or '' if it has none. */
+export function parseUnit(text) {
+  return NUMBER_AND_UNIT_PATTERN.exec(text)?.[2].toLowerCase() ?? '';
+}
+
+/** A cell may have one of `units` after the number, as in "85 psi". */
+export function createDecimalType(minimum, maximum, units = []) {
   return {
     schema: z.preprocess(
-      text => parseNumber(text, unit),
+      text => parseNumber(text, units),
       z.number().min(minimum).max(maximum),
     ),
-    expectation: `a number from ${minimum} to ${maximum}`,
+    expectation: `one number from ${minimum} to ${maximum}`,
   };
 }
 
-export function createIntegerType(minimum, maximum, unit) {
+export function createIntegerType(minimum, maximum, units) {
   return {
-    schema: createDecimalType(minimum, maximum, unit).schema.pipe(z.int()),
-    expectation: `an integer from ${minimum} to ${maximum}`,
+    schema: createDecimalType(minimum, maximum, units).schema.pipe(z.int()),
+    expectation: `one integer from ${minimum} to ${maximum}`,
   };
 }
 

@@ -37,7 +37,7 @@ export function findHeader(records) {
 
 /**
  * An unknown column, other than the editor's notes, is a problem: ignoring a
- * misspelt one would lose its values.
+ * misspelled one would lose its values.
  */
 export function* checkHeader(file, { table, line, cells, columns }) {
   for (const [index, value] of cells.entries()) {

@@ -37,7 +37,7 @@ async function applyTableUpdates(client, tableUpdates) {
 }
 
 /**
- * Imports catalogue files and directories in one transaction, and returns the
+ * Imports catalog files and directories in one transaction, and returns the
  * `sheets` read and the `changes` made. Bad data throws a CatalogImportError.
  */
 export async function importCatalog(

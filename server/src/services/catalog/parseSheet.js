@@ -21,15 +21,18 @@ function parseRecord(file, { table, columns }, record) {
   return { values, source: { file, line: record.line, cells } };
 }
 
+function describeExpectedValue(table, column) {
+  const { expectation } = table.columns[column];
+  return table.requiredColumns.includes(column)
+    ? `Expected ${expectation}.`
+    : `Expected ${expectation}, or a blank cell.`;
+}
+
 function listInvalidCells(table, row) {
   return Object.keys(row.source.cells)
     .filter(column => row.values[column] === undefined)
     .map(column =>
-      createProblem(
-        row,
-        column,
-        `Expected ${table.columns[column].expectation}.`,
-      ),
+      createProblem(row, column, describeExpectedValue(table, column)),
     );
 }
 

@@ -1,3 +1,4 @@
+import { splitWords } from '../splitWords.js';
 import { groupBy } from './groupBy.js';
 
 // A fork chart with no travel range fits any travel that a bike can have. The
@@ -5,19 +6,13 @@ import { groupBy } from './groupBy.js';
 const MIN_FORK_TRAVEL_MM = 80;
 const MAX_FORK_TRAVEL_MM = 220;
 
-/** "Öhlins RXF36" gives ohlins, rxf and 36. */
-function tokenizeText(text) {
-  const plainText = text.normalize('NFKD').replace(/\p{Mark}/gu, '');
-  return plainText.toLowerCase().match(/\p{Letter}+|\d+/gu) ?? [];
-}
-
-/** Every run of adjacent tokens is a term, so "grip2" is in "GRIP2" but not in "GRIP X2". */
+/** Every run of adjacent words is a term, so "grip2" is in "GRIP2" but not in "GRIP X2". */
 function listTerms(name) {
-  const tokens = tokenizeText(name);
+  const words = splitWords(name);
   const terms = new Set();
-  for (let start = 0; start < tokens.length; start += 1) {
-    for (let end = start + 1; end <= tokens.length; end += 1) {
-      terms.add(tokens.slice(start, end).join(''));
+  for (let start = 0; start < words.length; start += 1) {
+    for (let end = start + 1; end <= words.length; end += 1) {
+      terms.add(words.slice(start, end).join(''));
     }
   }
   return terms;
@@ -41,7 +36,7 @@ function filterByModel(searchIndex, model) {
   }
   const words = model
     .split(/\s+/)
-    .map(word => tokenizeText(word).join(''))
+    .map(word => splitWords(word).join(''))
     .filter(Boolean);
   if (words.length === 0) {
     return [];

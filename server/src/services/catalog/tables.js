@@ -1,4 +1,4 @@
-// The three catalogue tables. Pressures, clicks and spacer counts have the
+// The three catalog tables. Pressures, clicks and spacer counts have the
 // limits of the Setup schema in openapi.yaml, so every suggestion can be saved.
 import {
   CHART_ID_TYPE,
@@ -12,23 +12,32 @@ import {
 export const MAX_SETUP_PSI = 400;
 export const MAX_CLICKS_FROM_MIDDLE = 15;
 const MAX_CLICKS = 30;
+const CLICK_UNITS = ['click', 'clicks'];
 
-const YEAR = createIntegerType(1990, 2100);
-const TRAVEL = createIntegerType(20, 250, 'mm');
-const WEIGHT = createDecimalType(0, 500);
-const WEIGHT_UNIT = createEnumType(['kg', 'lb'], {
+export const WEIGHT_UNITS_BY_SPELLING = {
+  kg: 'kg',
   kgs: 'kg',
   kilograms: 'kg',
+  lb: 'lb',
   lbs: 'lb',
   'lb.': 'lb',
   'lbs.': 'lb',
   pounds: 'lb',
-});
-const PRESSURE = createDecimalType(20, MAX_SETUP_PSI, 'psi');
-const SAG = createDecimalType(5, 50, '%');
-const CLICK_TOTAL = createIntegerType(1, MAX_CLICKS);
-const REBOUND = createIntegerType(0, MAX_CLICKS);
-const COMPRESSION = createIntegerType(-MAX_CLICKS_FROM_MIDDLE, MAX_CLICKS);
+};
+
+const YEAR = createIntegerType(1990, 2100);
+const TRAVEL = createIntegerType(20, 250, ['mm']);
+const WEIGHT = createDecimalType(0, 500, Object.keys(WEIGHT_UNITS_BY_SPELLING));
+const WEIGHT_UNIT = createEnumType(['kg', 'lb'], WEIGHT_UNITS_BY_SPELLING);
+const PRESSURE = createDecimalType(20, MAX_SETUP_PSI, ['psi']);
+const SAG = createDecimalType(5, 50, ['%']);
+const CLICK_TOTAL = createIntegerType(1, MAX_CLICKS, CLICK_UNITS);
+const REBOUND = createIntegerType(0, MAX_CLICKS, CLICK_UNITS);
+const COMPRESSION = createIntegerType(
+  -MAX_CLICKS_FROM_MIDDLE,
+  MAX_CLICKS,
+  CLICK_UNITS,
+);
 const SPACER_COUNT = createIntegerType(0, 12);
 
 function defineTable(definition) {
@@ -71,7 +80,7 @@ export const CHARTS_TABLE = defineTable({
     travel_from_mm: TRAVEL,
     travel_to_mm: TRAVEL,
     max_psi: PRESSURE,
-    ebike_offset_psi: createDecimalType(0, 50, 'psi'),
+    ebike_offset_psi: createDecimalType(0, 50, ['psi']),
     weight_basis: {
       ...createEnumType(['geared', 'body']),
       defaultValue: 'geared',

@@ -77,8 +77,8 @@ export async function searchListings(
   };
 }
 
-export function rejectMissingListing(bikeId) {
-  throw new HttpError(
+export function createListingNotFoundError(bikeId) {
+  return new HttpError(
     404,
     'LISTING_NOT_FOUND',
     `Bike ${bikeId} has no visible listing.`,
@@ -87,5 +87,8 @@ export function rejectMissingListing(bikeId) {
 
 export async function getListing({ pool }, viewerId, bikeId) {
   const [row] = await listVisibleListings(pool, viewerId, [bikeId]);
-  return row ? buildPublicListing(row) : rejectMissingListing(bikeId);
+  if (!row) {
+    throw createListingNotFoundError(bikeId);
+  }
+  return buildPublicListing(row);
 }

@@ -6,13 +6,13 @@ import {
 } from '../../repositories/blocks.js';
 import { upsertReport } from '../../repositories/listingReports.js';
 import { findListingOwner } from '../../repositories/listings.js';
-import { rejectMissingListing } from './listings.js';
+import { createListingNotFoundError } from './listings.js';
 
 /** Returns the owner of a visible listing that is not the user's own. */
 async function requireOtherOwner(pool, userId, bikeId) {
   const owner = await findListingOwner(pool, bikeId);
   if (owner === null) {
-    rejectMissingListing(bikeId);
+    throw createListingNotFoundError(bikeId);
   }
   if (owner.userId === userId) {
     throw new HttpError(

@@ -1,11 +1,11 @@
 // Builds PostgreSQL tsquery expressions over the terms of searchTerms.js.
 
+import { splitWords } from '../splitWords.js';
 import {
   getTravelTerm,
   getTypeTerm,
   listFrameTerms,
   listPartTerms,
-  splitWords,
 } from './searchTerms.js';
 
 // tsquery has no constants, so these two use a term that no listing has.

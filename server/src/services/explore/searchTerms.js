@@ -1,19 +1,9 @@
 // A listing is indexed under `<field>:<value>` terms, such as `brand:santacruz`
 // and `travel:160`. A value holds only letters and digits.
 
-const TRAVEL_STEP_MM = 10;
-// Decomposition can lengthen text past PostgreSQL's limit of 2 kB for a term.
-const MAX_TEXT_LENGTH = 160;
+import { splitWords } from '../splitWords.js';
 
-/** Splits text into lower-case runs of letters or digits: "Ñ-SB150" gives n, sb, 150. */
-export function splitWords(text) {
-  const plainText = text
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase()
-    .slice(0, MAX_TEXT_LENGTH);
-  return plainText.match(/\p{Letter}+|\p{Number}+/gu) ?? [];
-}
+const TRAVEL_STEP_MM = 10;
 
 /** Returns the term of the whole text, or no term when it has no words. */
 function listExactTerms(field, text) {

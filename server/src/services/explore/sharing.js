@@ -15,7 +15,7 @@ export function indexBike(client, userId, bike) {
   });
 }
 
-async function requireShareableProfile(client, userId) {
+async function assertShareableProfile(client, userId) {
   const profile = await findOwnRecord(client, {
     userId,
     type: 'profile',
@@ -48,7 +48,7 @@ export function setSharing({ pool }, userId, { bikeId, isPublic }) {
       return storedBike;
     }
     if (isPublic) {
-      await requireShareableProfile(client, userId);
+      await assertShareableProfile(client, userId);
     }
     const bike = { ...storedBike, isPublic };
     await upsertRecords(client, userId, [{ type: 'bike', record: bike }]);

@@ -16,7 +16,7 @@ sharp.unblock({
   ],
 });
 
-function rejectInvalidImage(cause) {
+function throwInvalidImageError(cause) {
   throw new HttpError(
     422,
     'INVALID_IMAGE',
@@ -45,8 +45,9 @@ async function readDimensions(bytes) {
  * @returns {Promise<{fullImage: Buffer, thumbnail: Buffer, width: number, height: number}>}
  */
 export async function processImage(bytes) {
-  const { width, height } =
-    await readDimensions(bytes).catch(rejectInvalidImage);
+  const { width, height } = await readDimensions(bytes).catch(
+    throwInvalidImageError,
+  );
   if (width * height > MAX_PIXEL_COUNT) {
     throw new HttpError(
       422,
@@ -57,7 +58,7 @@ export async function processImage(bytes) {
   const [fullImage, thumbnail] = await Promise.all([
     encodeJpeg(bytes, FULL_IMAGE_EDGE_PX),
     encodeJpeg(bytes, THUMBNAIL_EDGE_PX),
-  ]).catch(rejectInvalidImage);
+  ]).catch(throwInvalidImageError);
   return {
     fullImage: fullImage.data,
     thumbnail: thumbnail.data,

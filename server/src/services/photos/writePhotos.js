@@ -11,7 +11,7 @@ import { requireOwnBike } from '../ownRecords.js';
 import { createTombstone } from '../sync/tombstones.js';
 import { runUserTransaction } from '../userTransaction.js';
 import { processImage } from './processImage.js';
-import { rejectMissingPhoto } from './readPhotos.js';
+import { createPhotoNotFoundError } from './readPhotos.js';
 
 const MAX_PHOTOS_PER_BIKE = 5;
 
@@ -44,7 +44,7 @@ async function findEarlierUpload(client, { userId, bikeId, photoId }) {
   return row?.record ?? null;
 }
 
-function requireRecordCapacity(config, user) {
+function assertRecordCapacity(config, user) {
   if (user.recordCount >= config.maxRecordsPerUser) {
     throw new HttpError(
       409,
@@ -54,7 +54,7 @@ function requireRecordCapacity(config, user) {
   }
 }
 
-async function requirePhotoCapacity(client, bikeId) {
+async function assertPhotoCapacity(client, bikeId) {
   if ((await countBikePhotos(client, bikeId)) >= MAX_PHOTOS_PER_BIKE) {
     throw new HttpError(
       409,
@@ -103,8 +103,8 @@ export async function addPhoto(
     if (earlierUpload) {
       return earlierUpload;
     }
-    requireRecordCapacity(config, user);
-    await requirePhotoCapacity(client, bikeId);
+    assertRecordCapacity(config, user);
+    await assertPhotoCapacity(client, bikeId);
     return storePhoto(client, ids, image);
   });
 }
@@ -114,13 +114,13 @@ export function removePhoto({ pool, config }, userId, photoId) {
   return runUserTransaction(pool, userId, async (client, user) => {
     const [row] = await listRecordsByIds(client, [photoId]);
     if (isForeignId(photoId, row, userId)) {
-      rejectMissingPhoto(photoId);
+      throw createPhotoNotFoundError(photoId);
     }
     if (row?.record.deletedAt) {
       return;
     }
     if (!row) {
-      requireRecordCapacity(config, user);
+      assertRecordCapacity(config, user);
     }
     await upsertRecords(client, userId, [
       { type: 'photo', record: createTombstone(photoId) },

@@ -1,5 +1,3 @@
-import { hash, randomBytes } from 'node:crypto';
-
 import { HttpError } from '../../HttpError.js';
 import { parseScopes } from '../../providers/strava/responseSchemas.js';
 import {
@@ -11,16 +9,12 @@ import {
   isAthleteConflict,
   updateConnection,
 } from '../../repositories/stravaConnections.js';
+import { generateSecret, hashSecret } from '../secrets.js';
 import { connectAthlete } from './connection.js';
 import { encryptTokens } from './tokens.js';
 
-const STATE_BYTE_COUNT = 32;
 const STATE_LIFETIME_MINUTES = 10;
 const ACTIVITY_SCOPES = ['activity:read', 'activity:read_all'];
-
-function hashState(state) {
-  return hash('sha256', state, 'buffer');
-}
 
 function canReadActivities(scopes) {
   return scopes.some(scope => ACTIVITY_SCOPES.includes(scope));
@@ -35,10 +29,10 @@ export async function startAuthorization({ pool, config, providers }, userId) {
       'STRAVA_CLIENT_ID is not set on this server.',
     );
   }
-  const state = randomBytes(STATE_BYTE_COUNT).toString('base64url');
+  const state = generateSecret();
   await upsertAuthorization(pool, {
     userId,
-    stateHash: hashState(state),
+    stateHash: hashSecret(state),
     lifetimeMinutes: STATE_LIFETIME_MINUTES,
   });
   return providers.strava.buildAuthorizationUrl({
@@ -91,7 +85,7 @@ async function redeemCode(context, userId, { code, scope = '' }) {
 export async function completeAuthorization(context, query) {
   const attempt = await consumeAuthorizationState(
     context.pool,
-    hashState(query.state ?? ''),
+    hashSecret(query.state ?? ''),
   );
   if (attempt === null) {
     return 'expired';

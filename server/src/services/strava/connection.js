@@ -1,3 +1,4 @@
+import { STRAVA_IMPORT_QUEUE } from '../../jobs/queues.js';
 import { endAuthorization } from '../../repositories/stravaAuthorizations.js';
 import {
   deleteConnection,
@@ -48,6 +49,25 @@ export async function disconnectAthlete(context, userId) {
   );
   if (connection) {
     await revokeOrQueue(context, connection);
+  }
+}
+
+/**
+ * Disconnects Strava and deletes the user's jobs, which no foreign key covers.
+ * Call it before deleting the account, outside the user's transaction. It
+ * succeeds when Strava is down or not configured.
+ */
+export async function disconnectAndDeleteJobs(context, userId) {
+  const { jobQueue } = context;
+  await disconnectAthlete(context, userId);
+  const jobs = await jobQueue.findJobs(STRAVA_IMPORT_QUEUE, {
+    where: { singletonKey: userId },
+  });
+  if (jobs.length > 0) {
+    await jobQueue.deleteJob(
+      STRAVA_IMPORT_QUEUE,
+      jobs.map(job => job.id),
+    );
   }
 }
 

@@ -1,8 +1,9 @@
-import { hash, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 
 import { HttpError } from '../../HttpError.js';
 import { readTextId } from '../../providers/strava/responseSchemas.js';
 import { findUserIdByAthlete } from '../../repositories/stravaConnections.js';
+import { hashSecret } from '../secrets.js';
 import {
   requestActivityImport,
   requestRecentImport,
@@ -13,8 +14,8 @@ export function assertWebhookSecret({ config }, secret) {
   const isValid =
     config.strava &&
     timingSafeEqual(
-      hash('sha256', secret, 'buffer'),
-      hash('sha256', config.strava.webhookSecret, 'buffer'),
+      hashSecret(secret),
+      hashSecret(config.strava.webhookSecret),
     );
   if (!isValid) {
     throw new HttpError(404, 'NOT_FOUND', 'No webhook has this secret.');

@@ -20,7 +20,7 @@ function describeBand({ values, source }) {
 }
 
 function* checkOverlaps(sortedBands) {
-  // One wide band can overlap several later ones, not only its neighbour.
+  // One wide band can overlap several later ones, not only its neighbor.
   let [lastEndingBand] = sortedBands;
   for (const band of sortedBands.slice(1)) {
     if (

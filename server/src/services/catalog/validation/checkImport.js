@@ -51,7 +51,7 @@ function* checkChartImport({ chartId, imported, stored }) {
   yield* checkChartLimits(chart, bands);
 }
 
-/** Lists the problems that the catalogue would have after these chart imports. */
+/** Lists the problems that the catalog would have after these chart imports. */
 export function checkImport(chartImports) {
   return chartImports.flatMap(chartImport => [
     ...checkChartImport(chartImport),

@@ -1,5 +1,6 @@
+import { parseUnit } from '../columnTypes.js';
 import { createProblem } from '../problems.js';
-import { formatChartName } from '../tables.js';
+import { formatChartName, WEIGHT_UNITS_BY_SPELLING } from '../tables.js';
 
 // A bike stores the name as its forkModel or shockModel.
 const MAX_CHART_NAME_LENGTH = 120;
@@ -33,6 +34,19 @@ export function* checkChartRow(row) {
   }
 }
 
+function* checkWeightUnit(row, column) {
+  const cellUnit =
+    WEIGHT_UNITS_BY_SPELLING[parseUnit(row.source.cells[column] ?? '')];
+  const rowUnit = row.values.weight_unit;
+  if (cellUnit && rowUnit && cellUnit !== rowUnit) {
+    yield createProblem(
+      row,
+      column,
+      `The unit differs from weight_unit (${rowUnit}).`,
+    );
+  }
+}
+
 export function* checkSettingRow(row) {
   const { values } = row;
   if (values.weight_from === null && values.weight_to === null) {
@@ -42,6 +56,8 @@ export function* checkSettingRow(row) {
       'Required when weight_to is blank.',
     );
   }
+  yield* checkWeightUnit(row, 'weight_from');
+  yield* checkWeightUnit(row, 'weight_to');
   yield* checkOrder(row, 'weight_from', 'weight_to');
   for (const lowColumn of RANGE_COLUMNS) {
     const highColumn = `${lowColumn}_to`;

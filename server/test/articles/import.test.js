@@ -1,18 +1,18 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 
-import { seedArticles } from '../../dev/seed/seedArticles.js';
 import {
-  findArticleIds,
-  findArticles,
+  listArticleIds,
+  listStoredArticles,
 } from '../../src/repositories/articles.js';
 import { importArticles } from '../../src/services/articles/importArticles.js';
-import { startTestServer } from '../support/testServer.js';
-import { buildArticleText, createArticleDirectory } from './articleFiles.js';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
+import { createTestDatabase } from '../support/testDatabase.js';
+import { buildArticleText } from './articleFixtures.js';
 
-const { context, pool } = await startTestServer();
+const { pool } = await createTestDatabase();
 
 async function importFiles(contentsByPath) {
-  await importArticles(context, await createArticleDirectory(contentsByPath));
+  return importArticles(pool, await createTemporaryDirectory(contentsByPath));
 }
 
 beforeEach(async () => {
@@ -34,7 +34,7 @@ describe('valid files', () => {
 
     await importFiles({ 'manual/sealant.md': buildArticleText(fields) });
 
-    expect(await findArticles(pool)).toEqual([
+    expect(await listStoredArticles(pool)).toEqual([
       { id: 'sealant', kind: 'manual', ...fields },
     ]);
   });
@@ -44,7 +44,30 @@ describe('valid files', () => {
 
     await importFiles({ 'tip/sag.md': buildArticleText({ title: 'New' }) });
 
-    expect(await findArticles(pool)).toMatchObject([{ title: 'New' }]);
+    expect(await listStoredArticles(pool)).toMatchObject([{ title: 'New' }]);
+  });
+
+  it('counts added and replaced articles', async () => {
+    const text = buildArticleText();
+    await importFiles({ 'tip/a.md': text });
+
+    const counts = await importFiles({
+      'tip/a.md': text,
+      'tip/b.md': text,
+      'tip/c.md': text,
+    });
+
+    expect(counts).toEqual({ addedCount: 2, replacedCount: 1 });
+  });
+
+  it('imports the directory of one kind', async () => {
+    const directory = await createTemporaryDirectory({
+      'tip/sag.md': buildArticleText(),
+    });
+
+    await importArticles(pool, `${directory}/tip`);
+
+    expect(await listStoredArticles(pool)).toMatchObject([{ kind: 'tip' }]);
   });
 
   it('keeps stored articles that have no file', async () => {
@@ -52,7 +75,7 @@ describe('valid files', () => {
 
     await importFiles({ 'tip/rebound.md': buildArticleText() });
 
-    expect(await findArticleIds(pool)).toContain('sag');
+    expect(await listArticleIds(pool)).toContain('sag');
   });
 
   it('accepts a link to an article that is only in the database', async () => {
@@ -62,7 +85,7 @@ describe('valid files', () => {
       'tip/rebound.md': buildArticleText({ body: 'Set [sag](article:sag).' }),
     });
 
-    expect(await findArticleIds(pool)).toContain('rebound');
+    expect(await listArticleIds(pool)).toContain('rebound');
   });
 
   it('reads a file with a byte order mark and CRLF line endings', async () => {
@@ -72,7 +95,9 @@ describe('valid files', () => {
       'tip/sag.md': `\uFEFF${text.replaceAll('\n', '\r\n')}`,
     });
 
-    expect(await findArticles(pool)).toMatchObject([{ body: 'Öhlins\n\nFox' }]);
+    expect(await listStoredArticles(pool)).toMatchObject([
+      { body: 'Öhlins\n\nFox' },
+    ]);
   });
 
   it('ignores files that are not Markdown', async () => {
@@ -81,7 +106,7 @@ describe('valid files', () => {
       'tip/.DS_Store': '',
     });
 
-    expect(await findArticleIds(pool)).toEqual(['sag']);
+    expect(await listArticleIds(pool)).toEqual(['sag']);
   });
 });
 
@@ -119,11 +144,14 @@ describe('invalid files', () => {
       { body: '[Rebound](article:rebond)' },
       'body: Link to unknown article "rebond"',
     ],
-  ])('names the file and field of %s', async (_name, fields, expectedError) => {
-    await expect(
-      importFiles({ 'tip/sag.md': buildArticleText(fields) }),
-    ).rejects.toThrow(`tip/sag.md: ${expectedError}`);
-  });
+  ])(
+    'names the file and field of %s',
+    async (description, fields, expectedError) => {
+      await expect(
+        importFiles({ 'tip/sag.md': buildArticleText(fields) }),
+      ).rejects.toThrow(`tip/sag.md: ${expectedError}`);
+    },
+  );
 
   it.each([
     [
@@ -163,7 +191,7 @@ describe('invalid files', () => {
     const bytes = Buffer.from(buildArticleText({ body: 'Öhlins' }), 'latin1');
 
     await expect(importFiles({ 'tip/sag.md': bytes })).rejects.toThrow(
-      /tip\/sag\.md: .*utf-8/,
+      'tip/sag.md: encoding: File must be saved as UTF-8',
     );
   });
 
@@ -189,24 +217,8 @@ describe('invalid files', () => {
   it('stores nothing when one file is invalid', async () => {
     await expect(
       importFiles({ 'tip/a.md': buildArticleText(), 'tip/b.md': '' }),
-    ).rejects.toThrow('No articles were imported.');
+    ).rejects.toThrow('Nothing was imported.');
 
-    expect(await findArticleIds(pool)).toEqual([]);
-  });
-});
-
-describe('seedArticles', () => {
-  it('fills an empty table', async () => {
-    await seedArticles(context);
-
-    expect(await findArticleIds(pool)).toContain('set-your-sag');
-  });
-
-  it('leaves a table with articles unchanged', async () => {
-    await importFiles({ 'tip/sag.md': buildArticleText({ title: 'Edited' }) });
-
-    await seedArticles(context);
-
-    expect(await findArticles(pool)).toMatchObject([{ title: 'Edited' }]);
+    expect(await listArticleIds(pool)).toEqual([]);
   });
 });

@@ -1,20 +1,17 @@
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import pino from 'pino';
-import { afterAll, beforeEach } from 'vitest';
+import { beforeEach } from 'vitest';
 
-import { createScratchDatabase } from '../../dev/databases.js';
-import { createPool } from '../../src/database/pool.js';
 import { findCatalog } from '../../src/repositories/catalog.js';
 import { importCatalog } from '../../src/services/catalog/importCatalog.js';
 import { CatalogImportError } from '../../src/services/catalog/problems.js';
+import { createTemporaryDirectory } from '../support/temporaryDirectory.js';
+import { createTestDatabase } from '../support/testDatabase.js';
 
 export const BAND_HEADER = 'chart_id,weight_from,weight_to,weight_unit,psi';
 export const SPACER_HEADER = 'chart_id,travel_mm,stock_count,max_count';
 
-/** The catalogue that every test starts with. */
+/** The catalog that every test starts with. */
 export const INITIAL_FILES = {
   'charts.csv': [
     'id,kind,brand,model,max_psi,max_rebound,max_lsc,compression_origin',
@@ -30,26 +27,16 @@ export const INITIAL_FILES = {
   'spacers.csv': [SPACER_HEADER, 'fork-a,160,1,4'],
 };
 
-/** Creates a scratch database and directory for one test file. Call it at the top level. */
-export async function createCatalogFixture() {
-  const database = await createScratchDatabase();
-  const pool = createPool(database.connection, pino({ level: 'silent' }));
-  const rootDirectory = await mkdtemp(path.join(tmpdir(), 'catalog-test-'));
-
-  /** Writes `files`, each an array of lines or raw contents, into a new directory. */
-  async function writeFiles(files) {
-    const directory = await mkdtemp(path.join(rootDirectory, 'files-'));
-    for (const [name, contents] of Object.entries(files)) {
-      await writeFile(
-        path.join(directory, name),
-        Array.isArray(contents) ? contents.join('\n') : contents,
-      );
-    }
-    return directory;
-  }
+/** Creates a scratch database for one test file. Call it at the top level. */
+export async function createTestCatalog() {
+  const { environment, pool } = await createTestDatabase();
 
   async function importFiles(files, options) {
-    return importCatalog(pool, [await writeFiles(files)], options);
+    return importCatalog(
+      pool,
+      [await createTemporaryDirectory(files)],
+      options,
+    );
   }
 
   async function listProblems(files) {
@@ -79,11 +66,5 @@ export async function createCatalogFixture() {
     await importFiles(INITIAL_FILES);
   });
 
-  afterAll(async () => {
-    await pool.end();
-    await database.drop();
-    await rm(rootDirectory, { recursive: true });
-  });
-
-  return { database, pool, importFiles, listProblems, listRows, writeFiles };
+  return { environment, pool, importFiles, listProblems, listRows };
 }

@@ -5,7 +5,7 @@ import { afterAll, expect, onTestFinished, vi } from 'vitest';
 
 import { startStravaStandIn } from '../../dev/strava/startStravaStandIn.js';
 import { startJobQueue } from '../../src/jobs/jobQueue.js';
-import { startTestInstance, startTestServer } from '../support/testServer.js';
+import { startTestServer } from '../support/testServer.js';
 
 const DAY_MS = 24 * 3_600_000;
 const ALL_SCOPES = [
@@ -119,12 +119,8 @@ export async function startStravaTestServer(standInOptions) {
     ...server,
     createAthlete: options => createAthlete(standIn, options),
     signIn: login => signInRider(server, login),
-    /** Starts another instance on the same database, until the test ends. */
     async startSecondInstance() {
-      const instance = await startTestInstance(server.database.connection, {
-        environment: standIn.environment,
-      });
-      onTestFinished(instance.stop);
+      const instance = await server.startSecondInstance();
       return { ...instance, signIn: login => signInRider(instance, login) };
     },
     /** Starts another job queue on the same database, until the test ends. */

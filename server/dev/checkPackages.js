@@ -1,0 +1,9 @@
+// npm runs this before a script, which would otherwise fail with a stack trace.
+import { existsSync } from 'node:fs';
+
+if (!existsSync(new URL('../node_modules', import.meta.url))) {
+  console.error(
+    "The server's packages are missing. Run: npm ci --prefix server",
+  );
+  process.exit(1);
+}
