@@ -19,7 +19,7 @@ function HeaderRow({ children }) {
 }
 
 /** The header of a pushed screen. `isModal` shows a close button in place of the back button. */
-export function ScreenHeader({ title, isModal = false, action, onBack }) {
+export function ScreenHeader({ title, isModal = false, action }) {
   const navigation = useNavigation();
 
   return (
@@ -27,13 +27,14 @@ export function ScreenHeader({ title, isModal = false, action, onBack }) {
       <IconButton
         icon={isModal ? X : ChevronLeft}
         label={t(isModal ? 'common.close' : 'common.back')}
-        onPress={onBack ?? (() => navigation.goBack())}
+        onPress={() => navigation.goBack()}
       />
       <Text
         role="heading"
         variant="subheading"
         align="center"
         numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
         style={styles.title}
       >
         {title}

@@ -80,7 +80,7 @@ export function Stepper({
         label={t('common.decrease', { label })}
         onPress={() => handleStep(-1)}
       />
-      <View>
+      <View style={styles.value}>
         <TextInput
           role="slider"
           aria-label={label}
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
+  value: { flexShrink: 1, alignItems: 'center' },
   input: { minHeight: sizes.touchTarget, textAlign: 'center' },
   symbol: { marginTop: -6 },
 });

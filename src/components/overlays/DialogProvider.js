@@ -6,6 +6,7 @@ import {
   useState,
 } from 'react';
 import { Keyboard, Modal, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../../i18n';
 import { createThemedStyles, radii, shadows, spacing } from '../../theme';
@@ -23,6 +24,7 @@ function Dialog({
   onAnswer,
 }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   return (
     <Modal
@@ -33,7 +35,12 @@ function Dialog({
       onRequestClose={() => onAnswer(false)}
     >
       <ScrollView style={styles.scrim} contentContainerStyle={styles.page}>
-        <View style={styles.dialog}>
+        <View
+          style={[
+            styles.dialog,
+            { marginTop: insets.top, marginBottom: insets.bottom },
+          ]}
+        >
           <Text role="heading" variant="heading">
             {title}
           </Text>
