@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { buildGarage } from '../../test/records';
 import { test } from '../support/screenshotFixtures';
 
 test('sign-in and guest tabs', async ({ phone, captureScreen }) => {
@@ -31,4 +32,42 @@ test('first sync without a connection', async ({ phone, captureScreen }) => {
   await phone.signIn(randomUUID());
   await phone.getText('Needs connection').waitFor();
   await captureScreen('first-sync-failed');
+});
+
+test('profile', async ({ phone, openGarage, captureScreen }) => {
+  await openGarage(
+    buildGarage({
+      profile: {
+        displayName: 'Demo rider with a forty-character name A',
+        weightUnit: 'lb',
+      },
+    }),
+  );
+  await phone.pressButton('Settings');
+  await phone.pressText('Profile and units');
+  await captureScreen('profile');
+  await phone.fillField(
+    'Display name',
+    'Demo rider with a forty-character name B',
+  );
+  await captureScreen('profile-end');
+  await phone.pressButton('Back');
+  await captureScreen('discard-changes');
+});
+
+test('a bike deleted on another phone', async ({
+  phone,
+  openBike,
+  captureScreen,
+}) => {
+  const garage = buildGarage();
+  const rider = await openBike(garage);
+  const deletedAt = new Date().toISOString();
+  await phone.setOffline(true);
+  await rider.pushRecords({
+    bike: [{ ...garage.bike[0], updatedAt: deletedAt, deletedAt }],
+  });
+  await phone.setOffline(false);
+  await phone.getText('This was deleted').waitFor();
+  await captureScreen('deleted-record');
 });
