@@ -63,7 +63,7 @@ it.each([
   ['Private rides are missing', { ...CONNECTED, hasPartialScopes: true }],
   ['Importing your rides…', { ...CONNECTED, importStatus: 'importing' }],
   [
-    /^Strava is busy. Importing resumes at \d/,
+    /^Strava is busy. Resuming at \d/,
     {
       ...CONNECTED,
       importStatus: 'rateLimited',
