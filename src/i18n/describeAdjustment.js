@@ -38,12 +38,13 @@ function describeSpacerChange({ oldValue, newValue }) {
 }
 
 function describePressureChange({ oldValue, newValue }, unit) {
-  if (oldValue === null) {
+  const { amount } = convertChangeToDisplay(oldValue, newValue, unit);
+  // In bar, two different pressures can round to the same figure.
+  if (oldValue === null || amount === 0) {
     return t('setup.instructions.pumpTo', {
       value: formatMeasurement(newValue, unit),
     });
   }
-  const { amount } = convertChangeToDisplay(oldValue, newValue, unit);
   const key = newValue > oldValue ? 'addAir' : 'releaseAir';
   return t(`setup.instructions.${key}`, { amount: `${amount} ${unit.symbol}` });
 }

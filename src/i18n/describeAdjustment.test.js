@@ -21,6 +21,13 @@ it.each([
   },
 );
 
+it('names the pressure when the change rounds to 0 bar', () => {
+  const barUnits = getUnits(buildProfile({ pressureUnit: 'bar' }));
+  const change = { field: 'rearTirePsi', oldValue: 24, newValue: 23.9316 };
+
+  expect(describeAdjustment(change, barUnits)).toBe('Pump to 1.65 bar');
+});
+
 it.each([
   [10, 'open', 9, 'open', '1 click softer, counter-clockwise'],
   [0, 'middle', -1, 'middle', '1 click softer, counter-clockwise'],
