@@ -9,6 +9,8 @@ test('from dry to wet and back', async ({ phone, openBike, captureScreen }) => {
   await openBike(buildGarage());
   await captureScreen('bike-detail');
   await phone.getText('Share').scrollIntoViewIfNeeded();
+  await phone.pressText('History');
+  await phone.pressButton('Back');
   await captureScreen('bike-detail-scrolled');
   await phone.getText('Active setup').scrollIntoViewIfNeeded();
   await phone.pressControl('radio', 'Wet');

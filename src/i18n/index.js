@@ -1,4 +1,5 @@
 import { createInstance } from 'i18next';
+import memoize from 'lodash/memoize';
 
 import { en } from './en';
 
@@ -12,5 +13,8 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-/** Translates a key. Its first segment is the name of a file in en/. */
-export const t = i18n.t;
+/**
+ * Translates a key. Its first segment is the name of a file in en/. Results are
+ * cached, since i18next resolves and interpolates a key anew on every render.
+ */
+export const t = memoize(i18n.t, (...args) => JSON.stringify(args));

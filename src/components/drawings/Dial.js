@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
-import { useTheme } from '../../theme';
+import { createThemedStyles, useTheme } from '../../theme';
 import { formatPolarPoint } from './geometry';
 
 const SWEEP_DEGREES = 270;
@@ -23,17 +23,6 @@ const ORIGIN_ANGLES = {
   closed: SWEEP_DEGREES / 2,
 };
 
-function buildTicksPath(angles) {
-  return angles
-    .map(
-      angle =>
-        `M${formatPolarPoint(15, angle)}L${formatPolarPoint(18.5, angle)}`,
-    )
-    .join('');
-}
-
-const ALL_TICKS_PATH = buildTicksPath(TICK_ANGLES);
-
 function getPointerAngle(clicks, clickTotal, origin) {
   const turnDegrees =
     (clicks / (clickTotal ?? Math.max(TYPICAL_CLICK_TOTAL, clicks))) *
@@ -42,6 +31,44 @@ function getPointerAngle(clicks, clickTotal, origin) {
     ORIGIN_ANGLES[origin] + (origin === 'closed' ? -turnDegrees : turnDegrees);
   return clamp(angle, ORIGIN_ANGLES.open, ORIGIN_ANGLES.closed);
 }
+
+function Ticks({ angles, color, opacity }) {
+  const lines = angles.map(
+    angle => `M${formatPolarPoint(15, angle)}L${formatPolarPoint(18.5, angle)}`,
+  );
+  return (
+    <Path
+      d={lines.join('')}
+      stroke={color}
+      strokeOpacity={opacity}
+      strokeWidth={1.6}
+      strokeLinecap="round"
+    />
+  );
+}
+
+// The face and the pointer are memoized, so a turn renders only the counted ticks.
+const Face = memo(function Face({ color }) {
+  return (
+    <>
+      <Ticks angles={TICK_ANGLES} color={color} opacity={0.25} />
+      <Circle r={11.5} fill={color} />
+    </>
+  );
+});
+
+const Pointer = memo(function Pointer({ rotation }) {
+  const styles = useStyles();
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotation.get()}deg` }],
+  }));
+
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
+      <View style={styles.pointer} />
+    </Animated.View>
+  );
+});
 
 /** A red rebound or blue compression dial, turned `clicks` from its origin. Closed is fully clockwise. */
 export const Dial = memo(function Dial({
@@ -57,9 +84,6 @@ export const Dial = memo(function Dial({
     ? getPointerAngle(clicks, clickTotal, origin)
     : ORIGIN_ANGLES[origin];
   const rotation = useAnimatedNumber(pointerAngle);
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${rotation.get()}deg` }],
-  }));
   const dialColor = damping === 'rebound' ? colors.rebound : colors.accentText;
   const color = hasClicks ? dialColor : colors.control;
   const countedAngles = TICK_ANGLES.filter(
@@ -69,31 +93,15 @@ export const Dial = memo(function Dial({
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="-20 -20 40 40">
-        <Path
-          d={ALL_TICKS_PATH}
-          stroke={color}
-          strokeOpacity={0.25}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-        />
-        <Path
-          d={buildTicksPath(countedAngles)}
-          stroke={color}
-          strokeWidth={1.6}
-          strokeLinecap="round"
-        />
-        <Circle r={11.5} fill={color} />
+        <Face color={color} />
+        <Ticks angles={countedAngles} color={color} />
       </Svg>
-      <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <View
-          style={[styles.pointer, { backgroundColor: colors.textInverse }]}
-        />
-      </Animated.View>
+      <Pointer rotation={rotation} />
     </View>
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   pointer: {
     position: 'absolute',
     left: '47%',
@@ -101,5 +109,6 @@ const styles = StyleSheet.create({
     width: '6%',
     height: '23%',
     borderRadius: 4,
+    backgroundColor: colors.textInverse,
   },
-});
+}));

@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import Svg, { Circle, G, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 import { formatPolarPoint } from './geometry';
@@ -11,6 +11,16 @@ const SPOKES_PATH = times(
   index => `M0,0L${formatPolarPoint(13, index * 30)}`,
 ).join('');
 
+// One constant element, so a new color renders only the Svg.
+const TIRE = (
+  <G stroke="currentColor">
+    <Circle r={17} strokeWidth={2.4} strokeDasharray="2.6 1.85" />
+    <Circle r={14.6} strokeWidth={3.6} />
+    <Path d={SPOKES_PATH} strokeWidth={0.7} />
+    <Circle r={1.2} strokeWidth={2.4} />
+  </G>
+);
+
 export const TireIcon = memo(function TireIcon({
   size = 40,
   colorName = 'text',
@@ -19,16 +29,14 @@ export const TireIcon = memo(function TireIcon({
 
   return (
     <View aria-hidden>
-      <Svg width={size} height={size} viewBox="-20 -20 40 40" fill="none">
-        <Circle
-          r={17}
-          stroke={color}
-          strokeWidth={2.4}
-          strokeDasharray="2.6 1.85"
-        />
-        <Circle r={14.6} stroke={color} strokeWidth={3.6} />
-        <Path d={SPOKES_PATH} stroke={color} strokeWidth={0.7} />
-        <Circle r={2.4} fill={color} />
+      <Svg
+        width={size}
+        height={size}
+        viewBox="-20 -20 40 40"
+        fill="none"
+        color={color}
+      >
+        {TIRE}
       </Svg>
     </View>
   );

@@ -1,3 +1,5 @@
+import { useMemo } from 'react';
+
 import { useUnits } from '../../data/hooks/records';
 import { listBikeFields } from '../../domain/setupFields';
 import { t } from '../../i18n';
@@ -7,9 +9,9 @@ import { Text } from '../Text';
 const MINOR_PARAMETERS = ['hsr', 'hsc', 'tokens', 'secondaryPsi'];
 const NO_BREAK_SPACE = '\u00a0';
 
-function listMinorFields(bike, setup, position) {
+function listMinorFields(bike, position) {
   const fields = listBikeFields(bike).filter(
-    field => field.position === position && setup[field.name] !== null,
+    field => field.position === position,
   );
   return MINOR_PARAMETERS.flatMap(parameter =>
     fields.filter(field => field.parameter === parameter),
@@ -29,7 +31,11 @@ function describeValue({ parameter, value, oldValue, unit }) {
 /** The small print of a setup card's column: high-speed dials, spacers and the second air chamber. */
 export function MinorValues({ bike, setup, position, changesByField }) {
   const units = useUnits();
-  const fields = listMinorFields(bike, setup, position);
+  const minorFields = useMemo(
+    () => listMinorFields(bike, position),
+    [bike, position],
+  );
+  const fields = minorFields.filter(({ name }) => setup[name] !== null);
   const hasChange = fields.some(({ name }) => name in changesByField);
   const descriptions = fields.map(({ name, parameter, quantity }) =>
     describeValue({

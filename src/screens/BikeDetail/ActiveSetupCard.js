@@ -13,6 +13,7 @@ import { diffSetups } from '../../domain/setupChanges';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
+import { useSelectedCondition } from './ConditionProvider';
 import { LimitNotes } from './LimitNotes';
 
 const CONDITION_OPTIONS = [
@@ -52,14 +53,11 @@ function buildPreview(activeSetup, { operation, setup, limitedValues }) {
   };
 }
 
-/** The active setup, or a preview of `plan` while the toggle is on the other condition. */
-export function ActiveSetupCard({
-  bike,
-  activeSetup,
-  condition,
-  plan,
-  onConditionChange,
-}) {
+/** The active setup, or a preview from `plans` while the toggle is on the other condition. */
+export function ActiveSetupCard({ bike, activeSetup, plans }) {
+  const [condition, setCondition] = useSelectedCondition();
+
+  const plan = plans[condition];
   const isActiveCondition = condition === activeSetup.condition;
   const isPreview = !isActiveCondition && plan !== null;
   const isBaseMissing = !isActiveCondition && plan === null;
@@ -77,7 +75,7 @@ export function ActiveSetupCard({
           label={t('wet.toggle')}
           options={CONDITION_OPTIONS}
           value={condition}
-          onChange={onConditionChange}
+          onChange={setCondition}
         />
       </View>
       {isBaseMissing ? (

@@ -1,11 +1,13 @@
 import noop from 'lodash/noop';
-import { memo, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated, {
-  useAnimatedScrollHandler,
-  useSharedValue,
+  useAnimatedRef,
+  useScrollOffset,
 } from 'react-native-reanimated';
 
+import { SuggestionChangeNotice } from '../../components/factory/SuggestionChangeNotice';
+import { FeedbackPrompt } from '../../components/feedback/FeedbackPrompt';
 import { RejectedRecordNotice } from '../../components/RejectedRecordNotice';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
@@ -13,25 +15,22 @@ import { useSetupLimits } from '../../data/hooks/catalog';
 import { useActiveSetup, useRecords } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import { planConditionSwitches } from '../../domain/setupVersions';
-import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 import { withBike } from '../../navigation/withBike';
 import { createThemedStyles, spacing } from '../../theme';
 import { ActiveSetupCard } from './ActiveSetupCard';
 import { BikeMenu } from './BikeMenu';
 import { ConditionButton } from './ConditionButton';
+import { ConditionFooter } from './ConditionFooter';
+import { ConditionProvider } from './ConditionProvider';
 import { PinnedHeader } from './PinnedHeader';
-import { useSelectedCondition } from './useSelectedCondition';
 import { OverscrollSky, WeatherScene } from './WeatherScene';
 
-const SyncNotices = memo(function SyncNotices({ bike }) {
-  return (
-    <>
-      <SyncBanner />
-      <RejectedRecordNotice recordId={bike.id} />
-      <RejectedRecordNotice recordId={bike.activeSetupId} />
-    </>
+/** Lists the conditions that have a button: the other one, and the active one if it needs an update. */
+function listSwitchConditions(activeSetup, plans) {
+  return Object.keys(plans).filter(
+    condition => condition !== activeSetup.condition || plans[condition],
   );
-});
+}
 
 function BikeDetail({ bike }) {
   const styles = useStyles();
@@ -39,15 +38,12 @@ function BikeDetail({ bike }) {
   const activeSetup = useActiveSetup(bike);
   const setups = useRecords('setup', bike.id);
   const limits = useSetupLimits(bike);
-  const [condition, setCondition] = useSelectedCondition(activeSetup);
-  const wetOpacity = useAnimatedNumber(condition === 'wet' ? 1 : 0);
   const { contentContainerStyle } = useScrollProps();
-  const scrollOffset = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler(event => {
-    scrollOffset.set(event.contentOffset.y);
-  });
+  const scrollViewRef = useAnimatedRef();
+  const scrollOffset = useScrollOffset(scrollViewRef);
   const plans = useMemo(
-    () => activeSetup && planConditionSwitches(activeSetup, setups, limits),
+    () =>
+      activeSetup ? planConditionSwitches(activeSetup, setups, limits) : {},
     [activeSetup, setups, limits],
   );
 
@@ -56,44 +52,48 @@ function BikeDetail({ bike }) {
     dataStore.setPreference('lastOpenedBikeId', bike.id).catch(noop);
   }, [dataStore, bike.id]);
 
-  const plan = plans?.[condition];
-  const canSwitch =
-    activeSetup && (plan || condition !== activeSetup.condition);
-
   return (
     <ScreenFrame
       hasDarkHeader
       header={<PinnedHeader bike={bike} scrollOffset={scrollOffset} />}
-      footer={
-        canSwitch ? (
-          <ConditionButton bike={bike} activeSetup={activeSetup} plan={plan} />
-        ) : null
-      }
     >
-      <OverscrollSky wetOpacity={wetOpacity} />
-      <Animated.ScrollView
-        contentContainerStyle={styles.page}
-        onScroll={handleScroll}
-      >
-        <WeatherScene bike={bike} wetOpacity={wetOpacity} />
-        <View style={[contentContainerStyle, styles.content]}>
-          <SyncNotices bike={bike} />
-          {activeSetup ? (
-            <ActiveSetupCard
+      <ConditionProvider activeSetup={activeSetup}>
+        <OverscrollSky />
+        <Animated.ScrollView
+          ref={scrollViewRef}
+          contentContainerStyle={styles.page}
+        >
+          <WeatherScene bike={bike} />
+          <View style={[contentContainerStyle, styles.content]}>
+            <SyncBanner />
+            <RejectedRecordNotice recordId={bike.id} />
+            <RejectedRecordNotice recordId={bike.activeSetupId} />
+            <SuggestionChangeNotice bike={bike} />
+            {activeSetup ? (
+              <ActiveSetupCard
+                bike={bike}
+                activeSetup={activeSetup}
+                plans={plans}
+              />
+            ) : null}
+            <FeedbackPrompt bike={bike} />
+            <BikeMenu
               bike={bike}
               activeSetup={activeSetup}
-              condition={condition}
-              plan={plan}
-              onConditionChange={setCondition}
+              setupCount={setups.length}
             />
-          ) : null}
-          <BikeMenu
-            bike={bike}
-            activeSetup={activeSetup}
-            setupCount={setups.length}
-          />
-        </View>
-      </Animated.ScrollView>
+          </View>
+        </Animated.ScrollView>
+        {listSwitchConditions(activeSetup, plans).map(condition => (
+          <ConditionFooter key={condition} condition={condition}>
+            <ConditionButton
+              bike={bike}
+              activeSetup={activeSetup}
+              plan={plans[condition]}
+            />
+          </ConditionFooter>
+        ))}
+      </ConditionProvider>
     </ScreenFrame>
   );
 }

@@ -5,12 +5,9 @@ import Images from 'lucide-react-native/icons/images';
 import Layers from 'lucide-react-native/icons/layers';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Share2 from 'lucide-react-native/icons/share-2';
-import { memo } from 'react';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { SuggestionChangeNotice } from '../../components/factory/SuggestionChangeNotice';
-import { FeedbackPrompt } from '../../components/feedback/FeedbackPrompt';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { MaintenanceRow } from '../../components/maintenance/MaintenanceRow';
@@ -19,7 +16,7 @@ import { t } from '../../i18n';
 import { FirstSetupOptions } from './FirstSetupOptions';
 import { ToolTiles } from './ToolTiles';
 
-function SetupTools({ bike, activeSetup, setupCount, onOpenRoute }) {
+function SetupTools({ activeSetup, setupCount, onOpenRoute }) {
   if (setupCount === 0) {
     return <FirstSetupOptions onOpenRoute={onOpenRoute} />;
   }
@@ -38,18 +35,12 @@ function SetupTools({ bike, activeSetup, setupCount, onOpenRoute }) {
         </EmptyState>
       )}
       <ToolTiles onOpenRoute={onOpenRoute} />
-      <SuggestionChangeNotice bike={bike} />
-      <FeedbackPrompt bike={bike} />
     </>
   );
 }
 
-/** Everything below the setup card. It is memoized, so the Dry/Wet toggle does not render it. */
-export const BikeMenu = memo(function BikeMenu({
-  bike,
-  activeSetup,
-  setupCount,
-}) {
+/** The tools and links below the setup card. */
+export function BikeMenu({ bike, activeSetup, setupCount }) {
   const navigation = useNavigation();
   const openRoute = routeName =>
     navigation.navigate(routeName, { bikeId: bike.id });
@@ -57,7 +48,6 @@ export const BikeMenu = memo(function BikeMenu({
   return (
     <>
       <SetupTools
-        bike={bike}
         activeSetup={activeSetup}
         setupCount={setupCount}
         onOpenRoute={openRoute}
@@ -114,4 +104,4 @@ export const BikeMenu = memo(function BikeMenu({
       </ListCard>
     </>
   );
-});
+}

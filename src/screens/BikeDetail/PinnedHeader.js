@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -15,7 +14,7 @@ import { createThemedStyles, HeroTheme } from '../../theme';
 const FADE_DISTANCE = 56;
 
 /** Floats over the scene, and turns solid as the shared value `scrollOffset` grows. */
-export const PinnedHeader = memo(function PinnedHeader({ bike, scrollOffset }) {
+export function PinnedHeader({ bike, scrollOffset }) {
   const navigation = useNavigation();
   const styles = useStyles();
   const fadeStyle = useAnimatedStyle(() => ({
@@ -48,7 +47,7 @@ export const PinnedHeader = memo(function PinnedHeader({ bike, scrollOffset }) {
       </HeroTheme>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },

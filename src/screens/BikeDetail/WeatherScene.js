@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,12 +7,14 @@ import { Landscape } from '../../components/drawings/Landscape';
 import { CoverPhoto } from '../../components/photos/CoverPhoto';
 import { useBikePhotos } from '../../data/photos/useBikePhotos';
 import { SKY_COLORS, spacing } from '../../theme';
+import { useWetOpacity } from './ConditionProvider';
 import { Rain } from './Rain';
 
 const SCENE_HEIGHT = 202;
 const CARD_OVERLAP = 24;
 
-function WetLayer({ wetOpacity, children }) {
+function WetLayer({ children }) {
+  const wetOpacity = useWetOpacity();
   const fadeStyle = useAnimatedStyle(() => ({ opacity: wetOpacity.get() }));
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
@@ -23,35 +24,35 @@ function WetLayer({ wetOpacity, children }) {
 }
 
 /** Lies behind the page and continues the sky when iOS bounces it, which keeps the white header legible. */
-export const OverscrollSky = memo(function OverscrollSky({ wetOpacity }) {
+export function OverscrollSky() {
   return (
     <View style={styles.drySky}>
-      <WetLayer wetOpacity={wetOpacity}>
+      <WetLayer>
         <View style={styles.wetSky} />
       </WetLayer>
     </View>
   );
-});
+}
 
-/** The bike in dry and wet weather. The shared value `wetOpacity` crossfades them without a render. */
-export const WeatherScene = memo(function WeatherScene({ bike, wetOpacity }) {
+/** The bike in dry and wet weather, which the Dry/Wet toggle crossfades. */
+export function WeatherScene({ bike }) {
   const insets = useSafeAreaInsets();
   const photos = useBikePhotos(bike);
 
   return (
     <View style={[styles.scene, { height: insets.top + SCENE_HEIGHT }]}>
       <Landscape condition="dry" />
-      <WetLayer wetOpacity={wetOpacity}>
+      <WetLayer>
         <Landscape condition="wet" />
       </WetLayer>
       <BikeDrawing bike={bike} style={styles.bike} />
       <CoverPhoto bike={bike} isHero />
-      <WetLayer wetOpacity={wetOpacity}>
+      <WetLayer>
         <Rain isOverPhoto={photos.length > 0} />
       </WetLayer>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   scene: {
