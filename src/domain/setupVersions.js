@@ -59,6 +59,13 @@ export function findReplacementSetup(activeSetup, setups) {
   );
 }
 
+// A new sag alone is a measurement of the same settings, so the copy keeps its tweaks.
+function isOutdated(wetCopy, drySetup) {
+  return diffSetups(wetCopy.baseValues, drySetup).some(
+    ({ field }) => getSetupField(field).parameter !== 'sagMm',
+  );
+}
+
 /**
  * @typedef {object} SwitchPlan
  * @property {'createWetCopy' | 'updateWetCopy' | 'activate'} operation
@@ -71,7 +78,7 @@ function planWetSwitch({ drySetup, activeSetup, setups, limits }) {
   const wetCopy = findWetCopy(drySetup, setups, activeSetup.id);
   const limitedValues = listLimitedValues(drySetup, limits);
 
-  if (!wetCopy || diffSetups(wetCopy.baseValues, drySetup).length > 0) {
+  if (!wetCopy || isOutdated(wetCopy, drySetup)) {
     return {
       operation: wetCopy ? 'updateWetCopy' : 'createWetCopy',
       setup: calculateWetSetup(drySetup, limits),

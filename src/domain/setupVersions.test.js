@@ -136,6 +136,15 @@ describe('planConditionSwitches', () => {
     ).toBe(tweakedCopy);
   });
 
+  it('keeps the tweaks after the dry sag is only measured again', () => {
+    const measuredSetup = { ...DRY_SETUP, forkSagMm: 30 };
+
+    expect(
+      planConditionSwitches(measuredSetup, [measuredSetup, tweakedCopy]).wet
+        .setup,
+    ).toBe(tweakedCopy);
+  });
+
   it('recalculates once the dry values have changed', () => {
     expect(
       planConditionSwitches(editedDrySetup, [editedDrySetup, tweakedCopy]).wet,
