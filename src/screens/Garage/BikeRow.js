@@ -21,7 +21,7 @@ export function BikeRow({ bike, onPress }) {
             {bike.name}
           </Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {describeBike(bike)}
+            {describeBike({ ...bike, year: null })}
           </Text>
           <NextTaskLabel bike={bike} />
         </View>
