@@ -145,6 +145,14 @@ export function searchFactoryModels(factoryCharts, { query = '', kind }) {
   );
 }
 
+/** Whether a query is a brand with only trim words, one of which may be a model's name: "X-Fusion Metric". */
+function isBrandWithTrim({ words, requiredWords }, brand) {
+  return (
+    words.length > requiredWords.length &&
+    difference(requiredWords, splitWords(brand)).length === 0
+  );
+}
+
 /**
  * Lists the charts of the model that a query names, best first. `year` and
  * `travelMm` only rank them, and give way to a year or travel in the query.
@@ -160,8 +168,10 @@ export function searchFactoryCharts(
     return [];
   }
   const matches = listMatches(index, parsedQuery, kind);
-  const bestMatches = matches.filter(({ rank }) =>
-    isEqual(rank, matches[0].rank),
+  const bestMatches = matches.filter(
+    ({ model, rank }) =>
+      isEqual(rank, matches[0].rank) &&
+      !isBrandWithTrim(parsedQuery, model.brand),
   );
   const getDetailWords = chart => index.getWords(getDetailName(chart));
 

@@ -76,6 +76,7 @@ describe('searchFactoryCharts', () => {
     'RockShox Pike DJ',
     'Suntour Zeron 35',
     'Formula 35',
+    'X-Fusion Metric',
     'Formula Nero R',
     'Fox 36 Van RC2',
     'Super Deluxe Ultimate 450lb',

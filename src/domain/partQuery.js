@@ -36,7 +36,7 @@ const TRIM_WORDS = splitWords(`
  * matches. They are never corrected as typos (Rudy is not Judy) or ignored.
  */
 export const DISTINGUISHING_WORDS = splitWords(`
-  awl axon dj dpx nero psylo rudy sektor coil van lb lbs
+  awl axon dj dpx nero paragon psylo rudy sektor coil van lb lbs
 `);
 
 const ALIASES = {
