@@ -64,7 +64,7 @@ function listDifferingValues(charts, fieldName) {
 
 const OPTION_LISTERS = {
   year: listYearOptions,
-  variant: charts => listDifferingValues(charts, 'variant'),
+  variant: charts => sortBy(listDifferingValues(charts, 'variant')),
   damper: charts => listDifferingValues(charts, 'damper'),
   travelMm: listTravelOptions,
   // An editor can add charts that overlap in all of the above.

@@ -47,7 +47,7 @@ export function BalanceResult({ header, bike, setup, balance }) {
       <BalanceHero bike={bike} balance={balance} />
       <SagComparison assessments={balance.assessments} />
       <ListCard>
-        {balance.sagHints.length === 0 ? (
+        {balance.sagHints.length === 0 && !balance.cause ? (
           <ListRow
             icon={Check}
             tone="success"
