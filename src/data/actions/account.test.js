@@ -4,6 +4,7 @@ import { buildBike } from '../../../test/records';
 import { createApiClient } from '../../api/apiClient';
 import { ConnectionError } from '../../api/errors';
 import { createDataStore } from '../dataStore';
+import { createPhotoStore } from '../photos/photoStore';
 import { createSessionStore } from '../sessionStore';
 import { deleteAccount, signOut } from './account';
 
@@ -32,7 +33,13 @@ beforeEach(async () => {
   await dataStore.sync();
   const { photoFiles } = services;
   photoFiles.paths.add(`${userId}/photo.jpg`);
-  dependencies = { apiClient, dataStore, photoFiles, sessionStore, userId };
+  const photoStore = createPhotoStore({
+    dataStore,
+    apiClient,
+    photoFiles,
+    userId,
+  });
+  dependencies = { apiClient, dataStore, photoStore, sessionStore };
 });
 
 async function readDevice() {
@@ -92,6 +99,20 @@ describe('signOut', () => {
     await signOut(dependencies);
     unblockRequests();
     await syncRun;
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('keeps no file from a photo download that ends afterward', async () => {
+    const { photoFiles } = services;
+    jest
+      .spyOn(photoFiles, 'downloadPhoto')
+      .mockImplementation(async (url, headers, path) => {
+        await signOut(dependencies);
+        photoFiles.paths.add(path);
+      });
+
+    await dependencies.photoStore.loadPhotoUri({ id: 'cover', bikeId: 'bike' });
 
     expect(await readDevice()).toEqual(EMPTY_DEVICE);
   });

@@ -1,4 +1,5 @@
-import { useServices, useSession, useSessionStore } from '../AppProvider';
+import { useSessionStore } from '../AppProvider';
+import { usePhotoStore } from '../photos/PhotoProvider';
 import { useApiClient, useDataStore } from '../RiderProvider';
 
 /** Returns the argument of the actions in actions/account.js. */
@@ -6,8 +7,7 @@ export function useAccountDependencies() {
   return {
     apiClient: useApiClient(),
     dataStore: useDataStore(),
-    photoFiles: useServices().photoFiles,
+    photoStore: usePhotoStore(),
     sessionStore: useSessionStore(),
-    userId: useSession().userId,
   };
 }

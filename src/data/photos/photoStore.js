@@ -76,6 +76,17 @@ export function createPhotoStore({ dataStore, apiClient, photoFiles, userId }) {
     return fileStore.getUri(id);
   }
 
+  function close() {
+    localPhotos.close();
+    return scheduler.stop();
+  }
+
+  /** Closes the store and removes the rider's files, without waiting for a request in flight. */
+  async function erase() {
+    close();
+    await fileStore.eraseFiles();
+  }
+
   return {
     getState: stateStore.getState,
     getInitialState: stateStore.getInitialState,
@@ -86,9 +97,7 @@ export function createPhotoStore({ dataStore, apiClient, photoFiles, userId }) {
     retryUpload,
     setCoverPhoto,
     loadPhotoUri,
-    close() {
-      localPhotos.close();
-      return scheduler.stop();
-    },
+    close,
+    erase,
   };
 }

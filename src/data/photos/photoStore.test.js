@@ -33,6 +33,7 @@ beforeEach(async () => {
 });
 
 afterEach(async () => {
+  jest.useRealTimers();
   await photoStore.close();
   await dataStore.close();
 });
@@ -76,6 +77,19 @@ describe('uploads', () => {
     await photoStore.sync();
 
     expect(account.listRecords('photo')).toHaveLength(1);
+  });
+
+  test('completes an upload that takes two minutes', async () => {
+    jest.useFakeTimers();
+    server.delayMs = 120_000;
+    await photoStore.addPhoto(bike.id, 'file:///picked.jpg');
+    await jest.advanceTimersByTimeAsync(119_000);
+    server.delayMs = 0;
+
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(listLocalPhotos()).toMatchObject([{ status: 'synced' }]);
+    expect(countUploads()).toBe(1);
   });
 
   test.each([401, 429, 503])('stays pending after status %i', async status => {

@@ -1,5 +1,8 @@
 import { ApiError, isTransientError } from '../../api/errors';
 
+// Enough for a 1 MB photo on a 50 kbit/s uplink.
+const UPLOAD_TIMEOUT_MS = 180_000;
+
 /** Resolves to the error code when the server rejects `request` for its content, and to null on success. */
 async function getRejectionCode(request) {
   try {
@@ -24,6 +27,7 @@ async function sendUpload({ apiClient, fileStore }, photo) {
   await apiClient.post('/bikes/{id}/photos', {
     params: { path: { id: photo.bikeId } },
     body,
+    timeoutMs: UPLOAD_TIMEOUT_MS,
   });
 }
 
