@@ -38,19 +38,22 @@ function listIndexTerms(word) {
   return (parts.length > 1 ? [...parts, parts.join('')] : parts).map(stemWord);
 }
 
+/** Query terms match as prefixes, so "leaking" becomes "leak" and finds "leaks" too. */
 function listQueryTerms(query) {
   const words = splitWords(query).flatMap(word => word.split('-'));
   const keywords = words.filter(word => !STOP_WORDS.has(word));
   // A lone "to" may be the start of "torque".
-  return (keywords.length > 0 ? keywords : words).map(stemWord);
+  return (keywords.length > 0 ? keywords : words.slice(-1)).map(word =>
+    stemWord(word).replace(/(\w{4})(ing|ness|ed|y)$/, '$1'),
+  );
 }
 
 function stripMarkup(body) {
   return body.replace(MARKUP_PATTERN, '').replace(/ *\| */g, ' ');
 }
 
-function buildIndex(articles) {
-  const index = new MiniSearch({
+function createIndex() {
+  return new MiniSearch({
     fields: ['title', 'summary', 'body'],
     tokenize: splitWords,
     processTerm: listIndexTerms,
@@ -60,28 +63,26 @@ function buildIndex(articles) {
       boost: FIELD_BOOSTS,
     },
   });
-  index.addAll(
-    articles.map(({ title, summary, body }, articleIndex) => ({
-      id: articleIndex,
-      title,
-      summary,
-      body: stripMarkup(body),
-    })),
-  );
-  return index;
 }
 
-/** Returns the index of `articles`, which is built on the first call. */
-export function loadSearchIndex(articles) {
-  if (!indexesByArticles.has(articles)) {
-    indexesByArticles.set(articles, buildIndex(articles));
+/** Adds the next `articleCount` of `articles` to their cached index, and returns it. */
+export function extendSearchIndex(articles, articleCount) {
+  const index = indexesByArticles.get(articles) ?? createIndex();
+  indexesByArticles.set(articles, index);
+  const batch = articles.slice(
+    index.documentCount,
+    index.documentCount + articleCount,
+  );
+  for (const { title, summary, body } of batch) {
+    const id = index.documentCount;
+    index.add({ id, title, summary, body: stripMarkup(body) });
   }
-  return indexesByArticles.get(articles);
+  return index;
 }
 
 /** Returns `{article, terms}`, best first. `terms` are the index terms that matched. */
 export function searchArticles(articles, query) {
-  const index = loadSearchIndex(articles);
+  const index = extendSearchIndex(articles, articles.length);
   for (const strategy of MATCH_STRATEGIES) {
     const results = index.search(query, strategy);
     if (results.length > 0) {

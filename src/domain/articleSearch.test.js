@@ -1,5 +1,9 @@
 import { buildArticle, loadArticles } from '../../test/articles';
-import { buildExcerpt, searchArticles } from './articleSearch';
+import {
+  buildExcerpt,
+  extendSearchIndex,
+  searchArticles,
+} from './articleSearch';
 
 function searchIds(query, articles = loadArticles()) {
   return searchArticles(articles, query).map(result => result.article.id);
@@ -15,6 +19,8 @@ describe('searchArticles', () => {
     ['emtb motor', 'motor-and-battery'],
     ['tyre pressure', 'tire-pressure'],
     ['volume spacers', 'volume-spacer'],
+    ['leaking oil', 'suspension-leaks-oil'],
+    ['bouncing', 'bike-feels-bouncy'],
     ['won’t extend', 'suspension-stays-down'],
     ['What should I do when my fork dives?', 'fork-dives'],
     ['fork feels horribly harsh', 'fork-feels-harsh'],
@@ -52,6 +58,16 @@ describe('searchArticles', () => {
     expect(searchIds('to', [buildArticle({ title: 'Torque' })])).toEqual([
       'example',
     ]);
+  });
+
+  it('finds the articles that a partial index lacks', () => {
+    const articles = [
+      buildArticle({ id: 'first', title: 'Mud' }),
+      buildArticle({ id: 'second', body: 'Mud.' }),
+    ];
+    extendSearchIndex(articles, 1);
+
+    expect(searchIds('mud', articles)).toEqual(['first', 'second']);
   });
 
   it('ignores link targets', () => {

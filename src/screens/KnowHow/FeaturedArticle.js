@@ -8,7 +8,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
-import { describeArticleTime } from '../../i18n/formatArticle';
+import {
+  describeArticleTime,
+  formatArticleTitle,
+} from '../../i18n/formatArticle';
 import { radii, spacing } from '../../theme';
 
 export function FeaturedArticle({ article }) {
@@ -28,7 +31,7 @@ export function FeaturedArticle({ article }) {
           ]}
         >
           <Text variant="label">{t('knowHow.startHere')}</Text>
-          <Text variant="heading">{article.title}</Text>
+          <Text variant="heading">{formatArticleTitle(article)}</Text>
           <Text variant="caption">{describeArticleTime(article)}</Text>
         </View>
         {hasDrawing ? <BikeDrawing style={styles.bike} /> : null}

@@ -5,18 +5,19 @@ import { SearchField } from '../../components/form/SearchField';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useContent } from '../../data/hooks/content';
-import { loadSearchIndex } from '../../domain/articleSearch';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ArticlesPlaceholder } from './ArticlesPlaceholder';
 import { Overview } from './Overview';
 import { SearchResults } from './SearchResults';
+import { useBackgroundIndexing } from './useBackgroundIndexing';
 
 export function KnowHowScreen() {
   const { items: articles } = useContent('articles');
   const scrollProps = useScrollProps();
   const [query, setQuery] = useState('');
   const deferredQuery = useDeferredValue(query.trim());
+  useBackgroundIndexing(articles);
 
   const hasArticles = articles?.length > 0;
 
@@ -28,8 +29,6 @@ export function KnowHowScreen() {
             label={t('knowHow.search.label')}
             value={query}
             onChangeText={setQuery}
-            // The index builds while the keyboard opens, before the first keystroke.
-            onFocus={() => loadSearchIndex(articles)}
           />
         </View>
       ) : null}
@@ -37,7 +36,7 @@ export function KnowHowScreen() {
         <SearchResults
           articles={articles}
           query={deferredQuery}
-          onChangeQuery={setQuery}
+          onClear={() => setQuery('')}
         />
       ) : (
         <ScrollView {...scrollProps}>

@@ -37,7 +37,7 @@ function renderResult({ item: result }) {
 export const SearchResults = memo(function SearchResults({
   articles,
   query,
-  onChangeQuery,
+  onClear,
 }) {
   const scrollProps = useScrollProps();
   const results = searchArticles(articles, query);
@@ -68,7 +68,7 @@ export const SearchResults = memo(function SearchResults({
           <Button
             variant="secondary"
             label={t('knowHow.search.browse')}
-            onPress={() => onChangeQuery('')}
+            onPress={onClear}
           />
         </EmptyState>
       }
