@@ -67,8 +67,14 @@ test('articles', async ({ phone, captureScreen }) => {
     await openArticle(phone, title);
     await captureScreen(`article-${name}`);
   }
-  await scrollToHeading(phone, 'Safety first');
+  await scrollToHeading(phone, 'What you need');
+  await captureScreen('article-manual-tools');
+  await scrollToHeading(phone, 'Steps');
   await captureScreen('article-manual-steps');
+  await phone.pressButton('Back');
+  await openArticle(phone, 'my fork dives');
+  await phone.getButton('Sign in').scrollIntoViewIfNeeded();
+  await captureScreen('article-problem-sign-in');
 });
 
 test('a problem guide with current values', async ({

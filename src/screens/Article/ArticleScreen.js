@@ -8,13 +8,30 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { useContent } from '../../data/hooks/content';
+import { splitFirstSection } from '../../domain/articles';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ArticlesPlaceholder } from '../KnowHow/ArticlesPlaceholder';
 import { ArticleHeading } from './ArticleHeading';
 import { Illustration } from './Illustration';
-import { ProblemBody } from './ProblemBody';
+import { ProblemSettings } from './ProblemSettings';
 import { ToolList } from './ToolList';
+
+/** The first section, a manual's safety notes or a problem's steps, comes before any card. */
+function ArticleBody({ article, bikeId }) {
+  const [firstSection, laterSections] = splitFirstSection(article.body);
+
+  return (
+    <>
+      <Markdown source={firstSection} />
+      {article.tools.length > 0 ? <ToolList tools={article.tools} /> : null}
+      {article.kind === 'problem' ? (
+        <ProblemSettings article={article} initialBikeId={bikeId} />
+      ) : null}
+      {laterSections ? <Markdown source={laterSections} /> : null}
+    </>
+  );
+}
 
 /** An optional `bikeId` parameter chooses whose values a problem guide shows first. */
 export function ArticleScreen({ route }) {
@@ -46,12 +63,7 @@ export function ArticleScreen({ route }) {
       <View style={styles.page}>
         <ArticleHeading article={article} />
         <Illustration name={article.illustration} />
-        {article.tools.length > 0 ? <ToolList tools={article.tools} /> : null}
-        {article.kind === 'problem' ? (
-          <ProblemBody article={article} initialBikeId={bikeId} />
-        ) : (
-          <Markdown source={article.body} />
-        )}
+        <ArticleBody article={article} bikeId={bikeId} />
         <Divider />
         <Text variant="caption" color="textMuted">
           {t('knowHow.article.disclaimer')}

@@ -73,20 +73,32 @@ describe('body', () => {
   });
 });
 
-test('a manual shows its tools and time', async () => {
-  await renderGuestKnowHow([
-    buildArticle({
-      kind: 'manual',
-      tools: ['Shock pump'],
-      durationMinutes: 45,
-    }),
-  ]);
-  await pressButton(/^Manuals/);
+describe('manual', () => {
+  async function openManual() {
+    await renderGuestKnowHow([
+      buildArticle({
+        kind: 'manual',
+        body: '## Safety first\n\nLet the air out.\n\n## Steps\n\n1. Wash it.',
+        tools: ["The maker's grease"],
+        durationMinutes: 45,
+      }),
+    ]);
+    await pressButton(/^Manuals/);
+    await pressButton(/^Example/);
+  }
 
-  await pressButton(/^Example/);
+  it('shows its tools and time', async () => {
+    await openManual();
 
-  expect(screen.getByText('Shock pump')).toBeVisible();
-  expect(screen.getByText('45 min of your time')).toBeVisible();
+    expect(screen.getByText('The maker’s grease')).toBeVisible();
+    expect(screen.getByText('45 min of your time')).toBeVisible();
+  });
+
+  it('shows the safety notes before the tools', async () => {
+    await openManual();
+
+    expect(screen.root).toHaveTextContent(/Safety first.*What you need.*Steps/);
+  });
 });
 
 describe('problem guide', () => {

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { Markdown } from '../../components/markdown/Markdown';
 import { useSession } from '../../data/AppProvider';
 import { useRecord } from '../../data/hooks/records';
 import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
-import { listRelatedFields, splitFirstSection } from '../../domain/articles';
+import { listRelatedFields } from '../../domain/articles';
 import { t } from '../../i18n';
 import { AffectedSettings } from './AffectedSettings';
 import { CurrentSettings } from './CurrentSettings';
@@ -41,19 +40,12 @@ function RiderSettings({ article, initialBikeId }) {
   );
 }
 
-/** A problem guide's body, with its affected settings after the steps. */
-export function ProblemBody({ article, initialBikeId }) {
+/** A problem guide's affected settings, with the rider's values where there are any. */
+export function ProblemSettings({ article, initialBikeId }) {
   // A guest has no data store, so the rider's hooks must not run.
   const Settings = useSession() ? RiderSettings : GuestSettings;
-  const [steps, laterSections] = splitFirstSection(article.body);
 
-  return (
-    <>
-      <Markdown source={steps} />
-      {listRelatedFields(article).length > 0 ? (
-        <Settings article={article} initialBikeId={initialBikeId} />
-      ) : null}
-      {laterSections ? <Markdown source={laterSections} /> : null}
-    </>
-  );
+  return listRelatedFields(article).length > 0 ? (
+    <Settings article={article} initialBikeId={initialBikeId} />
+  ) : null;
 }
