@@ -18,6 +18,10 @@ test('explore', async ({ phone, openGarage, captureScreen }) => {
   await captureScreen('explore-filters');
   await phone.pressButton('Show bikes');
   await captureScreen('explore-filtered');
+  await phone.setOffline(true);
+  await phone.getText('Needs connection').waitFor();
+  await captureScreen('explore-stale');
+  await phone.setOffline(false);
   await phone.fillField('Brand or model', 'Canyon');
   await phone.getText('No bikes match').waitFor();
   await captureScreen('explore-no-results');
@@ -42,6 +46,17 @@ test('explore without listings', async ({
   await phone.pressControl('checkbox', 'Like Trail 1');
   await phone.getText('Nothing shared yet').waitFor();
   await captureScreen('explore-empty');
+  await phone.pressButton('Share my bike');
+  await phone.pressButton('Share in Explore');
+  await phone.pressButton('Agree and share');
+  await phone.getText('Shared in Explore').waitFor();
+  await phone.pressButton('Back');
+  await captureScreen('explore-only-own-bike');
+  await phone.pressControl('tab', 'Garage');
+  await phone.pressText('Trail 1');
+  await phone.pressText('Share');
+  await phone.pressButton('Stop sharing');
+  await phone.getButton('Share in Explore').waitFor();
 });
 
 test('try on my bike', async ({ phone, openGarage, captureScreen }) => {
@@ -143,4 +158,7 @@ test('report and block', async ({ phone, openGarage, captureScreen }) => {
   await phone.pressButton('Unblock Demo rider F');
   await phone.getText('No one is blocked').waitFor();
   await captureScreen('blocked-riders-empty');
+  await phone.setOffline(true);
+  await phone.getButton('Try again').waitFor();
+  await captureScreen('blocked-riders-offline');
 });

@@ -27,8 +27,11 @@ export function getPartName(bike, position) {
   );
 }
 
-/** Returns "Fox 36, 160 mm". */
+/** Returns "Fox 36, 160 mm", or only the name when the travel is unknown. */
 export function describePart(bike, position, units) {
-  const travel = formatMeasurement(getTravelMm(bike, position), units.length);
-  return `${getPartName(bike, position)}, ${travel}`;
+  const name = getPartName(bike, position);
+  const travelMm = getTravelMm(bike, position);
+  return travelMm === null
+    ? name
+    : `${name}, ${formatMeasurement(travelMm, units.length)}`;
 }

@@ -45,8 +45,10 @@ function listVisibleListings({ server, user }) {
     .filter(({ bikeId }) => !reports.some(report => report.bikeId === bikeId));
 }
 
-function matchesFilters({ bike }, { query = '', type, travel }) {
+function matchesFilters({ bikeId, bike }, filters) {
+  const { query = '', type, travel, likeBikeId } = filters;
   return (
+    bikeId !== likeBikeId &&
     `${bike.brand} ${bike.model}`.toLowerCase().includes(query.toLowerCase()) &&
     (!type || bike.type === type) &&
     (!travel || bike.forkTravelMm === Number(travel))

@@ -1,5 +1,4 @@
 import Bike from 'lucide-react-native/icons/bike';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Compass from 'lucide-react-native/icons/compass';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,9 +6,9 @@ import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { useConfirm } from '../../components/overlays/DialogProvider';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/Screen';
@@ -71,12 +70,7 @@ export function DeleteAccountScreen() {
       footer={<DeleteButton />}
     >
       {isOffline ? (
-        <Notice
-          icon={CloudOff}
-          tone="warning"
-          title={t('common.needsConnection')}
-          message={t('account.deletion.offline')}
-        />
+        <ConnectionNotice message={t('account.deletion.offline')} />
       ) : null}
       <View style={styles.introduction}>
         <Text role="heading" variant="heading">

@@ -10,9 +10,20 @@ import { Skeleton } from '../../components/Skeleton';
 import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
 import { t } from '../../i18n';
 
-function SharingInvitation() {
+function NothingShared() {
   const navigation = useNavigation();
   const bike = useLastOpenedBike();
+
+  // "Like my bike" leaves that bike out of the results.
+  if (bike?.isPublic) {
+    return (
+      <EmptyState
+        icon={Globe}
+        title={t('explore.onlyOwnBike.title')}
+        message={t('explore.onlyOwnBike.message', { name: bike.name })}
+      />
+    );
+  }
 
   const actionProps = bike
     ? {
@@ -50,7 +61,7 @@ export function EmptyResults({ search, filters }) {
     );
   }
   if (!filters.isNarrowed) {
-    return <SharingInvitation />;
+    return <NothingShared />;
   }
 
   return (

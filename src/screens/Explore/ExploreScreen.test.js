@@ -120,8 +120,16 @@ test('refreshes when the rider returns to the tab', async () => {
   await expectOwners(['Demo rider B']);
 });
 
+test('does not ask the rider to share a bike that is already shared', async () => {
+  await renderExplore([], buildGarage({ bike: { isPublic: true } }));
+
+  expect(await screen.findByText('No other bikes yet')).toBeVisible();
+});
+
 test('marks the rider’s own bike', async () => {
   await renderExplore([], buildGarage({ bike: { isPublic: true } }));
+
+  await pressControl('checkbox', 'Like Trail 1');
 
   expect(await screen.findByText('Your bike')).toBeVisible();
 });

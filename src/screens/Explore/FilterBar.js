@@ -15,6 +15,8 @@ const MAX_QUERY_LENGTH = 100;
 export function FilterBar({ filters, onOpenSheet }) {
   const units = useUnits();
   const { rankingBike, isRankedByBike, travelMm } = filters;
+  // The button shows this too, because a filter's chip can be scrolled out of view.
+  const hasActiveFilter = Boolean(filters.type || travelMm);
 
   return (
     <View>
@@ -28,7 +30,8 @@ export function FilterBar({ filters, onOpenSheet }) {
             <IconButton
               icon={SlidersHorizontal}
               label={t('explore.filters.title')}
-              background="surfaceMuted"
+              color={hasActiveFilter ? 'onAccent' : 'text'}
+              background={hasActiveFilter ? 'accent' : 'surfaceMuted'}
               onPress={onOpenSheet}
             />
           }

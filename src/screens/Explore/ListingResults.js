@@ -1,9 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useRef } from 'react';
 import { FlatList, RefreshControl } from 'react-native';
 
-import { Notice } from '../../components/Notice';
+import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { useScrollProps } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { useListingSearch } from '../../data/hooks/explore';
@@ -12,18 +11,6 @@ import { t } from '../../i18n';
 import { useTheme } from '../../theme';
 import { EmptyResults } from './EmptyResults';
 import { ListingCard } from './ListingCard';
-
-function ConnectionNotice({ message, onRetry }) {
-  return (
-    <Notice
-      icon={CloudOff}
-      tone="warning"
-      title={t('common.needsConnection')}
-      message={message}
-      actions={[{ label: t('common.retry'), onPress: () => onRetry() }]}
-    />
-  );
-}
 
 function NextPageStatus({ search }) {
   return search.isFetchNextPageError && !search.isFetching ? (

@@ -1,11 +1,10 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Globe from 'lucide-react-native/icons/globe';
 import Lock from 'lucide-react-native/icons/lock';
 
+import { ConnectionNotice } from '../../components/ConnectionNotice';
 import { FormTextField } from '../../components/form/formFields';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { useActiveSetup, useDataState } from '../../data/hooks/records';
@@ -38,14 +37,7 @@ export const ShareScreen = withBike(function Share({ bike }) {
       header={<ScreenHeader title={t('sharing.title')} />}
       footer={<SharingActions bike={bike} sharing={sharing} />}
     >
-      {isOffline ? (
-        <Notice
-          icon={CloudOff}
-          tone="warning"
-          title={t('common.needsConnection')}
-          message={t('sharing.offline')}
-        />
-      ) : null}
+      {isOffline ? <ConnectionNotice message={t('sharing.offline')} /> : null}
       <ListCard>
         <ListRow
           {...VISIBILITY_ROW_PROPS[visibility]}

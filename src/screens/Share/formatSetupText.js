@@ -20,17 +20,17 @@ function formatFieldValue(field, { bike, setup, units }) {
   if (field.quantity === 'clicks') {
     return t('sharing.text.clicks', {
       value,
-      count: setup[field.name],
+      count: Math.abs(setup[field.name]),
       origin: t(`setup.origins.${getClickOrigin(field.name, setup)}`),
     });
   }
-  if (field.parameter === 'sagMm') {
-    return t('sharing.text.sag', {
-      length: value,
-      percent: calculateSagPercent(setup, bike, field.position),
-    });
-  }
-  return value;
+  const percent =
+    field.parameter === 'sagMm'
+      ? calculateSagPercent(setup, bike, field.position)
+      : null;
+  return percent === null
+    ? value
+    : t('sharing.text.sag', { length: value, percent });
 }
 
 /** Writes a setup's known values as a plain-text message, in the rider's `units`. Its notes stay out. */

@@ -41,6 +41,18 @@ test('uses the rider’s units', () => {
   );
 });
 
+test('leaves out an unknown shock stroke', () => {
+  const text = formatText({ bike: { shockStrokeMm: null } });
+
+  expect(text).toContain('Shock: Fox FLOAT X\n');
+});
+
+test('gives sag no percentage when the stroke is unknown', () => {
+  const text = formatText({ bike: { shockStrokeMm: null } });
+
+  expect(text).toContain('Sag: 15 mm\n');
+});
+
 test('leaves the notes out', () => {
   expect(formatText({ setup: { notes: 'Gate code 4711' } })).not.toContain(
     '4711',

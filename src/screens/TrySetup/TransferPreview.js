@@ -15,18 +15,21 @@ import { usePressureConfirmation } from '../../hooks/usePressureConfirmation';
 import { t } from '../../i18n';
 import { getListingTitle, getOwnerName } from '../../i18n/formatListing';
 import { PositionCard, TiresCard } from './ChangeCards';
+import { SagCheckOffer } from './SagCheckOffer';
 
-/** Shows what `listing` would change on `bike`, below `children`. `onSaved` gets those changes. */
-export function TransferPreview({ header, listing, bike, onSaved, children }) {
+/** Shows what `listing` would change on `bike`, below `children`, and the sag check after the save. */
+export function TransferPreview({ header, listing, bike, children }) {
   const dataStore = useDataStore();
   const activeSetup = useActiveSetup(bike);
   const drySetup = useActiveDrySetup(bike);
   const confirmPressures = usePressureConfirmation(bike);
   const [keptPositions, setKeptPositions] = useState([]);
+  const [savedChanges, setSavedChanges] = useState(null);
 
+  const { condition } = listing.setup;
   const values = transferSetup({
     shared: listing,
-    own: { bike, setup: drySetup },
+    own: { bike, setup: condition === 'wet' ? activeSetup : drySetup },
     keptPositions,
   });
   const changes = diffSetups(activeSetup, values).filter(isAdjustment);
@@ -48,11 +51,22 @@ export function TransferPreview({ header, listing, bike, onSaved, children }) {
       name: t('explore.try.setupName', { owner: getOwnerName(listing) }),
       source: 'explore',
       sourceName: getListingTitle(listing),
-      condition: listing.setup.condition,
+      condition,
       values,
     });
-    onSaved(changes);
+    setSavedChanges(changes);
   });
+
+  if (savedChanges) {
+    return (
+      <SagCheckOffer
+        header={header}
+        listing={listing}
+        bike={bike}
+        changes={savedChanges}
+      />
+    );
+  }
 
   return (
     <Screen

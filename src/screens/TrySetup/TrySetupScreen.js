@@ -8,7 +8,6 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useRecord, useRecords } from '../../data/hooks/records';
 import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
 import { t } from '../../i18n';
-import { SagCheckOffer } from './SagCheckOffer';
 import { TransferPreview } from './TransferPreview';
 import { TransferSummary } from './TransferSummary';
 
@@ -18,7 +17,6 @@ export function TrySetupScreen({ navigation, route }) {
   const bikes = useRecords('bike');
   const lastOpenedBike = useLastOpenedBike();
   const [selectedBikeId, setSelectedBikeId] = useState(null);
-  const [savedChanges, setSavedChanges] = useState(null);
   const bike = useRecord('bike', selectedBikeId) ?? lastOpenedBike;
 
   const header = <ScreenHeader isModal title={t('explore.try.action')} />;
@@ -36,23 +34,12 @@ export function TrySetupScreen({ navigation, route }) {
       </Screen>
     );
   }
-  if (savedChanges) {
-    return (
-      <SagCheckOffer
-        header={header}
-        listing={listing}
-        bike={bike}
-        changes={savedChanges}
-      />
-    );
-  }
 
   return (
     <TransferPreview
       header={header}
       listing={listing}
       bike={bike}
-      onSaved={setSavedChanges}
       // Another bike has other parts, so the choices of what to keep start over.
       key={bike.id}
     >

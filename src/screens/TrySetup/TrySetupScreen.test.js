@@ -5,6 +5,7 @@ import {
   buildBike,
   buildGarage,
   buildProfile,
+  buildSetup,
   COIL_SHOCK,
   getTimestampDaysAgo,
 } from '../../../test/records';
@@ -83,6 +84,25 @@ test('saves a wet setup as wet', async () => {
   const { account } = await renderTrySetup({ setup: { condition: 'wet' } });
 
   expect((await saveSetup(account)).condition).toBe('wet');
+});
+
+test('keeps the rider’s wet values in a wet setup', async () => {
+  const garage = buildGarage();
+  const [bike] = garage.bike;
+  const wetSetup = buildSetup({
+    bikeId: bike.id,
+    baseSetupId: bike.activeSetupId,
+    condition: 'wet',
+    forkRebound: 7,
+  });
+  garage.setup.push(wetSetup);
+  bike.activeSetupId = wetSetup.id;
+  const listing = { bike: OTHER_FORK.bike, setup: { condition: 'wet' } };
+  const { account } = await renderTrySetup(listing, garage);
+
+  await pressControl('radio', 'Keep mine');
+
+  expect((await saveSetup(account)).forkRebound).toBe(7);
 });
 
 test('asks before a pressure above the fork’s maximum', async () => {
