@@ -11,6 +11,7 @@ import { createSyncScheduler } from './sync/syncScheduler';
 const INITIAL_STATE = {
   ...INITIAL_CHECKPOINT,
   isLoaded: false,
+  areRidesLoaded: false,
   /** Whether rides and history entries have loaded too. */
   isHistoryLoaded: false,
   isSyncing: false,

@@ -5,18 +5,18 @@ import { isTaskDue, trackTasks } from '../../domain/maintenance';
 import { listBikeRides } from '../../domain/rides';
 import { useCurrentTime } from '../../hooks/useCurrentTime';
 import { useDataStore } from '../RiderProvider';
-import { useDataState, useIsHistoryLoaded, useRecords } from './records';
+import { useDataState, useRecords } from './records';
 import { useBikeRides } from './rides';
 
 /** Lists a bike's `{task, progress}`, most urgent first. Returns null until the rides have loaded. */
 export function useTrackedTasks(bike) {
   const tasks = useRecords('maintenanceTask', bike.id);
   const bikeRides = useBikeRides(bike);
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const areRidesLoaded = useDataState(state => state.areRidesLoaded);
   const nowMs = useCurrentTime();
   return useMemo(
-    () => (isHistoryLoaded ? trackTasks(tasks, bikeRides, nowMs) : null),
-    [isHistoryLoaded, tasks, bikeRides, nowMs],
+    () => (areRidesLoaded ? trackTasks(tasks, bikeRides, nowMs) : null),
+    [areRidesLoaded, tasks, bikeRides, nowMs],
   );
 }
 
@@ -30,11 +30,11 @@ export function useGarageTasks() {
       bikes.map(bike => dataStore.listRecords('maintenanceTask', bike.id)),
     ),
   );
-  const isHistoryLoaded = useIsHistoryLoaded();
+  const areRidesLoaded = useDataState(state => state.areRidesLoaded);
   const nowMs = useCurrentTime();
 
   return useMemo(() => {
-    if (!isHistoryLoaded) {
+    if (!areRidesLoaded) {
       return null;
     }
     return bikes.flatMap((bike, index) => {
@@ -43,7 +43,7 @@ export function useGarageTasks() {
         trackedTask => ({ ...trackedTask, bike }),
       );
     });
-  }, [isHistoryLoaded, bikes, rides, taskLists, nowMs]);
+  }, [areRidesLoaded, bikes, rides, taskLists, nowMs]);
 }
 
 export function useDueTaskCount() {

@@ -73,7 +73,12 @@ export function createRecordStore({ storage, stateStore }) {
     publishState({ ...checkpoint, preferences });
     await loadEntries(initialRecords);
     publishState({ isLoaded: true });
-    await loadEntries(deferredRecords);
+    const [rides, historyEntries] = partition(deferredRecords, {
+      type: 'ride',
+    });
+    await loadEntries(rides);
+    publishState({ areRidesLoaded: true });
+    await loadEntries(historyEntries);
     publishState({ isHistoryLoaded: true });
   }
 
