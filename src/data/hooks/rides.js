@@ -7,7 +7,7 @@ import {
 } from '../../domain/rides';
 import { useProfile, useRecords } from './records';
 
-/** Lists the rides that count for a bike, newest first. It is empty until `isHistoryLoaded`. */
+/** Lists the rides that count for a bike, newest first. It is empty until `areRidesLoaded`. */
 export function useBikeRides(bike) {
   const rides = useRecords('ride');
   const bikes = useRecords('bike');
