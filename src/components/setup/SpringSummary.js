@@ -10,7 +10,12 @@ import {
   getSpringField,
 } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { formatChange, formatValue, joinDetails } from '../../i18n/format';
+import {
+  formatChange,
+  formatMeasurement,
+  formatValue,
+  joinDetails,
+} from '../../i18n/format';
 import { sizes, spacing, TONES, typography } from '../../theme';
 import { Figure } from '../Figure';
 import { Text } from '../Text';
@@ -20,16 +25,18 @@ import { SagGauge } from './SagGauge';
 
 function describeSpring({ value, change, unit, units }) {
   if (value === null) {
-    return { figure: null };
+    return { spokenValue: null };
   }
   if (!change || change.oldValue === null) {
-    return { figure: formatValue(value, unit), suffix: unit.symbol };
+    return {
+      figure: formatValue(value, unit),
+      suffix: unit.symbol,
+      spokenValue: formatMeasurement(value, unit),
+    };
   }
   const { from, to } = formatChange(change, units);
-  return {
-    figure: to,
-    suffix: `${unit.symbol}, ${t('setup.was', { value: from })}`,
-  };
+  const suffix = t('setup.was', { value: from });
+  return { figure: to, suffix, spokenValue: `${to} ${unit.symbol}, ${suffix}` };
 }
 
 // A preview disables both cells but rarely changes their content, so that is memoized.
@@ -106,7 +113,7 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   const partName = chart
     ? getShortModelName(chart)
     : getFieldValue(bike, position, 'model');
-  const { figure, suffix } = describeSpring({
+  const { figure, suffix, spokenValue } = describeSpring({
     value: setup[name],
     change,
     unit: units[quantity],
@@ -116,7 +123,7 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   return (
     <FieldCell
       fieldName={name}
-      valueText={figure && `${figure} ${suffix}`}
+      valueText={spokenValue}
       onPressField={onPressField}
     >
       <SpringContent
