@@ -40,10 +40,10 @@ function StrokeQuestion({ form, pager, ...layoutProps }) {
       }}
       {...layoutProps}
     >
-      <LocationHint position="shock" questionName="travelMm" />
       <Card>
         <StrokeForm bike={form.bike} />
       </Card>
+      <LocationHint position="shock" questionName="travelMm" />
     </GuideLayout>
   );
 }
