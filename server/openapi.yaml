@@ -27,6 +27,13 @@ paths:
                 properties:
                   status: { type: string, enum: [ok] }
         default: { $ref: '#/components/responses/Error' }
+    head:
+      operationId: probeHealth
+      summary: Run the same check with no body, for the app's connectivity probe
+      security: []
+      responses:
+        '200': { description: The server is ready. }
+        default: { $ref: '#/components/responses/Error' }
 
   /auth/session:
     post:

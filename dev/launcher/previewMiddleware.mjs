@@ -10,10 +10,10 @@ const PAGE_FILE_NAMES = new Map([
   ['/return', 'return.html'],
 ]);
 
-/** A browser cannot open the app's URL scheme, so the redirect goes to a page that closes its window. */
+/** A browser cannot open the app's URL scheme, so the redirect goes to a page that passes its query to the app. */
 function rewriteAppRedirect({ headers }) {
   if (headers.location?.startsWith(APP_URL_SCHEME)) {
-    headers.location = '/return';
+    headers.location = `/return${new URL(headers.location).search}`;
   }
 }
 

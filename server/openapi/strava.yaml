@@ -9,6 +9,29 @@ paths:
       responses:
         '200': { $ref: '#/components/responses/StravaConnection' }
         default: { $ref: '../openapi.yaml#/components/responses/Error' }
+    post:
+      operationId: confirmStravaConnection
+      summary: Complete the rider's connection attempt
+      description: >-
+        Exchanges Strava's code, and reports the result in lastOutcome. A
+        confirmation that is unknown, used or from another rider's attempt
+        changes nothing.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              required: [confirmation]
+              properties:
+                confirmation:
+                  description: From the redirect of GET /strava/callback.
+                  type: string
+                  maxLength: 512
+      responses:
+        '200': { $ref: '#/components/responses/StravaConnection' }
+        default: { $ref: '../openapi.yaml#/components/responses/Error' }
     delete:
       operationId: deleteStravaConnection
       summary: Revoke the grant and delete the imported rides
@@ -40,7 +63,7 @@ paths:
 
   callback:
     get:
-      operationId: completeStravaAuthorization
+      operationId: receiveStravaCallback
       summary: Receive the browser back from Strava's consent page
       security: []
       x-eov-allow-unknown-query-parameters: true
@@ -68,7 +91,10 @@ paths:
           schema: *asciiText
       responses:
         '302':
-          description: A redirect to stanchion://strava?outcome=, with a StravaOutcome.
+          description: >-
+            A redirect to stanchion://strava?confirmation=, with a single-use
+            value for POST /strava/connection. After a failure, a redirect to
+            stanchion://strava?outcome=, with a StravaOutcome.
         default: { $ref: '../openapi.yaml#/components/responses/Error' }
 
   imports:
@@ -186,7 +212,8 @@ components:
     StravaOutcome:
       description: >-
         How the latest connection attempt ended, or null if it has not (the
-        rider closed the browser). declined: cancelled on the consent page.
+        rider closed the browser, or the app has not confirmed it).
+        declined: cancelled on the consent page.
         missingScope: no access to activities was granted. athleteLinked: the
         athlete belongs to another account. expired: the attempt took over 10
         minutes or was used before. unreachable: the code exchange failed.

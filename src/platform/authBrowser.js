@@ -10,30 +10,48 @@ const BROWSER_OPTIONS = {
   showInRecents: true,
 };
 
-function waitForForeground() {
+/** A redirect's `url` event arrives before the app becomes active. */
+function waitForReturnUrl(redirectUrl) {
   return new Promise(resolve => {
+    let returnUrl = null;
+    const urlSubscription = Linking.addEventListener('url', ({ url }) => {
+      if (url.startsWith(redirectUrl)) {
+        returnUrl = url;
+      }
+    });
     const unsubscribe = subscribeToForeground(() => {
+      urlSubscription.remove();
       unsubscribe();
-      resolve();
+      resolve(returnUrl);
     });
   });
 }
 
-async function runAuthSession(url, redirectUrl) {
+async function openBrowser(url, redirectUrl) {
   if (await InAppBrowser.isAvailable()) {
-    await InAppBrowser.openAuth(url, redirectUrl, BROWSER_OPTIONS);
-  } else {
-    await Linking.openURL(url);
-    await waitForForeground();
+    const result = await InAppBrowser.openAuth(
+      url,
+      redirectUrl,
+      BROWSER_OPTIONS,
+    );
+    return result.type === 'success' ? result.url : null;
   }
+  await Linking.openURL(url);
+  return waitForReturnUrl(redirectUrl);
+}
+
+async function runAuthSession(url, redirectUrl) {
+  const returnUrl = await openBrowser(url, redirectUrl);
+  // iOS can append "#", and React Native's URL then adds "/" to the last query value.
+  return returnUrl && returnUrl.split('#')[0];
 }
 
 export function createAuthBrowser() {
   let pendingSession = null;
 
   /**
-   * Resolves when the rider is back in the app. The library's result does not
-   * distinguish success from failure reliably, so the caller asks the server.
+   * Resolves to the URL that led back to the app, or to null if the browser was
+   * closed. Android can report the app's old launch URL in place of null.
    * A call during an open session joins that session.
    */
   function openAuthSession(url, redirectUrl) {

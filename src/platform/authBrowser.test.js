@@ -12,6 +12,7 @@ jest.mock('./appState');
 
 const AUTH_URL = 'https://auth.example.com/authorize';
 const REDIRECT_URL = 'stanchion://strava';
+const RETURN_URL = 'stanchion://strava?confirmation=abc';
 
 let authBrowser;
 
@@ -22,6 +23,8 @@ function openSession() {
 beforeEach(() => {
   jest.clearAllMocks();
   InAppBrowser.isAvailable.mockResolvedValue(true);
+  InAppBrowser.openAuth.mockResolvedValue({ type: 'success', url: RETURN_URL });
+  Linking.addEventListener.mockReturnValue({ remove: jest.fn() });
   subscribeToForeground.mockReturnValue(jest.fn());
   authBrowser = createAuthBrowser();
 });
@@ -36,14 +39,24 @@ test('opens the URL in an authentication session', async () => {
   );
 });
 
-test.each(['success', 'cancel', 'dismiss'])(
-  'resolves with no value after %s',
-  async type => {
-    InAppBrowser.openAuth.mockResolvedValueOnce({ type });
+test('resolves to the return URL', async () => {
+  await expect(openSession()).resolves.toBe(RETURN_URL);
+});
 
-    await expect(openSession()).resolves.toBeUndefined();
-  },
-);
+test('removes the fragment that iOS can append', async () => {
+  InAppBrowser.openAuth.mockResolvedValueOnce({
+    type: 'success',
+    url: `${RETURN_URL}#`,
+  });
+
+  await expect(openSession()).resolves.toBe(RETURN_URL);
+});
+
+test.each(['cancel', 'dismiss'])('resolves to null after %s', async type => {
+  InAppBrowser.openAuth.mockResolvedValueOnce({ type });
+
+  await expect(openSession()).resolves.toBeNull();
+});
 
 test('opens one session for concurrent calls', async () => {
   await Promise.all([openSession(), openSession()]);
@@ -55,20 +68,37 @@ test('allows a new session after a failure', async () => {
   InAppBrowser.openAuth.mockRejectedValueOnce(new Error('No activity'));
 
   await expect(openSession()).rejects.toThrow('No activity');
-  await expect(openSession()).resolves.toBeUndefined();
+  await expect(openSession()).resolves.toBe(RETURN_URL);
 });
 
-test('without an in-app browser, waits for the return from the default browser', async () => {
-  InAppBrowser.isAvailable.mockResolvedValue(false);
-  const onResolved = jest.fn();
+describe('without an in-app browser', () => {
+  /** Runs a session in which the app receives `incomingUrls` and then becomes active. */
+  async function runSession(incomingUrls) {
+    InAppBrowser.isAvailable.mockResolvedValue(false);
+    const session = openSession();
+    await waitFor(() => expect(subscribeToForeground).toHaveBeenCalled());
+    const [, emitUrl] = Linking.addEventListener.mock.lastCall;
+    const [emitForeground] = subscribeToForeground.mock.lastCall;
+    incomingUrls.forEach(url => emitUrl({ url }));
+    emitForeground();
+    return session;
+  }
 
-  const session = openSession().then(onResolved);
-  await waitFor(() => expect(subscribeToForeground).toHaveBeenCalled());
-  expect(Linking.openURL).toHaveBeenCalledWith(AUTH_URL);
-  expect(onResolved).not.toHaveBeenCalled();
+  test('opens the URL in the default browser', async () => {
+    await runSession([]);
 
-  const [emitForeground] = subscribeToForeground.mock.lastCall;
-  emitForeground();
-  await session;
-  expect(onResolved).toHaveBeenCalledTimes(1);
+    expect(Linking.openURL).toHaveBeenCalledWith(AUTH_URL);
+  });
+
+  test('resolves to the URL of the redirect', async () => {
+    await expect(runSession([RETURN_URL])).resolves.toBe(RETURN_URL);
+  });
+
+  test('resolves to null when the rider returns without a redirect', async () => {
+    await expect(runSession([])).resolves.toBeNull();
+  });
+
+  test('ignores a link to another part of the app', async () => {
+    await expect(runSession(['stanchion://other'])).resolves.toBeNull();
+  });
 });

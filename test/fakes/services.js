@@ -59,7 +59,7 @@ export function createFakeServices(server, login = 'rider') {
       openSystemSettings: jest.fn(async () => {}),
     },
     shareSheet: { shareText: jest.fn(async () => {}) },
-    authBrowser: { openAuthSession: jest.fn(async () => {}) },
+    authBrowser: { openAuthSession: jest.fn(async () => null) },
     notifications: createFakeNotifications(),
     photoPicker: {
       pickPhotos: jest.fn(async () => ({ status: 'cancelled', uris: [] })),

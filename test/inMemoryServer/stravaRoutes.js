@@ -1,5 +1,8 @@
 import { createErrorResponse } from './errorResponse';
 
+/** The one confirmation that `POST /strava/connection` accepts. */
+export const STRAVA_CONFIRMATION = 'valid-confirmation';
+
 const NO_CONNECTION = {
   state: 'disconnected',
   hasPartialScopes: false,
@@ -24,6 +27,12 @@ function getConnection({ user }) {
 
 export const stravaRoutes = {
   'GET /strava/connection': getConnection,
+  'POST /strava/connection': ({ user, body }) => {
+    if (body.confirmation === STRAVA_CONFIRMATION) {
+      user.stravaConnection = { state: 'connected', lastOutcome: 'connected' };
+    }
+    return getConnection({ user });
+  },
   'DELETE /strava/connection': ({ user }) => {
     const deletedAt = new Date().toISOString();
     listImportedRides(user).forEach(({ id }) =>

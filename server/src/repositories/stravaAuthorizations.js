@@ -7,7 +7,8 @@ export async function upsertAuthorization(
     `INSERT INTO strava_authorizations (user_id, state_hash, expires_at)
      VALUES ($1, $2, now() + make_interval(mins => $3))
      ON CONFLICT (user_id) DO UPDATE
-       SET state_hash = excluded.state_hash, expires_at = excluded.expires_at, outcome = NULL`,
+       SET state_hash = excluded.state_hash, expires_at = excluded.expires_at, outcome = NULL,
+           confirmation_hash = NULL, encrypted_code = NULL, scopes = NULL`,
     [userId, stateHash, lifetimeMinutes],
   );
 }
@@ -18,6 +19,29 @@ export async function consumeAuthorizationState(database, stateHash) {
     `UPDATE strava_authorizations SET state_hash = NULL WHERE state_hash = $1
      RETURNING user_id AS "userId", expires_at <= now() AS "isExpired"`,
     [stateHash],
+  );
+  return rows[0] ?? null;
+}
+
+export async function saveConsent(
+  database,
+  userId,
+  { confirmationHash, encryptedCode, scopes },
+) {
+  await database.query(
+    `UPDATE strava_authorizations
+     SET confirmation_hash = $2, encrypted_code = $3, scopes = $4 WHERE user_id = $1`,
+    [userId, confirmationHash, encryptedCode, scopes],
+  );
+}
+
+/** Returns `{encryptedCode, scopes, isExpired}` once per confirmation of the user's own attempt, and otherwise null. */
+export async function consumeConfirmation(database, userId, confirmationHash) {
+  const { rows } = await database.query(
+    `UPDATE strava_authorizations SET confirmation_hash = NULL
+     WHERE user_id = $1 AND confirmation_hash = $2
+     RETURNING encrypted_code AS "encryptedCode", scopes, expires_at <= now() AS "isExpired"`,
+    [userId, confirmationHash],
   );
   return rows[0] ?? null;
 }

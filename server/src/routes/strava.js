@@ -1,7 +1,8 @@
 import { Router } from 'express';
 
 import {
-  completeAuthorization,
+  confirmAuthorization,
+  receiveCallback,
   startAuthorization,
 } from '../services/strava/authorization.js';
 import { disconnectAthlete } from '../services/strava/connection.js';
@@ -21,6 +22,12 @@ export function createStravaRouter(context) {
     response.json(await describeConnection(context, request.session.userId));
   });
 
+  router.post('/strava/connection', async (request, response) => {
+    const { userId } = request.session;
+    await confirmAuthorization(context, userId, request.body.confirmation);
+    response.json(await describeConnection(context, userId));
+  });
+
   router.delete('/strava/connection', async (request, response) => {
     await disconnectAthlete(context, request.session.userId);
     response.status(204).end();
@@ -32,8 +39,8 @@ export function createStravaRouter(context) {
   });
 
   router.get('/strava/callback', async (request, response) => {
-    const outcome = await completeAuthorization(context, request.query);
-    response.redirect(`${APP_RETURN_URL}?outcome=${outcome}`);
+    const result = await receiveCallback(context, request.query);
+    response.redirect(`${APP_RETURN_URL}?${new URLSearchParams(result)}`);
   });
 
   router.post('/strava/imports', async (request, response) => {

@@ -8,7 +8,7 @@ import YAML from 'yaml';
 import { CONTRACT_PATH } from '../../src/contract.js';
 import { startTestServer } from '../support/testServer.js';
 
-const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
+const HTTP_METHODS = ['get', 'head', 'post', 'put', 'patch', 'delete'];
 
 const server = await startTestServer();
 
@@ -52,6 +52,7 @@ it.each([
 
     expect(publicOperations).toEqual([
       'get /health',
+      'head /health',
       'post /auth/session',
       'get /factory',
       'get /factory/charts',

@@ -75,12 +75,26 @@ async function signInRider(instance, login) {
     ...rider,
     submitConsent: (athlete, options) =>
       submitConsent(instance, rider, { athlete, ...options }),
-    /** Runs a connection attempt and its import, and returns the URL that leads back to the app. */
-    async connectAthlete(athlete, options) {
+    /** Runs the browser's part of an attempt, and returns its confirmation or null. */
+    async requestConfirmation(athlete, options) {
       const callbackPath = await this.submitConsent(athlete, options);
       const { headers } = await instance.api.get(callbackPath).expect(302);
+      return new URL(headers.location).searchParams.get('confirmation');
+    },
+    async sendConfirmation(confirmation) {
+      const { body } = await rider.api
+        .post('/strava/connection')
+        .send({ confirmation })
+        .expect(200);
+      return body;
+    },
+    /** Runs a connection attempt as the app does, and waits for its import. */
+    async connectAthlete(athlete, options) {
+      const confirmation = await this.requestConfirmation(athlete, options);
+      if (confirmation) {
+        await this.sendConfirmation(confirmation);
+      }
       await this.waitForImport();
-      return headers.location;
     },
     async getConnection() {
       const { body } = await rider.api.get('/strava/connection').expect(200);

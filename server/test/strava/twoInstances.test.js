@@ -57,10 +57,13 @@ it('writes each ride once when both instances run the same import', async () => 
 
 it('completes on one instance an attempt that started on the other', async () => {
   const secondInstance = await server.startSecondInstance();
-  const rider = await server.signIn();
-  const callbackPath = await rider.submitConsent(server.createAthlete());
+  const riderOnFirst = await server.signIn('split-attempt');
+  const riderOnSecond = await secondInstance.signIn('split-attempt');
+  const confirmation = await riderOnFirst.requestConfirmation(
+    server.createAthlete(),
+  );
 
-  await secondInstance.api.get(callbackPath);
+  const connection = await riderOnSecond.sendConfirmation(confirmation);
 
-  expect(await rider.getConnection()).toMatchObject({ state: 'connected' });
+  expect(connection).toMatchObject({ state: 'connected' });
 });

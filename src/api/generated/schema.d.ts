@@ -14,7 +14,8 @@ export interface paths {
         post?: never;
         delete?: never;
         options?: never;
-        head?: never;
+        /** Run the same check with no body, for the app's connectivity probe */
+        head: operations["probeHealth"];
         patch?: never;
         trace?: never;
     };
@@ -167,7 +168,11 @@ export interface paths {
          */
         get: operations["getStravaConnection"];
         put?: never;
-        post?: never;
+        /**
+         * Complete the rider's connection attempt
+         * @description Exchanges Strava's code, and reports the result in lastOutcome. A confirmation that is unknown, used or from another rider's attempt changes nothing.
+         */
+        post: operations["confirmStravaConnection"];
         /**
          * Revoke the grant and delete the imported rides
          * @description Succeeds while Strava is down, when the revocation is retried in the background, and when there is no connection.
@@ -206,7 +211,7 @@ export interface paths {
             cookie?: never;
         };
         /** Receive the browser back from Strava's consent page */
-        get: operations["completeStravaAuthorization"];
+        get: operations["receiveStravaCallback"];
         put?: never;
         post?: never;
         delete?: never;
@@ -964,7 +969,7 @@ export interface components {
             shockLsc: number | null;
         };
         /**
-         * @description How the latest connection attempt ended, or null if it has not (the rider closed the browser). declined: cancelled on the consent page. missingScope: no access to activities was granted. athleteLinked: the athlete belongs to another account. expired: the attempt took over 10 minutes or was used before. unreachable: the code exchange failed. A failed attempt leaves an existing connection in place.
+         * @description How the latest connection attempt ended, or null if it has not (the rider closed the browser, or the app has not confirmed it). declined: cancelled on the consent page. missingScope: no access to activities was granted. athleteLinked: the athlete belongs to another account. expired: the attempt took over 10 minutes or was used before. unreachable: the code exchange failed. A failed attempt leaves an existing connection in place.
          * @enum {string|null}
          */
         StravaOutcome: "connected" | "declined" | "missingScope" | "athleteLinked" | "expired" | "unreachable" | null;
@@ -1159,6 +1164,25 @@ export interface operations {
                         status: "ok";
                     };
                 };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
+    probeHealth: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The server is ready. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
             };
             default: components["responses"]["Error"];
         };
@@ -1419,6 +1443,26 @@ export interface operations {
             default: components["responses"]["Error"];
         };
     };
+    confirmStravaConnection: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": {
+                    /** @description From the redirect of GET /strava/callback. */
+                    confirmation: string;
+                };
+            };
+        };
+        responses: {
+            200: components["responses"]["StravaConnection"];
+            default: components["responses"]["Error"];
+        };
+    };
     deleteStravaConnection: {
         parameters: {
             query?: never;
@@ -1461,7 +1505,7 @@ export interface operations {
             default: components["responses"]["Error"];
         };
     };
-    completeStravaAuthorization: {
+    receiveStravaCallback: {
         parameters: {
             query?: {
                 state?: string;
@@ -1475,7 +1519,7 @@ export interface operations {
         };
         requestBody?: never;
         responses: {
-            /** @description A redirect to stanchion://strava?outcome=, with a StravaOutcome. */
+            /** @description A redirect to stanchion://strava?confirmation=, with a single-use value for POST /strava/connection. After a failure, a redirect to stanchion://strava?outcome=, with a StravaOutcome. */
             302: {
                 headers: {
                     [name: string]: unknown;

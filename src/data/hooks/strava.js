@@ -105,7 +105,13 @@ export function useStravaActions() {
   /** Resolves to the attempt's outcome, which is null when the rider closed the browser. */
   async function connectStrava() {
     const { url } = await apiClient.post('/strava/authorization');
-    await authBrowser.openAuthSession(url, REDIRECT_URL);
+    const returnUrl = await authBrowser.openAuthSession(url, REDIRECT_URL);
+    const confirmation =
+      returnUrl && new URL(returnUrl).searchParams.get('confirmation');
+    if (confirmation) {
+      // The server ignores a confirmation that is not from this attempt.
+      await apiClient.post('/strava/connection', { body: { confirmation } });
+    }
     return (await fetchConnection()).lastOutcome;
   }
 

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryServer } from '../../../test/inMemoryServer';
 import { createErrorResponse } from '../../../test/inMemoryServer/errorResponse';
+import { STRAVA_CONFIRMATION } from '../../../test/inMemoryServer/stravaRoutes';
 import {
   buildMaintainedGarage,
   buildRide,
@@ -42,6 +43,17 @@ async function pullToRefresh() {
   );
   await fireEvent(refreshControl, 'refresh');
 }
+
+it('connects with the confirmation that the browser returns', async () => {
+  const { services } = await renderStrava();
+  services.authBrowser.openAuthSession.mockResolvedValue(
+    `stanchion://strava?confirmation=${STRAVA_CONFIRMATION}`,
+  );
+
+  await pressButton('Connect with Strava');
+
+  expect(await screen.findByText('Disconnect Strava')).toBeVisible();
+});
 
 it.each([
   ['declined', 'You didn’t allow access'],

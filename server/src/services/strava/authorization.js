@@ -2,6 +2,8 @@ import { HttpError } from '../../HttpError.js';
 import { parseScopes } from '../../providers/strava/responseSchemas.js';
 import {
   consumeAuthorizationState,
+  consumeConfirmation,
+  saveConsent,
   setAuthorizationOutcome,
   upsertAuthorization,
 } from '../../repositories/stravaAuthorizations.js';
@@ -10,10 +12,11 @@ import {
   updateConnection,
 } from '../../repositories/stravaConnections.js';
 import { generateSecret, hashSecret } from '../secrets.js';
+import { decryptToken, encryptToken } from '../tokenEncryption.js';
 import { connectAthlete } from './connection.js';
 import { encryptTokens } from './tokens.js';
 
-const STATE_LIFETIME_MINUTES = 10;
+const ATTEMPT_LIFETIME_MINUTES = 10;
 const ACTIVITY_SCOPES = ['activity:read', 'activity:read_all'];
 
 function canReadActivities(scopes) {
@@ -33,12 +36,53 @@ export async function startAuthorization({ pool, config, providers }, userId) {
   await upsertAuthorization(pool, {
     userId,
     stateHash: hashSecret(state),
-    lifetimeMinutes: STATE_LIFETIME_MINUTES,
+    lifetimeMinutes: ATTEMPT_LIFETIME_MINUTES,
   });
   return providers.strava.buildAuthorizationUrl({
     redirectUrl: `${config.publicUrl}/strava/callback`,
     state,
   });
+}
+
+/** Returns the StravaOutcome that ends the attempt at the callback, or null. */
+function findCallbackFailure({ isExpired, code, scopes }) {
+  if (isExpired) {
+    return 'expired';
+  }
+  if (!code) {
+    return 'declined';
+  }
+  // Checked before the exchange, which would replace the tokens of a working connection.
+  return canReadActivities(scopes) ? null : 'missingScope';
+}
+
+/**
+ * Handles the query of Strava's redirect. Returns `{outcome}` if the attempt has
+ * failed, and otherwise `{confirmation}`. It connects nobody, because the
+ * consent link may have been forwarded to another person's browser.
+ */
+export async function receiveCallback(
+  { pool, config },
+  { state = '', code, scope = '' },
+) {
+  const attempt = await consumeAuthorizationState(pool, hashSecret(state));
+  if (attempt === null) {
+    return { outcome: 'expired' };
+  }
+  const { userId, isExpired } = attempt;
+  const scopes = parseScopes(scope);
+  const outcome = findCallbackFailure({ isExpired, code, scopes });
+  if (outcome) {
+    await setAuthorizationOutcome(pool, userId, outcome);
+    return { outcome };
+  }
+  const confirmation = generateSecret();
+  await saveConsent(pool, userId, {
+    confirmationHash: hashSecret(confirmation),
+    encryptedCode: await encryptToken(code, config.tokenEncryptionKey),
+    scopes,
+  });
+  return { confirmation };
 }
 
 async function saveGrant(context, userId, { athleteId, scopes, tokens }) {
@@ -60,18 +104,14 @@ async function saveGrant(context, userId, { athleteId, scopes, tokens }) {
   }
 }
 
-async function redeemCode(context, userId, { code, scope = '' }) {
-  if (!code) {
-    return 'declined';
-  }
-  const redirectScopes = parseScopes(scope);
-  // Checked before the exchange, which would replace the tokens of a working connection.
-  if (!canReadActivities(redirectScopes)) {
-    return 'missingScope';
-  }
+async function redeemConsent(context, userId, consent) {
+  const code = await decryptToken(
+    consent.encryptedCode,
+    context.config.tokenEncryptionKey,
+  );
   try {
     const grant = await context.providers.strava.exchangeCode(code);
-    const scopes = grant.scopes ?? redirectScopes;
+    const scopes = grant.scopes ?? consent.scopes;
     return canReadActivities(scopes)
       ? await saveGrant(context, userId, { ...grant, scopes })
       : 'missingScope';
@@ -81,18 +121,19 @@ async function redeemCode(context, userId, { code, scope = '' }) {
   }
 }
 
-/** Ends the attempt that the redirect's `query.state` names and returns its StravaOutcome. */
-export async function completeAuthorization(context, query) {
-  const attempt = await consumeAuthorizationState(
-    context.pool,
-    hashSecret(query.state ?? ''),
+/** Ends the user's attempt if `confirmation` is its own. Any other value changes nothing. */
+export async function confirmAuthorization(context, userId, confirmation) {
+  const { pool } = context;
+  const consent = await consumeConfirmation(
+    pool,
+    userId,
+    hashSecret(confirmation),
   );
-  if (attempt === null) {
-    return 'expired';
+  if (consent === null) {
+    return;
   }
-  const outcome = attempt.isExpired
+  const outcome = consent.isExpired
     ? 'expired'
-    : await redeemCode(context, attempt.userId, query);
-  await setAuthorizationOutcome(context.pool, attempt.userId, outcome);
-  return outcome;
+    : await redeemConsent(context, userId, consent);
+  await setAuthorizationOutcome(pool, userId, outcome);
 }
