@@ -4,6 +4,7 @@ import {
   getSetupValues,
   getSpringType,
   getTravelMm,
+  hasCompressionClicks,
   listPositions,
   POSITIONS,
 } from './setupFields';
@@ -15,10 +16,9 @@ const MAX_PSI = 350;
 /** A rider who already counts compression clicks keeps their origin. Others get the maker's. */
 function chooseCompressionOrigin(values, position, chart) {
   const origin = getFieldValue(values, position, 'compressionOrigin');
-  const hasClicks = ['lsc', 'hsc'].some(
-    parameter => getFieldValue(values, position, parameter) !== null,
-  );
-  return hasClicks ? origin : (chart?.compressionOrigin ?? origin);
+  return hasCompressionClicks(values, position)
+    ? origin
+    : (chart?.compressionOrigin ?? origin);
 }
 
 /** Builds the body of POST /ai/suggest. `setup` is null for a bike without one. */

@@ -9,6 +9,7 @@ import {
   getFieldValue,
   getSetupValues,
   getSpringType,
+  getTravelFieldName,
   getTravelMm,
   POSITIONS,
   SETUP_FIELDS,
@@ -21,10 +22,6 @@ export const RIDER_LIMIT_PARAMETERS = ['maxPsi', 'maxRebound', 'maxLsc'];
 // No fork or shock has this many inches, or this few millimeters.
 const MAX_TRAVEL_IN = 10;
 const TRAVEL_DECIMALS = { fork: 0, shock: 1 };
-
-export function getTravelFieldName(position) {
-  return position === 'fork' ? 'forkTravelMm' : 'shockStrokeMm';
-}
 
 /** Returns the unit of a typed travel. Parts are sold in mm, so a rider who uses inches may type either. */
 export function getTypedTravelUnit(typedNumber, lengthUnit) {

@@ -2,9 +2,9 @@ import range from 'lodash/range';
 import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
-import { getTravelFieldName } from './bikeParts';
 import { coversTravel, getYearDistance } from './chartCoverage';
 import { getFieldConstraints } from './recordSchemas';
+import { getTravelFieldName } from './setupFields';
 
 const TRAVEL_STEPS_MM = { fork: 10, shock: 2.5 };
 const OPEN_START_YEAR_COUNT = 10;

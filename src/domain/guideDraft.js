@@ -9,6 +9,7 @@ import {
   getFieldValue,
   getSetupValues,
   listBikeFields,
+  listCompressionFieldNames,
   listPositions,
 } from './setupFields';
 import { calculateTirePressures } from './tirePressure';
@@ -34,9 +35,8 @@ function getSpringStart({ bike, sources }) {
 
 /** The guide does not tune compression, so the rider's own clicks come before any suggestion. */
 function getCompressionStart({ sources }, position) {
-  const [originName, ...clickNames] = ['compressionOrigin', 'lsc', 'hsc'].map(
-    parameter => getFieldName(position, parameter),
-  );
+  const originName = getFieldName(position, 'compressionOrigin');
+  const clickNames = listCompressionFieldNames(position);
   const source = findLast(sources, ({ values }) =>
     clickNames.some(name => Number.isFinite(values[name])),
   );

@@ -1,3 +1,4 @@
+import isNil from 'lodash/isNil';
 import keyBy from 'lodash/keyBy';
 import pick from 'lodash/pick';
 import upperFirst from 'lodash/upperFirst';
@@ -42,6 +43,16 @@ export function getFieldName(position, parameter) {
 /** Reads a position's field of a setup, bike or limits. A missing value is null. */
 export function getFieldValue(record, position, parameter) {
   return record[getFieldName(position, parameter)] ?? null;
+}
+
+export function listCompressionFieldNames(position) {
+  return ['lsc', 'hsc'].map(parameter => getFieldName(position, parameter));
+}
+
+export function hasCompressionClicks(setup, position) {
+  return listCompressionFieldNames(position).some(
+    fieldName => !isNil(setup[fieldName]),
+  );
 }
 
 /** Every value of a setup, as `{name, position, parameter, quantity, damping, springTypes}`. */
@@ -96,9 +107,13 @@ export function listPositions(bike) {
   return POSITIONS.filter(position => getSpringType(bike, position) !== 'none');
 }
 
+export function getTravelFieldName(position) {
+  return position === 'fork' ? 'forkTravelMm' : 'shockStrokeMm';
+}
+
 /** Returns the fork's travel or the shock's stroke. */
 export function getTravelMm(bike, position) {
-  return position === 'fork' ? bike.forkTravelMm : bike.shockStrokeMm;
+  return bike[getTravelFieldName(position)];
 }
 
 /** Returns the field that describes a position's spring: its pressure, or a coil's rate. */

@@ -9,6 +9,7 @@ import {
   getFieldValue,
   getSetupValues,
   getSpringType,
+  hasCompressionClicks,
   listBikeFields,
   listPositions,
 } from './setupFields';
@@ -57,10 +58,7 @@ function getPositionValues({ bike, setup }, position) {
         !UNCOPIED_PARAMETERS.includes(field.parameter),
     )
     .map(field => field.name);
-  const hasCompression = ['lsc', 'hsc'].some(
-    parameter => getFieldValue(setup, position, parameter) !== null,
-  );
-  if (hasCompression) {
+  if (hasCompressionClicks(setup, position)) {
     fieldNames.push(getFieldName(position, 'compressionOrigin'));
   }
   return {

@@ -7,6 +7,7 @@ import {
   getFieldName,
   getSetupField,
   getSetupValues,
+  listCompressionFieldNames,
   POSITIONS,
 } from './setupFields';
 import { getProposalRange } from './setupLimits';
@@ -20,10 +21,6 @@ const SUGGESTED_PARAMETERS = [
   'hsc',
   'tokens',
 ];
-
-function listCompressionFields(position) {
-  return ['lsc', 'hsc'].map(parameter => getFieldName(position, parameter));
-}
 
 /**
  * Turns a suggestion into a position's setup values, such as `{forkPsi,
@@ -84,7 +81,7 @@ export function isOriginChange({ oldValue, oldOrigin, newOrigin }) {
 export function listLinkedFields(changes, fieldName) {
   const { damping, position } = getSetupField(fieldName);
   return damping === 'compression' && changes.some(isOriginChange)
-    ? listCompressionFields(position)
+    ? listCompressionFieldNames(position)
     : [fieldName];
 }
 
@@ -103,7 +100,9 @@ export function buildSuggestedSetupValues({
   const checkedValues = omit(suggestedValues, skippedFields);
   const unusedOriginFields = POSITIONS.filter(
     position =>
-      !listCompressionFields(position).some(field => field in checkedValues),
+      !listCompressionFieldNames(position).some(
+        field => field in checkedValues,
+      ),
   ).map(position => getFieldName(position, 'compressionOrigin'));
 
   return applySetupValues(baseValues, {

@@ -1,6 +1,8 @@
 import deburr from 'lodash/deburr';
 import findKey from 'lodash/findKey';
 
+import { getFieldValue } from './setupFields';
+
 const DAYS_PER_YEAR = 365;
 
 function buildInterval(intervalKind, intervalValue, intervalDays = null) {
@@ -92,7 +94,8 @@ export function listTaskTypes(bike) {
 // A chart's id starts with its maker, which a part's name may leave out.
 function findMaker(bike, position) {
   const partName = deburr(
-    bike[`${position}ChartId`] ?? bike[`${position}Model`],
+    getFieldValue(bike, position, 'chartId') ??
+      getFieldValue(bike, position, 'model'),
   );
   return findKey(MAKER_PATTERNS, pattern => pattern.test(partName));
 }

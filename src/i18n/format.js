@@ -1,6 +1,11 @@
 import compact from 'lodash/compact';
 
-import { getFieldValue, getSetupField, POSITIONS } from '../domain/setupFields';
+import {
+  getFieldValue,
+  getSetupField,
+  hasCompressionClicks,
+  POSITIONS,
+} from '../domain/setupFields';
 import { convertChangeToDisplay, convertToDisplayValue } from '../domain/units';
 import { t } from '.';
 
@@ -63,9 +68,7 @@ export function describeBike(bike) {
 /** Says where a setup's clicks are counted from. It goes beside any card that shows them. */
 export function describeClickOrigins(setup) {
   const origins = POSITIONS.filter(position =>
-    ['lsc', 'hsc'].some(
-      parameter => getFieldValue(setup, position, parameter) !== null,
-    ),
+    hasCompressionClicks(setup, position),
   ).map(position => getFieldValue(setup, position, 'compressionOrigin'));
   if (origins.every(origin => origin === 'closed')) {
     return t('setup.card.allFromClosed');

@@ -8,12 +8,12 @@ import { ListCard } from '../../components/List';
 import { Notice } from '../../components/Notice';
 import { SectionLabel } from '../../components/SectionLabel';
 import { useFactoryChart } from '../../data/hooks/catalog';
-import { getTravelFieldName } from '../../domain/bikeParts';
 import { coversTravel } from '../../domain/chartCoverage';
 import {
   getFieldName,
   getFieldValue,
   getSpringType,
+  getTravelFieldName,
 } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { joinDetails } from '../../i18n/format';

@@ -2,11 +2,8 @@ import { useState } from 'react';
 
 import { FormNumberField } from '../../components/form/formFields';
 import { useUnits } from '../../data/hooks/records';
-import {
-  convertTypedTravel,
-  getTravelFieldName,
-  getTypedTravelUnit,
-} from '../../domain/bikeParts';
+import { convertTypedTravel, getTypedTravelUnit } from '../../domain/bikeParts';
+import { getTravelFieldName } from '../../domain/setupFields';
 import { parseDecimal, UNITS } from '../../domain/units';
 import { t } from '../../i18n';
 import { formatMeasurement } from '../../i18n/format';

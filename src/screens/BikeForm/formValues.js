@@ -1,15 +1,16 @@
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 
-import {
-  getTravelFieldName,
-  RIDER_LIMIT_PARAMETERS,
-} from '../../domain/bikeParts';
+import { RIDER_LIMIT_PARAMETERS } from '../../domain/bikeParts';
 import {
   getFieldConstraints,
   getRecordDefaults,
 } from '../../domain/recordSchemas';
-import { getFieldName, POSITIONS } from '../../domain/setupFields';
+import {
+  getFieldName,
+  getTravelFieldName,
+  POSITIONS,
+} from '../../domain/setupFields';
 import { t } from '../../i18n';
 
 const FORM_FIELDS = [

@@ -6,7 +6,10 @@ import { Notice } from '../../components/Notice';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Touchable } from '../../components/Touchable';
 import { getFieldConstraints } from '../../domain/recordSchemas';
-import { getFieldName } from '../../domain/setupFields';
+import {
+  getFieldName,
+  listCompressionFieldNames,
+} from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { needsRecount } from './settingHint';
@@ -16,9 +19,7 @@ export function OriginField({ setupForm, position }) {
   const openGlossary = useGlossary();
   const { form, draft, setField } = setupForm;
   const fieldName = getFieldName(position, 'compressionOrigin');
-  const dialNames = ['lsc', 'hsc'].map(parameter =>
-    getFieldName(position, parameter),
-  );
+  const dialNames = listCompressionFieldNames(position);
   const options = getFieldConstraints('setup', fieldName).options.map(
     origin => ({ value: origin, label: t(`editor.origin.${origin}`) }),
   );
