@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 
-import { getBandMidpoint } from './sag';
+import { getMidpoint } from './ranges';
 import { assessSag, needsCorrection } from './sagAssessment';
 import {
   getFieldName,
@@ -17,7 +17,7 @@ const REBOUND_TOLERANCE_CLICKS = 2;
 const HEAVY_STATUSES = { fork: 'front-heavy', shock: 'rear-heavy' };
 
 function getMidpointOffset({ sagPercent, band }) {
-  return round(sagPercent - getBandMidpoint(band), 1);
+  return round(sagPercent - getMidpoint(band), 1);
 }
 
 /** Returns the position that sits too deep compared with the other, or null. */

@@ -3,6 +3,8 @@ import findLast from 'lodash/findLast';
 import round from 'lodash/round';
 import sortBy from 'lodash/sortBy';
 
+import { getMidpoint } from './ranges';
+
 const WEIGHT_DECIMALS = 2;
 
 /** Returns a chart's rows, lightest first. */
@@ -10,10 +12,10 @@ export function listChartRows(factoryChart) {
   return sortBy(factoryChart.settings, row => row.weightFromKg ?? -Infinity);
 }
 
-/** Returns the `{low, high}` that a row prints for a parameter, or null when it prints none. */
+/** Returns the `{min, max}` that a row prints for a parameter, or null when it prints none. */
 export function getPrintedRange(row, parameter) {
-  const low = row[parameter] ?? null;
-  return low === null ? null : { low, high: row[`${parameter}To`] ?? low };
+  const min = row[parameter] ?? null;
+  return min === null ? null : { min, max: row[`${parameter}To`] ?? min };
 }
 
 /** Returns the weight by which a chart is read: with gear, unless the maker goes by body weight. */
@@ -48,17 +50,13 @@ export function isBetweenRows(row, weightKg) {
   return isSingleWeight(row) && weightKg > row.weightToKg;
 }
 
-export function getMidpoint({ low, high }) {
-  return (low + high) / 2;
-}
-
 /** Returns the `{weightKg, psi}` points of a chart's pressure curve, lightest first. */
 function listCurvePoints(rows, parameter) {
   return rows.flatMap((row, index) => {
     const { weightFromKg, weightToKg } = row;
     const range = getPrintedRange(row, parameter);
-    const lowPoint = { weightKg: weightFromKg, psi: range.low };
-    const highPoint = { weightKg: weightToKg, psi: range.high };
+    const lowPoint = { weightKg: weightFromKg, psi: range.min };
+    const highPoint = { weightKg: weightToKg, psi: range.max };
 
     if (isOpenEnded(row)) {
       return weightFromKg === null ? [highPoint] : [lowPoint];
@@ -95,7 +93,7 @@ function readPressure({ rows, row, weightKg }, parameter) {
     parameter,
   );
   const psi = interpolatePressure(points, weightKg);
-  return isSingleWeight(row) ? psi : clamp(psi, range.low, range.high);
+  return isSingleWeight(row) ? psi : clamp(psi, range.min, range.max);
 }
 
 /** Returns a row's clicks for a dial: the rounded midpoint of a range, or null. */
@@ -106,8 +104,8 @@ export function readClicks(row, parameter) {
 
 /** Returns 'orLess' or 'orMore' for an open-ended row that prints one pressure, else null. */
 export function getPressureBound(row) {
-  const { low, high } = getPrintedRange(row, 'psi');
-  if (!isOpenEnded(row) || low !== high) {
+  const { min, max } = getPrintedRange(row, 'psi');
+  if (!isOpenEnded(row) || min !== max) {
     return null;
   }
   return row.weightFromKg === null ? 'orLess' : 'orMore';

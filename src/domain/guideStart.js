@@ -67,8 +67,8 @@ export function findChartRebound(chart, psi) {
   );
   // Heaviest first, so a pressure that two rows share gets the one that starts with it.
   const nearestRow = minBy(rows.reverse(), row => {
-    const { low, high } = getPrintedRange(row, 'psi');
-    return Math.abs(psi - clamp(psi, low, high));
+    const { min, max } = getPrintedRange(row, 'psi');
+    return Math.abs(psi - clamp(psi, min, max));
   });
   if (!nearestRow) {
     return null;

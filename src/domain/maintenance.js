@@ -3,9 +3,9 @@ import round from 'lodash/round';
 import takeWhile from 'lodash/takeWhile';
 
 import { sumRides } from './rides';
+import { UNITS } from './units';
 
 const SECONDS_PER_HOUR = 3600;
-export const METERS_PER_KM = 1000;
 const DAY_MS = 86_400_000;
 const SOON_FRACTION = 0.8;
 // Removes floating-point error, so that usage exactly on a threshold reaches it.
@@ -29,7 +29,7 @@ function buildRideCounter(task, bikeRides) {
   const rideUsage =
     task.intervalKind === 'hours'
       ? movingTimeS / SECONDS_PER_HOUR
-      : distanceM / METERS_PER_KM;
+      : distanceM / UNITS.km.factor;
   const used = (task.initialUsage ?? 0) + rideUsage;
   return {
     kind: task.intervalKind,

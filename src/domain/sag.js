@@ -30,10 +30,6 @@ export function getSagStatus(sagPercent, band) {
   return sagPercent > band.max ? 'high' : 'inRange';
 }
 
-export function getBandMidpoint({ min, max }) {
-  return (min + max) / 2;
-}
-
 /** Returns the display unit for a sag length that is entered as a percentage of the travel. */
 export function getSagPercentUnit(bike, position) {
   const factor = getTravelMm(bike, position) / 100;

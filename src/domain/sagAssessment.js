@@ -1,11 +1,7 @@
 import clamp from 'lodash/clamp';
 
-import {
-  calculateSagPercent,
-  getBandMidpoint,
-  getSagBand,
-  getSagStatus,
-} from './sag';
+import { getMidpoint } from './ranges';
+import { calculateSagPercent, getSagBand, getSagStatus } from './sag';
 import { getSpringField, getSpringType } from './setupFields';
 import { getProposalRange, getSetupLimits } from './setupLimits';
 
@@ -79,7 +75,7 @@ export function assessSag({ setup, bike, style, charts = {} }, position) {
     return null;
   }
   const band = getSagBand(style, position);
-  const ratio = sagPercent / getBandMidpoint(band);
+  const ratio = sagPercent / getMidpoint(band);
 
   return {
     position,

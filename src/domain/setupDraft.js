@@ -2,7 +2,8 @@ import clamp from 'lodash/clamp';
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
 
-import { getBandMidpoint, getSagBand } from './sag';
+import { getMidpoint } from './ranges';
+import { getSagBand } from './sag';
 import { applySetupValues } from './setupChanges';
 import { getSetupField, getTravelMm, SETUP_FIELDS } from './setupFields';
 import { getClickOrigin, getPartLimit, getProposalRange } from './setupLimits';
@@ -57,7 +58,7 @@ function getTypicalValue(fieldName, { bike, setup, profile, limits }) {
   }
   if (parameter === 'sagMm') {
     const band = getSagBand(profile.style, position);
-    return (getTravelMm(bike, position) * getBandMidpoint(band)) / 100;
+    return (getTravelMm(bike, position) * getMidpoint(band)) / 100;
   }
   if (damping && getClickOrigin(fieldName, setup) !== 'middle') {
     return (getPartLimit(fieldName, limits) ?? 0) / 2;

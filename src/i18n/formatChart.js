@@ -31,7 +31,7 @@ export function formatMeasuredRange(from, to, unit) {
 /** Formats what a chart's row prints for a parameter, without a symbol. */
 export function formatRowValue(row, parameter, unit) {
   const range = getPrintedRange(row, parameter);
-  return range ? formatRange(range.low, range.high, unit) : t('common.noValue');
+  return range ? formatRange(range.min, range.max, unit) : t('common.noValue');
 }
 
 /** Formats a row's main pressure, with ≤ or ≥ at an open end. */

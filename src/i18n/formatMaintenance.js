@@ -3,9 +3,9 @@ import isMatch from 'lodash/isMatch';
 import round from 'lodash/round';
 import moment from 'moment';
 
-import { METERS_PER_KM } from '../domain/maintenance';
 import { splitDuration } from '../domain/rides';
 import { getSuggestedInterval, isKnownTaskType } from '../domain/taskTypes';
+import { UNITS } from '../domain/units';
 import { t } from '.';
 import { formatMeasurement, joinDetails } from './format';
 
@@ -18,7 +18,7 @@ export function formatTaskName(type) {
 export function getUsageUnit(usageKind, units) {
   if (usageKind === 'km') {
     const { symbol, factor } = units.distance;
-    return { symbol, factor: factor / METERS_PER_KM, decimals: 0 };
+    return { symbol, factor: factor / UNITS.km.factor, decimals: 0 };
   }
   return {
     symbol: t(`maintenance.symbols.${usageKind}`),

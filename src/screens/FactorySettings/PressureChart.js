@@ -4,12 +4,12 @@ import { useWindowDimensions, View } from 'react-native';
 import { Text } from '../../components/Text';
 import { useUnits } from '../../data/hooks/records';
 import {
-  getMidpoint,
   getPrintedRange,
   isBetweenRows,
   isSingleWeight,
   listChartRows,
 } from '../../domain/factorySuggestion';
+import { getMidpoint } from '../../domain/ranges';
 import { t } from '../../i18n';
 import { formatMeasurement } from '../../i18n/format';
 import {
@@ -127,7 +127,7 @@ export function PressureChart({ chart, riderRow, weightKg }) {
     brand: chart.brand,
     pressures: formatMeasuredRange(
       rows[0].psi,
-      getPrintedRange(rows.at(-1), 'psi').high,
+      getPrintedRange(rows.at(-1), 'psi').max,
       units.suspensionPressure,
     ),
     rider: riderLabel,

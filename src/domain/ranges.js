@@ -1,0 +1,3 @@
+export function getMidpoint({ min, max }) {
+  return (min + max) / 2;
+}
