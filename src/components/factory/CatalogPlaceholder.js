@@ -1,4 +1,4 @@
-import { useCatalogStatus } from '../../data/hooks/factorySuggestions';
+import { useCatalogStatus } from '../../data/hooks/catalog';
 import { t } from '../../i18n';
 import { NeedsConnection } from '../EmptyState';
 import { Skeleton } from '../Skeleton';

@@ -1,8 +1,9 @@
-import { useBikeCharts, useSetupLimits } from '../../data/hooks/catalog';
 import {
+  useBikeCharts,
   useCatalogStatus,
-  useFactorySuggestions,
-} from '../../data/hooks/factorySuggestions';
+  useSetupLimits,
+} from '../../data/hooks/catalog';
+import { useFactorySuggestions } from '../../data/hooks/factorySuggestions';
 import { usePreference } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import {

@@ -1,6 +1,10 @@
 import { clearPositionValues, getOutdatedSag } from '../../domain/bikeParts';
 import { buildCreation, buildDeletion, buildUpdate } from '../records/changes';
-import { buildActiveSetupCreation, buildSetupUpdate } from './setups';
+import {
+  buildActiveSetupCreation,
+  buildSetupUpdate,
+  getActiveSetup,
+} from './setups';
 
 /** Saves a new bike and resolves to its id. */
 export async function createBike(dataStore, fields) {
@@ -9,8 +13,8 @@ export async function createBike(dataStore, fields) {
   return creation.id;
 }
 
-function getActiveDrySetup(dataStore, bike) {
-  const activeSetup = dataStore.getRecord('setup', bike.activeSetupId);
+function getActiveDrySetup(dataStore, bikeId) {
+  const activeSetup = getActiveSetup(dataStore, bikeId);
   return dataStore.getRecord('setup', activeSetup?.baseSetupId) ?? activeSetup;
 }
 
@@ -22,7 +26,7 @@ function getActiveDrySetup(dataStore, bike) {
 export function updateBike(dataStore, bikeId, fields, replacement = null) {
   const bike = dataStore.getRecord('bike', bikeId);
   const outdatedSag = getOutdatedSag(bike, { ...bike, ...fields });
-  const drySetup = getActiveDrySetup(dataStore, bike);
+  const drySetup = getActiveDrySetup(dataStore, bikeId);
   const setupUpdates = dataStore
     .listRecords('setup', bikeId)
     .flatMap(setup => buildSetupUpdate(setup, outdatedSag));

@@ -5,12 +5,7 @@ import { findReplacementSetup, findWetCopy } from '../../domain/setupVersions';
 import { calculateWetSetup } from '../../domain/wetAdjustment';
 import { t } from '../../i18n';
 import { buildCreation, buildDeletion, buildUpdate } from '../records/changes';
-import { buildSetupHistoryEntry } from './setups';
-
-function getActiveSetup(dataStore, bikeId) {
-  const { activeSetupId } = dataStore.getRecord('bike', bikeId);
-  return dataStore.getRecord('setup', activeSetupId);
-}
+import { buildSetupHistoryEntry, getActiveSetup } from './setups';
 
 function buildCopy(setup, nameSuffix, fields) {
   return buildCreation('setup', {

@@ -9,6 +9,11 @@ import { buildCreation, buildUpdate } from '../records/changes';
 const MAX_NAME_LENGTH = getFieldConstraints('setup', 'name').maxLength;
 const TEXT_FIELDS = ['name', 'notes'];
 
+export function getActiveSetup(dataStore, bikeId) {
+  const { activeSetupId } = dataStore.getRecord('bike', bikeId);
+  return dataStore.getRecord('setup', activeSetupId);
+}
+
 /** Describes the history entry for an `event` of a setup. */
 export function buildSetupHistoryEntry(setup, fields) {
   return buildCreation('historyEntry', {
@@ -28,10 +33,7 @@ export function buildActiveSetupCreation(
   dataStore,
   { bikeId, name, source, sourceName, values, notes = '', condition = 'dry' },
 ) {
-  const oldSetup = dataStore.getRecord(
-    'setup',
-    dataStore.getRecord('bike', bikeId).activeSetupId,
-  );
+  const oldSetup = getActiveSetup(dataStore, bikeId);
   const fields = {
     ...getSetupValues(values),
     bikeId,

@@ -3,6 +3,17 @@ import { useMemo } from 'react';
 import { getSetupLimits } from '../../domain/setupLimits';
 import { useContent } from './content';
 
+/** Returns `{isLoaded, hasFailed, refresh}` for the charts and their rows together. */
+export function useCatalogStatus() {
+  const charts = useContent('factoryCharts');
+  const settings = useContent('factorySettings');
+  return {
+    isLoaded: charts.items !== null && settings.items !== null,
+    hasFailed: charts.hasFailed || settings.hasFailed,
+    refresh: charts.refresh,
+  };
+}
+
 /** Returns a chart with its rows as `settings`, or null when it is not in the cached catalog. */
 export function useFactoryChart(chartId) {
   const { items: charts } = useContent('factoryCharts');

@@ -4,19 +4,7 @@ import { useMemo } from 'react';
 import { calculateFactorySuggestion } from '../../domain/factorySuggestion';
 import { getSpringType, getTravelMm } from '../../domain/setupFields';
 import { useBikeCharts } from './catalog';
-import { useContent } from './content';
 import { useProfile } from './records';
-
-/** Returns `{isLoaded, hasFailed, refresh}` for the charts and their rows together. */
-export function useCatalogStatus() {
-  const charts = useContent('factoryCharts');
-  const settings = useContent('factorySettings');
-  return {
-    isLoaded: charts.items !== null && settings.items !== null,
-    hasFailed: charts.hasFailed || settings.hasFailed,
-    refresh: charts.refresh,
-  };
-}
 
 /**
  * Returns the makers' suggestions as `{fork, shock}`. A position's is null

@@ -9,6 +9,11 @@ export function useDataState(selector) {
   return useStore(useDataStore(), selector);
 }
 
+/** Whether the last sync could not reach the server. */
+export function useIsOffline() {
+  return useDataState(state => state.syncFailure === 'connection');
+}
+
 /** Rides and history entries load after the first render. */
 export function useIsHistoryLoaded() {
   return useDataState(state => state.isHistoryLoaded);
@@ -49,4 +54,11 @@ export function useActiveSetup(bike) {
 export function useActiveDrySetup(bike) {
   const activeSetup = useActiveSetup(bike);
   return useRecord('setup', activeSetup?.baseSetupId) ?? activeSetup;
+}
+
+/** Returns the bike that the rider opened last, else the newest one, else null. */
+export function useLastOpenedBike() {
+  const bikes = useRecords('bike');
+  const lastOpenedBikeId = usePreference('lastOpenedBikeId');
+  return bikes.find(bike => bike.id === lastOpenedBikeId) ?? bikes[0] ?? null;
 }

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useSession } from '../../data/AppProvider';
-import { useRecord } from '../../data/hooks/records';
-import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
+import { useLastOpenedBike, useRecord } from '../../data/hooks/records';
 import { listRelatedFields } from '../../domain/articles';
 import { t } from '../../i18n';
 import { AffectedSettings } from './AffectedSettings';

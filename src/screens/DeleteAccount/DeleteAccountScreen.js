@@ -16,7 +16,7 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
 import { deleteAccount } from '../../data/actions/account';
 import { useAccountDependencies } from '../../data/hooks/account';
-import { useDataState } from '../../data/hooks/records';
+import { useIsOffline } from '../../data/hooks/records';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
@@ -62,7 +62,7 @@ function DeleteButton() {
 }
 
 export function DeleteAccountScreen() {
-  const isOffline = useDataState(state => state.syncFailure === 'connection');
+  const isOffline = useIsOffline();
 
   return (
     <Screen

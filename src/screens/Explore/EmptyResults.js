@@ -7,7 +7,7 @@ import { Button } from '../../components/Button';
 import { EmptyState, NeedsConnection } from '../../components/EmptyState';
 import { InvitationCard } from '../../components/InvitationCard';
 import { Skeleton } from '../../components/Skeleton';
-import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
+import { useLastOpenedBike } from '../../data/hooks/records';
 import { t } from '../../i18n';
 
 function NothingShared() {

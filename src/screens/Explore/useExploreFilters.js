@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { useRecord } from '../../data/hooks/records';
-import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
+import { useLastOpenedBike, useRecord } from '../../data/hooks/records';
 
 const SEARCH_DEBOUNCE_MS = 300;
 const DEFAULT_FILTERS = {

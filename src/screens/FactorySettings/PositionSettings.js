@@ -5,7 +5,7 @@ import { CatalogPlaceholder } from '../../components/factory/CatalogPlaceholder'
 import { usePartPicker } from '../../components/factory/usePartPicker';
 import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { Text } from '../../components/Text';
-import { useCatalogStatus } from '../../data/hooks/factorySuggestions';
+import { useCatalogStatus } from '../../data/hooks/catalog';
 import { getSpringType, getTravelMm } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { getPartNoun } from '../../i18n/formatChart';

@@ -7,8 +7,8 @@ import { ListRow } from '../../components/ListRow';
 import { useConfirm } from '../../components/overlays/DialogProvider';
 import { signOut } from '../../data/actions/account';
 import { useAccountDependencies } from '../../data/hooks/account';
-import { useDataState } from '../../data/hooks/records';
-import { useUnsyncedChanges } from '../../data/hooks/useUnsyncedChanges';
+import { useIsHistoryLoaded } from '../../data/hooks/records';
+import { useUnsyncedChanges } from '../../data/hooks/unsyncedChanges';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { formatChangeCounts } from '../../i18n/formatSync';
@@ -40,7 +40,7 @@ export function AccountCard() {
   const dependencies = useAccountDependencies();
   const unsyncedChanges = useUnsyncedChanges();
   // Unsynced rides are not counted until the history has loaded.
-  const isHistoryLoaded = useDataState(state => state.isHistoryLoaded);
+  const isHistoryLoaded = useIsHistoryLoaded();
 
   const [confirmSignOut] = useAction(async () => {
     if (await confirm(buildSignOutDialog(unsyncedChanges))) {

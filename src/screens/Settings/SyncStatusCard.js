@@ -10,7 +10,7 @@ import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useDataState } from '../../data/hooks/records';
-import { useUnsyncedChanges } from '../../data/hooks/useUnsyncedChanges';
+import { useUnsyncedChanges } from '../../data/hooks/unsyncedChanges';
 import { useDataStore } from '../../data/RiderProvider';
 import { useAction } from '../../hooks/useAction';
 import { useCurrentTime } from '../../hooks/useCurrentTime';

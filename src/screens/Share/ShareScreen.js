@@ -7,7 +7,7 @@ import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useActiveSetup, useDataState } from '../../data/hooks/records';
+import { useActiveSetup, useIsOffline } from '../../data/hooks/records';
 import { getFieldConstraints } from '../../domain/recordSchemas';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
@@ -27,7 +27,7 @@ const VISIBILITY_ROW_PROPS = {
 
 export const ShareScreen = withBike(function Share({ bike }) {
   const setup = useActiveSetup(bike);
-  const isOffline = useDataState(state => state.syncFailure === 'connection');
+  const isOffline = useIsOffline();
   const sharing = useSharingForm(bike);
 
   const visibility = bike.isPublic ? 'public' : 'private';

@@ -5,8 +5,11 @@ import { ChipGroup } from '../../components/explore/ChipGroup';
 import { InvitationCard } from '../../components/InvitationCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useRecord, useRecords } from '../../data/hooks/records';
-import { useLastOpenedBike } from '../../data/hooks/useLastOpenedBike';
+import {
+  useLastOpenedBike,
+  useRecord,
+  useRecords,
+} from '../../data/hooks/records';
 import { t } from '../../i18n';
 import { TransferPreview } from './TransferPreview';
 import { TransferSummary } from './TransferSummary';
