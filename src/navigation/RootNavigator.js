@@ -1,13 +1,13 @@
 import { useStore } from 'zustand';
 
-import { SuggestionBaselines } from '../components/factory/SuggestionBaselines';
 import { useSessionStore } from '../data/AppProvider';
 import { useDataState, useProfile } from '../data/hooks/records';
 import { PhotoProvider } from '../data/photos/PhotoProvider';
 import { RiderProvider } from '../data/RiderProvider';
+import { DueNotifications } from '../effects/DueNotifications';
+import { StravaUpdates } from '../effects/StravaUpdates';
+import { SuggestionBaselines } from '../effects/SuggestionBaselines';
 import { LaunchScreen } from '../screens/Launch/LaunchScreen';
-import { DueNotifications } from '../screens/Maintenance/DueNotifications';
-import { StravaUpdates } from '../screens/Strava/StravaUpdates';
 import { FIRST_RUN_ROUTES, GUEST_ROUTES, RIDER_ROUTES } from './routes';
 import { StackNavigator } from './StackNavigator';
 

@@ -1,6 +1,7 @@
 import BookX from 'lucide-react-native/icons/book-x';
 import { StyleSheet, View } from 'react-native';
 
+import { ArticlesPlaceholder } from '../../components/ArticlesPlaceholder';
 import { EmptyState } from '../../components/EmptyState';
 import { Divider } from '../../components/List';
 import { Markdown } from '../../components/markdown/Markdown';
@@ -11,7 +12,6 @@ import { useContent } from '../../data/hooks/content';
 import { splitFirstSection } from '../../domain/articles';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { ArticlesPlaceholder } from '../KnowHow/ArticlesPlaceholder';
 import { ArticleHeading } from './ArticleHeading';
 import { Illustration } from './Illustration';
 import { ProblemSettings } from './ProblemSettings';

@@ -3,11 +3,11 @@ import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { BikeSheet } from '../../components/BikeSheet';
 import { Button } from '../../components/Button';
 import { HeroCard } from '../../components/Card';
 import { PickerField } from '../../components/form/PickerField';
 import { DividedList, ListCard } from '../../components/List';
-import { BikeSheet } from '../../components/maintenance/BikeSheet';
 import { Text } from '../../components/Text';
 import { useActiveSetup, useRecords } from '../../data/hooks/records';
 import { listAdjustableFields } from '../../domain/articles';

@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 
 import { Button } from '../../components/Button';
-import { ChipGroup } from '../../components/explore/ChipGroup';
+import { ChipGroup } from '../../components/form/ChipGroup';
 import { ChoiceField } from '../../components/form/ChoiceField';
 import { Sheet } from '../../components/overlays/Sheet';
 import { TextButton } from '../../components/TextButton';

@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { ArticlesPlaceholder } from '../../components/ArticlesPlaceholder';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Text } from '../../components/Text';
@@ -11,7 +12,6 @@ import {
 } from '../../i18n/formatArticle';
 import { spacing } from '../../theme';
 import { ArticleCard } from './ArticleCard';
-import { ArticlesPlaceholder } from './ArticlesPlaceholder';
 
 function ProblemQuestion() {
   return (

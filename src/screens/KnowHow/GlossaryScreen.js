@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
+import { ArticlesPlaceholder } from '../../components/ArticlesPlaceholder';
 import { Chip } from '../../components/Chip';
 import { ListCard } from '../../components/List';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
@@ -11,7 +12,6 @@ import { groupByInitial } from '../../domain/articles';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ArticleRow } from './ArticleRow';
-import { ArticlesPlaceholder } from './ArticlesPlaceholder';
 
 /** Picks one of `letters`, or null for all of them. */
 function LetterFilter({ letters, value, onChange }) {

@@ -1,13 +1,13 @@
 import { useDeferredValue, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ArticlesPlaceholder } from '../../components/ArticlesPlaceholder';
 import { SearchField } from '../../components/form/SearchField';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { TabHeader } from '../../components/ScreenHeader';
 import { useContent } from '../../data/hooks/content';
 import { t } from '../../i18n';
 import { spacing } from '../../theme';
-import { ArticlesPlaceholder } from './ArticlesPlaceholder';
 import { Overview } from './Overview';
 import { SearchResults } from './SearchResults';
 import { useBackgroundIndexing } from './useBackgroundIndexing';

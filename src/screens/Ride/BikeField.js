@@ -1,8 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 
+import { BikeSheet } from '../../components/BikeSheet';
 import { PickerField } from '../../components/form/PickerField';
-import { BikeSheet } from '../../components/maintenance/BikeSheet';
 import { t } from '../../i18n';
 
 /** Shows a ride's `bike`, which may be null. `onChange` gets another bike's id. */

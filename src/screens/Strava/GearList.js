@@ -2,9 +2,9 @@ import Bike from 'lucide-react-native/icons/bike';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import { useState } from 'react';
 
+import { BikeSheet } from '../../components/BikeSheet';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
-import { BikeSheet } from '../../components/maintenance/BikeSheet';
 import { SectionLabel } from '../../components/SectionLabel';
 import { matchGear } from '../../data/actions/rides';
 import { useGears } from '../../data/hooks/rides';

@@ -2,10 +2,10 @@ import xor from 'lodash/xor';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState } from 'react';
 
+import { BikeSheet } from '../../components/BikeSheet';
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
 import { EmptyState } from '../../components/EmptyState';
-import { BikeSheet } from '../../components/maintenance/BikeSheet';
 import { useRideAssignment } from '../../components/maintenance/useRideAssignment';
 import { ScreenFrame } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

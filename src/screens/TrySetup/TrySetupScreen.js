@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 
-import { ChipGroup } from '../../components/explore/ChipGroup';
+import { ChipGroup } from '../../components/form/ChipGroup';
 import { InvitationCard } from '../../components/InvitationCard';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';

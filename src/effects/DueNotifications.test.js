@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { createFakeServices } from '../../../test/fakes/services';
-import { createInMemoryServer } from '../../../test/inMemoryServer';
-import { buildMaintainedGarage } from '../../../test/maintenanceRecords';
-import { pressButton, renderSignedIn } from '../../../test/renderApp';
-import { renderMaintenance } from '../../../test/renderMaintenance';
+import { createFakeServices } from '../../test/fakes/services';
+import { createInMemoryServer } from '../../test/inMemoryServer';
+import { buildMaintainedGarage } from '../../test/maintenanceRecords';
+import { pressButton, renderSignedIn } from '../../test/renderApp';
+import { renderMaintenance } from '../../test/renderMaintenance';
 
 const GARAGE = buildMaintainedGarage({
   tasks: [{ initialUsage: 49 }],

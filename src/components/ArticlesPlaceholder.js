@@ -1,9 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 
-import { EmptyState, NeedsConnection } from '../../components/EmptyState';
-import { Skeleton } from '../../components/Skeleton';
-import { useContent } from '../../data/hooks/content';
-import { t } from '../../i18n';
+import { useContent } from '../data/hooks/content';
+import { t } from '../i18n';
+import { EmptyState, NeedsConnection } from './EmptyState';
+import { Skeleton } from './Skeleton';
 
 /** Says why there are no articles to show: they are loading, need a connection or don't exist. */
 export function ArticlesPlaceholder() {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useServices, useSessionStore } from '../../data/AppProvider';
-import { useGarageTasks } from '../../data/hooks/maintenance';
-import { useDataState, useUnits } from '../../data/hooks/records';
-import { useDataStore } from '../../data/RiderProvider';
-import { createTaskNotifier } from '../../data/taskNotifier';
-import { t } from '../../i18n';
-import { formatInterval, formatTaskName } from '../../i18n/formatMaintenance';
+import { useServices, useSessionStore } from '../data/AppProvider';
+import { useGarageTasks } from '../data/hooks/maintenance';
+import { useDataState, useUnits } from '../data/hooks/records';
+import { useDataStore } from '../data/RiderProvider';
+import { createTaskNotifier } from '../data/taskNotifier';
+import { t } from '../i18n';
+import { formatInterval, formatTaskName } from '../i18n/formatMaintenance';
 
 function buildContent({ bike, task }, units) {
   return {

@@ -1,4 +1,4 @@
-import { useStravaUpdates } from '../../data/hooks/strava';
+import { useStravaUpdates } from '../data/hooks/strava';
 
 /** Keeps imported rides arriving after the rider has left the screen that started the import. */
 export function StravaUpdates() {

@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
 
-import { useRecords } from '../../data/hooks/records';
-import { t } from '../../i18n';
-import { describeBike } from '../../i18n/format';
-import { BikeTile } from '../drawings/BikeTile';
-import { OptionSheet } from '../form/OptionSheet';
+import { useRecords } from '../data/hooks/records';
+import { t } from '../i18n';
+import { describeBike } from '../i18n/format';
+import { BikeTile } from './drawings/BikeTile';
+import { OptionSheet } from './form/OptionSheet';
 
 /** Asks "Which bike?" for rides. `onChange` gets a bike's id, or null for "Not in my garage". */
 export function BikeSheet({ hasNoBikeOption = false, ...sheetProps }) {

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
 
-import { useRecords } from '../../data/hooks/records';
-import { useSuggestionChanges } from './useSuggestionChanges';
+import { useSuggestionChanges } from '../components/factory/useSuggestionChanges';
+import { useRecords } from '../data/hooks/records';
 
 function SuggestionBaseline({ bike }) {
   const { needsBaseline, markAsSeen } = useSuggestionChanges(bike);
