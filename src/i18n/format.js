@@ -1,4 +1,5 @@
 import compact from 'lodash/compact';
+import moment from 'moment';
 
 import {
   getFieldValue,
@@ -49,6 +50,12 @@ export function formatChange({ field, oldValue, newValue }, units) {
     to: formatNumber(to),
     symbol: unit.symbol,
   };
+}
+
+/** Returns "Sep 14", with the year when it is not the current one. */
+export function formatDate(time) {
+  const date = moment(time);
+  return date.format(date.isSame(moment(), 'year') ? 'MMM D' : 'll');
 }
 
 /** Joins the non-empty parts with a middle dot. */

@@ -7,7 +7,7 @@ import { splitDuration } from '../domain/rides';
 import { getSuggestedInterval, isKnownTaskType } from '../domain/taskTypes';
 import { UNITS } from '../domain/units';
 import { t } from '.';
-import { formatMeasurement, joinDetails } from './format';
+import { formatDate, formatMeasurement, joinDetails } from './format';
 
 /** Names a known task type, and returns the rider's own text as it is. */
 export function formatTaskName(type) {
@@ -101,12 +101,6 @@ export function describeInterval(task, bike, units) {
     t('maintenance.every', { interval: formatInterval(task, units) }),
     describeIntervalSource(task, bike),
   );
-}
-
-/** Returns "Sep 14", with the year when it is not the current one. */
-export function formatDate(time) {
-  const date = moment(time);
-  return date.format(date.isSame(moment(), 'year') ? 'MMM D' : 'll');
 }
 
 /** Returns "1 h 52 min", "2 h" or "45 min". */

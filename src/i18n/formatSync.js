@@ -2,7 +2,8 @@ import capitalize from 'lodash/capitalize';
 import lowerCase from 'lodash/lowerCase';
 
 import { t } from '.';
-import { formatDate, formatTaskName } from './formatMaintenance';
+import { formatDate } from './format';
+import { formatTaskName } from './formatMaintenance';
 
 /** Returns "2 setups, 1 photo". */
 export function formatChangeCounts(countsByType) {

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../data/AppProvider';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/formatMaintenance';
+import { formatDate } from '../../i18n/format';
 import { PickerField } from './PickerField';
 
 // Noon stays on its date across time zones, and a reminder counted from it arrives by day.

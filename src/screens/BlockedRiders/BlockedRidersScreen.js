@@ -13,7 +13,7 @@ import { Text } from '../../components/Text';
 import { useBlocks, useModeration } from '../../data/hooks/explore';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
-import { formatDate } from '../../i18n/formatMaintenance';
+import { formatDate } from '../../i18n/format';
 
 function BlockRow({ block }) {
   const showToast = useToast();

@@ -15,8 +15,8 @@ import { useUnits } from '../../data/hooks/records';
 import { getManualId } from '../../domain/taskTypes';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import {
-  formatDate,
   formatTaskName,
   formatUsage,
   formatUsageValue,

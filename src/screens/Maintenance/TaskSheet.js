@@ -24,11 +24,11 @@ import { findDoneEntry } from '../../domain/maintenance';
 import { getManualId } from '../../domain/taskTypes';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import {
   describeDueState,
   describeInterval,
   formatCounter,
-  formatDate,
   formatTaskName,
 } from '../../i18n/formatMaintenance';
 import { spacing } from '../../theme';

@@ -1,5 +1,4 @@
 import Copy from 'lucide-react-native/icons/copy';
-import moment from 'moment';
 
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { IconButton } from '../../components/IconButton';
@@ -13,6 +12,7 @@ import { useDataStore } from '../../data/RiderProvider';
 import { getSetupValues } from '../../domain/setupFields';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import { withBike } from '../../navigation/withBike';
 import { SetupForm } from './SetupForm';
 
@@ -20,7 +20,7 @@ function NewSetupEditor({ bike, route, navigation }) {
   const dataStore = useDataStore();
   const initialSetup = {
     ...getSetupValues(useActiveDrySetup(bike)),
-    name: t('editor.defaultName', { date: moment().format('MMM D') }),
+    name: t('editor.defaultName', { date: formatDate(new Date()) }),
     notes: '',
   };
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import pick from 'lodash/pick';
-import moment from 'moment';
 
 import { useToast } from '../../components/overlays/ToastProvider';
 import { saveGuidedSetup } from '../../data/actions/guide';
@@ -11,6 +10,7 @@ import { buildGuideDraft, CLICK_TOTAL_FIELDS } from '../../domain/guideDraft';
 import { listStartSources } from '../../domain/guideStart';
 import { useAiSuggestion } from '../../hooks/useAiSuggestion';
 import { t } from '../../i18n';
+import { formatDate } from '../../i18n/format';
 import { listGuidePages } from './guidePages';
 import { ReboundStep } from './ReboundStep';
 import { SagStep } from './SagStep';
@@ -40,7 +40,7 @@ export function FullGuide({ bike }) {
     bike,
     requiredFieldNames: ['forkPsi', 'shockPsi'],
     buildDraft: entries => ({
-      name: t('guide.summary.defaultName', { date: moment().format('MMM D') }),
+      name: t('guide.summary.defaultName', { date: formatDate(new Date()) }),
       ...buildGuideDraft({ ...context, sources }, entries),
     }),
   });
