@@ -22,10 +22,10 @@ import {
 import { sizes, spacing, useTheme } from '../../theme';
 import { ArticleLink } from '../ArticleLink';
 import { Figure } from '../Figure';
+import { Footnote } from '../Footnote';
 import { ListCard } from '../List';
 import { ListRow } from '../ListRow';
 import { SectionLabel } from '../SectionLabel';
-import { Text } from '../Text';
 
 function TermRow({ psi, isSigned = true, ...rowProps }) {
   const { colors } = useTheme();
@@ -103,13 +103,13 @@ export function TirePressureTerms({ bike }) {
           psi={terms.frontOffsetPsi}
         />
       </ListCard>
-      <Text variant="caption" color="textMuted" style={styles.footnote}>
+      <Footnote>
         {t('tires.terms.footnote', {
           bikeType: t(`setup.bikeTypes.${bike.type}`),
           min: formatValue(MIN_TIRE_PSI, units.tirePressure),
           max: formatMeasurement(MAX_TIRE_PSI, units.tirePressure),
         })}
-      </Text>
+      </Footnote>
       <ArticleLink
         articleId="choose-tire-pressure"
         label={t('tires.article')}
@@ -121,5 +121,4 @@ export function TirePressureTerms({ bike }) {
 const styles = StyleSheet.create({
   term: { flexDirection: 'row', alignItems: 'center', gap: spacing.tight },
   chevron: { width: sizes.iconSmall, marginRight: -spacing.tight },
-  footnote: { marginHorizontal: spacing.tight },
 });

@@ -1,13 +1,16 @@
 import { useState } from 'react';
 
+import { ChipFilter } from '../../components/ChipFilter';
 import { Screen, ScreenFrame } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { Skeleton } from '../../components/Skeleton';
 import { useIsHistoryLoaded } from '../../data/hooks/records';
+import { getFieldConstraints } from '../../domain/recordSchemas';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
-import { KindFilter } from './KindFilter';
 import { Timeline } from './Timeline';
+
+const KINDS = ['all', ...getFieldConstraints('historyEntry', 'kind').options];
 
 function History({ bike }) {
   const isLoaded = useIsHistoryLoaded();
@@ -16,7 +19,15 @@ function History({ bike }) {
   const header = (
     <>
       <ScreenHeader title={t('history.title')} />
-      <KindFilter value={kind} onChange={setKind} />
+      <ChipFilter
+        label={t('history.filter')}
+        options={KINDS.map(value => ({
+          value,
+          label: t(`history.kinds.${value}`),
+        }))}
+        value={kind}
+        onChange={setKind}
+      />
     </>
   );
 

@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 
 import { ArticlesPlaceholder } from '../../components/ArticlesPlaceholder';
-import { Chip } from '../../components/Chip';
+import { ChipFilter } from '../../components/ChipFilter';
 import { ListCard } from '../../components/List';
 import { ScreenFrame, useScrollProps } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
@@ -13,27 +13,11 @@ import { t } from '../../i18n';
 import { spacing } from '../../theme';
 import { ArticleRow } from './ArticleRow';
 
-/** Picks one of `letters`, or null for all of them. */
-function LetterFilter({ letters, value, onChange }) {
-  return (
-    <View role="radiogroup" aria-label={t('knowHow.glossary.letters')}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.letters}
-      >
-        {[null, ...letters].map(letter => (
-          <Chip
-            key={String(letter)}
-            role="radio"
-            label={letter ?? t('knowHow.glossary.allLetters')}
-            isSelected={letter === value}
-            onPress={() => onChange(letter)}
-          />
-        ))}
-      </ScrollView>
-    </View>
-  );
+function listLetterOptions(groups) {
+  return [
+    { value: null, label: t('knowHow.glossary.allLetters') },
+    ...groups.map(({ letter }) => ({ value: letter, label: letter })),
+  ];
 }
 
 function renderGroup({ item: { letter, articles } }) {
@@ -60,8 +44,9 @@ export function GlossaryScreen() {
 
   return (
     <ScreenFrame header={<ScreenHeader title={t('knowHow.lists.glossary')} />}>
-      <LetterFilter
-        letters={groups.map(group => group.letter)}
+      <ChipFilter
+        label={t('knowHow.glossary.letters')}
+        options={listLetterOptions(groups)}
         value={selectedLetter}
         onChange={setSelectedLetter}
       />
@@ -79,10 +64,5 @@ export function GlossaryScreen() {
 }
 
 const styles = StyleSheet.create({
-  letters: {
-    gap: 6,
-    paddingHorizontal: spacing.gutter,
-    paddingBottom: spacing.small,
-  },
   letter: { padding: spacing.small },
 });

@@ -5,17 +5,16 @@ import { StyleSheet } from 'react-native';
 import { Button } from '../../components/Button';
 import { BikeTile } from '../../components/drawings/BikeTile';
 import { EmptyState } from '../../components/EmptyState';
+import { Footnote } from '../../components/Footnote';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { SyncBanner } from '../../components/SyncBanner';
-import { Text } from '../../components/Text';
 import { useBikePhotos } from '../../data/photos/useBikePhotos';
 import { MAX_PHOTOS_PER_BIKE } from '../../domain/photos';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
-import { spacing } from '../../theme';
 import { PhotoGrid } from './PhotoGrid';
 import { GalleryDeniedNotice, RejectedUploadNotice } from './photoNotices';
 import { usePhotoActions } from './usePhotoActions';
@@ -77,14 +76,13 @@ export const PhotosScreen = withBike(function Photos({ bike }) {
       {freeSlotCount > 0 ? null : (
         <Notice icon={Images} title={t('photos.limitReached')} />
       )}
-      <Text variant="caption" color="textMuted" style={styles.hint}>
+      <Footnote>
         {t(bike.isPublic ? 'photos.publicHint' : 'photos.privateHint')}
-      </Text>
+      </Footnote>
     </Screen>
   );
 });
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: 'stretch', height: 190 },
-  hint: { marginHorizontal: spacing.tight },
 });

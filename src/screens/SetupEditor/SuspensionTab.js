@@ -1,13 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
+import { Footnote } from '../../components/Footnote';
 import { ListCard } from '../../components/List';
-import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
 import { useFactoryChart } from '../../data/hooks/catalog';
 import { getFieldName, getSetupField } from '../../domain/setupFields';
 import { t } from '../../i18n';
-import { spacing } from '../../theme';
 import { DampingCard } from './DampingCard';
 import { renderSettingRows } from './SettingRow';
 
@@ -48,9 +46,7 @@ export function SuspensionTab({
         position={position}
         initialFieldName={initialFieldName}
       />
-      <Text variant="caption" color="textMuted" style={styles.footnote}>
-        {t('editor.footnote')}
-      </Text>
+      <Footnote>{t('editor.footnote')}</Footnote>
       {fieldNames.includes(SECOND_CHAMBER) && !hasSecondChamber ? (
         <TextButton
           label={t('editor.addSecondChamber')}
@@ -60,7 +56,3 @@ export function SuspensionTab({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  footnote: { marginHorizontal: spacing.tight },
-});

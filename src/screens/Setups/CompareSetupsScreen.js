@@ -62,7 +62,7 @@ function CompareSetups({ bike, route }) {
           label={t('setups.compare.from')}
           setups={setups}
           selectedSetup={oldSetup}
-          onSelect={setup => selectSetups(setup.id, newSetup.id)}
+          onChange={oldId => selectSetups(oldId, newSetup.id)}
         />
         <View style={styles.swapRow}>
           <View style={styles.divider}>
@@ -78,7 +78,7 @@ function CompareSetups({ bike, route }) {
           label={t('setups.compare.to')}
           setups={setups}
           selectedSetup={newSetup}
-          onSelect={setup => selectSetups(oldSetup.id, setup.id)}
+          onChange={newId => selectSetups(oldSetup.id, newId)}
         />
       </HeroCard>
       <SetupComparison bike={bike} oldSetup={oldSetup} newSetup={newSetup} />

@@ -2,25 +2,17 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Checkbox } from '../../components/Checkbox';
-import { DividedList } from '../../components/List';
-import { ListRow } from '../../components/ListRow';
-import { Sheet } from '../../components/overlays/Sheet';
+import { OptionSheet } from '../../components/form/OptionSheet';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { describeClickOrigins } from '../../i18n/format';
 import { sizes, spacing, useTheme } from '../../theme';
 import { describeSetup } from './describeSetup';
 
-/** Shows `selectedSetup`, and opens a sheet to pick another of `setups`. */
-export function SetupPicker({ label, setups, selectedSetup, onSelect }) {
+/** Shows `selectedSetup`, and opens a sheet to pick another of `setups`. `onChange` gets its id. */
+export function SetupPicker({ label, setups, selectedSetup, onChange }) {
   const { colors } = useTheme();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function handleSelect(setup) {
-    setIsSheetOpen(false);
-    onSelect(setup);
-  }
 
   return (
     <>
@@ -41,21 +33,17 @@ export function SetupPicker({ label, setups, selectedSetup, onSelect }) {
         <ChevronDown size={sizes.icon} color={colors.textMuted} />
       </Touchable>
       {isSheetOpen ? (
-        <Sheet title={label} onClose={() => setIsSheetOpen(false)}>
-          <DividedList>
-            {setups.map(setup => (
-              <ListRow
-                key={setup.id}
-                role="radio"
-                aria-checked={setup === selectedSetup}
-                title={setup.name}
-                subtitle={describeSetup(setup)}
-                trailing={<Checkbox isChecked={setup === selectedSetup} />}
-                onPress={() => handleSelect(setup)}
-              />
-            ))}
-          </DividedList>
-        </Sheet>
+        <OptionSheet
+          title={label}
+          options={setups.map(setup => ({
+            value: setup.id,
+            title: setup.name,
+            subtitle: describeSetup(setup),
+          }))}
+          value={selectedSetup.id}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       ) : null}
     </>
   );
