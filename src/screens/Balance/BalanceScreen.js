@@ -13,7 +13,7 @@ import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
 import { BalanceResult } from './BalanceResult';
 
-export const BalanceScreen = withBike(function Balance({ bike }) {
+function Balance({ bike }) {
   const setup = useActiveSetup(bike);
   const balance = useBalance(bike, getSetupValues(setup));
   const openSagCheck = useSagCheck(bike);
@@ -47,4 +47,6 @@ export const BalanceScreen = withBike(function Balance({ bike }) {
       </EmptyState>
     </Screen>
   );
-});
+}
+
+export const BalanceScreen = withBike(Balance);

@@ -13,7 +13,7 @@ import { FeedbackLayout } from './FeedbackLayout';
 import { RunOutcome } from './RunOutcome';
 import { TrialForm } from './TrialForm';
 
-export const FeedbackScreen = withBike(function Feedback({ bike, navigation }) {
+function Feedback({ bike, navigation }) {
   const setup = useActiveSetup(bike);
   const limits = useSetupLimits(bike);
   const run = useActiveRun(bike, setup);
@@ -53,4 +53,6 @@ export const FeedbackScreen = withBike(function Feedback({ bike, navigation }) {
   ) : (
     <FeedbackForm key={setup.id} bike={bike} setup={setup} limits={limits} />
   );
-});
+}
+
+export const FeedbackScreen = withBike(Feedback);

@@ -19,7 +19,7 @@ import { PhotoGrid } from './PhotoGrid';
 import { GalleryDeniedNotice, RejectedUploadNotice } from './photoNotices';
 import { usePhotoActions } from './usePhotoActions';
 
-export const PhotosScreen = withBike(function Photos({ bike }) {
+function Photos({ bike }) {
   const photos = useBikePhotos(bike);
   const actions = usePhotoActions(bike);
 
@@ -81,7 +81,9 @@ export const PhotosScreen = withBike(function Photos({ bike }) {
       </Footnote>
     </Screen>
   );
-});
+}
+
+export const PhotosScreen = withBike(Photos);
 
 const styles = StyleSheet.create({
   illustration: { alignSelf: 'stretch', height: 190 },

@@ -5,7 +5,7 @@ import { FullGuide } from './FullGuide';
 import { SagCheck } from './SagCheck';
 
 /** With `step: 'sag'`, it only measures the active setup's sag: of `position`, or of both ends. */
-export const SetupGuideScreen = withBike(function SetupGuide({ bike, route }) {
+function SetupGuide({ bike, route }) {
   const setup = useActiveSetup(bike);
   const { step, position } = route.params;
   const positions = listPositions(bike);
@@ -20,4 +20,6 @@ export const SetupGuideScreen = withBike(function SetupGuide({ bike, route }) {
       positions={positions.includes(position) ? [position] : positions}
     />
   );
-});
+}
+
+export const SetupGuideScreen = withBike(SetupGuide);

@@ -25,7 +25,7 @@ const VISIBILITY_ROW_PROPS = {
   public: { icon: Globe, tone: 'success' },
 };
 
-export const ShareScreen = withBike(function Share({ bike }) {
+function Share({ bike }) {
   const setup = useActiveSetup(bike);
   const isOffline = useIsOffline();
   const sharing = useSharingForm(bike);
@@ -57,4 +57,6 @@ export const ShareScreen = withBike(function Share({ bike }) {
       <ListingPreview bike={bike} setup={setup} form={sharing.form} />
     </Screen>
   );
-});
+}
+
+export const ShareScreen = withBike(Share);

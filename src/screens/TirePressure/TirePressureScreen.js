@@ -42,10 +42,7 @@ function SetupChanges({ setup, pressures }) {
   );
 }
 
-export const TirePressureScreen = withBike(function TirePressure({
-  bike,
-  navigation,
-}) {
+function TirePressure({ bike, navigation }) {
   const dataStore = useDataStore();
   const showToast = useToast();
   const setup = useActiveDrySetup(bike);
@@ -84,4 +81,6 @@ export const TirePressureScreen = withBike(function TirePressure({
       <TirePressureTerms bike={bike} />
     </Screen>
   );
-});
+}
+
+export const TirePressureScreen = withBike(TirePressure);
