@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 
 import _ from 'lodash';
 
-const ROOT_DIRECTORY = path.join(import.meta.dirname, '..');
+const PROJECT_ROOT = path.join(import.meta.dirname, '..');
 const OUTPUT_FILE = 'src/assets/licenses.json';
 // Production packages depend on these to build or debug. The app contains none of their code.
 const BUILD_TOOL_PATTERNS = [
@@ -40,8 +40,8 @@ function resolvePackageDirectory(name, parentDirectory) {
 function listProductionDirectories() {
   // Babel adds imports of its runtime to the bundle.
   const directories = new Set([
-    ROOT_DIRECTORY,
-    resolvePackageDirectory('@babel/runtime', ROOT_DIRECTORY),
+    PROJECT_ROOT,
+    resolvePackageDirectory('@babel/runtime', PROJECT_ROOT),
   ]);
   for (const directory of directories) {
     Object.keys(readManifest(directory).dependencies ?? {})
@@ -50,7 +50,7 @@ function listProductionDirectories() {
         directories.add(resolvePackageDirectory(name, directory)),
       );
   }
-  return _.without([...directories], ROOT_DIRECTORY);
+  return _.without([...directories], PROJECT_ROOT);
 }
 
 function readPackage(directory) {
@@ -83,7 +83,7 @@ function generateLicenses() {
   const font = {
     name: 'Inter',
     license: 'OFL-1.1',
-    text: readText(ROOT_DIRECTORY, 'src/assets/fonts/OFL.txt'),
+    text: readText(PROJECT_ROOT, 'src/assets/fonts/OFL.txt'),
   };
   const entries = _.sortBy(
     _.uniqBy([font, ...listProductionDirectories().map(readPackage)], 'name'),
@@ -102,8 +102,8 @@ const { values: options } = parseArgs({
 });
 
 if (!options.check) {
-  writeFileSync(path.join(ROOT_DIRECTORY, OUTPUT_FILE), generateLicenses());
-} else if (readText(ROOT_DIRECTORY, OUTPUT_FILE) !== generateLicenses()) {
+  writeFileSync(path.join(PROJECT_ROOT, OUTPUT_FILE), generateLicenses());
+} else if (readText(PROJECT_ROOT, OUTPUT_FILE) !== generateLicenses()) {
   console.error(`${OUTPUT_FILE} is stale. Run: npm run generate:licenses`);
   process.exitCode = 1;
 }

@@ -14,7 +14,7 @@ export async function startDevice(account, getTimeMs = Date.now) {
   let session = null;
   let dataStore;
 
-  async function launch() {
+  async function launchApp() {
     session ??= await account.createSession();
     const apiClient = account.createClient({
       fetch: network.fetch,
@@ -36,7 +36,7 @@ export async function startDevice(account, getTimeMs = Date.now) {
 
   async function restart() {
     await stop();
-    await launch();
+    await launchApp();
   }
 
   /** Waits until the store needs the network or has nothing left to do. */
@@ -71,7 +71,7 @@ export async function startDevice(account, getTimeMs = Date.now) {
     }
   }
 
-  await launch();
+  await launchApp();
   return {
     storage,
     network,

@@ -19,7 +19,7 @@ const SENTENCE_PATTERN = /\S.*?([.!?](?= )|$)/gm;
 const indexesByArticles = new WeakMap();
 
 /** Splits text into lower-case words. A hyphenated word stays whole. */
-function splitWords(text) {
+function tokenizeText(text) {
   return (
     deburr(text)
       .toLowerCase()
@@ -40,7 +40,7 @@ function listIndexTerms(word) {
 
 /** Query terms match as prefixes, so "leaking" becomes "leak" and finds "leaks" too. */
 function listQueryTerms(query) {
-  const words = splitWords(query).flatMap(word => word.split('-'));
+  const words = tokenizeText(query).flatMap(word => word.split('-'));
   const keywords = words.filter(word => !STOP_WORDS.has(word));
   // A lone "to" may be the start of "torque".
   return (keywords.length > 0 ? keywords : words.slice(-1)).map(word =>
@@ -55,7 +55,7 @@ function stripMarkup(body) {
 function createIndex() {
   return new MiniSearch({
     fields: ['title', 'summary', 'body'],
-    tokenize: splitWords,
+    tokenize: tokenizeText,
     processTerm: listIndexTerms,
     searchOptions: {
       tokenize: listQueryTerms,
@@ -93,7 +93,7 @@ export function searchArticles(articles, query) {
 }
 
 function containsTerm(text, terms) {
-  return splitWords(text)
+  return tokenizeText(text)
     .flatMap(listIndexTerms)
     .some(term => terms.includes(term));
 }

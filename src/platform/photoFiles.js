@@ -8,7 +8,7 @@ import {
   moveFile,
   unlink,
 } from '@dr.pogodin/react-native-fs';
-import { v4 as createUuid } from 'uuid';
+import { v4 as generateUuid } from 'uuid';
 
 // The resizer has no byte target, so these are tried in order until one fits.
 const JPEG_PRESETS = [
@@ -71,7 +71,7 @@ async function importPhoto(sourceUri, path, maxBytes) {
 
 /** Downloads to a temporary file first, so `path` never holds a partial photo. */
 async function downloadPhoto(url, headers, path) {
-  const temporaryPath = `${CachesDirectoryPath}/${createUuid()}.jpg`;
+  const temporaryPath = `${CachesDirectoryPath}/${generateUuid()}.jpg`;
   try {
     const download = downloadFile({
       fromUrl: url,

@@ -11,7 +11,7 @@ import {
   MotorAndBattery,
   RearSuspension,
   RigidRearTriangle,
-} from './bikeParts';
+} from './bikeShapes';
 import { Wheel } from './Wheel';
 
 /** Draws `bike`, or a full-suspension bike without one. `style` sets its width or its height. */

@@ -17,7 +17,7 @@ import { Text } from '../Text';
 import { ConditionBadge } from './ConditionBadge';
 import { ListingHero } from './ListingHero';
 
-function SetupCard({ bike, setup }) {
+function SharedSetupCard({ bike, setup }) {
   return (
     <Card>
       <View style={styles.titleRow}>
@@ -78,7 +78,7 @@ export function ListingDetails({ listing }) {
     <>
       <ListingHero listing={listing} />
       {setup ? (
-        <SetupCard bike={bike} setup={setup} />
+        <SharedSetupCard bike={bike} setup={setup} />
       ) : (
         <Notice
           icon={Gauge}

@@ -11,7 +11,7 @@ import { FieldCell } from './FieldCell';
 import { FieldIcon } from './FieldIcon';
 import { MissingValue } from './MissingValue';
 
-function describeSetting({ fieldName, value, change, units }) {
+function describeCell({ fieldName, value, change, units }) {
   const { parameter, quantity, damping } = getSetupField(fieldName);
   const label = t(
     damping ? `setup.parameters.${parameter}` : `setup.fields.${fieldName}`,
@@ -54,7 +54,7 @@ export function SettingCell({
 }) {
   const { colors } = useTheme();
   const units = useUnits();
-  const { label, figure, suffix, spokenValue } = describeSetting({
+  const { label, figure, suffix, spokenValue } = describeCell({
     fieldName,
     value: setup[fieldName],
     change,

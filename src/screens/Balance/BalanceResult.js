@@ -18,7 +18,7 @@ import { SagComparison } from './SagComparison';
 
 export function BalanceResult({ header, bike, setup, balance }) {
   const openSagCheck = useSagCheck(bike);
-  const [openCorrection, setOpenCorrection] = useState(null);
+  const [shownCorrection, setShownCorrection] = useState(null);
   const adjustment = findNextAdjustment(balance);
   const cappedHints = balance.sagHints.filter(
     hint => hint.needsChange && hint.reachedMaxPsi !== null,
@@ -26,7 +26,7 @@ export function BalanceResult({ header, bike, setup, balance }) {
 
   function startAdjustment() {
     if (adjustment.correction) {
-      setOpenCorrection(adjustment.correction);
+      setShownCorrection(adjustment.correction);
     } else {
       openSagCheck([adjustment.position]);
     }
@@ -71,12 +71,12 @@ export function BalanceResult({ header, bike, setup, balance }) {
         articleId="balance-front-and-rear"
         label={t('balance.article')}
       />
-      {openCorrection ? (
+      {shownCorrection ? (
         <CorrectionSheet
           bike={bike}
           setup={setup}
-          correction={openCorrection}
-          onClose={() => setOpenCorrection(null)}
+          correction={shownCorrection}
+          onClose={() => setShownCorrection(null)}
         />
       ) : null}
     </Screen>

@@ -36,14 +36,14 @@ export function useSaveBike({
   const showToast = useToast();
   const charts = useBikeCharts(draft);
 
-  function confirmSave() {
+  function announceSave() {
     onSaved();
     showToast(t('bikeForm.saved'));
   }
 
   async function addBike(fields) {
     const bikeId = await createBike(dataStore, fields);
-    confirmSave();
+    announceSave();
     navigation.replace('BikeDetail', { bikeId });
   }
 
@@ -70,7 +70,7 @@ export function useSaveBike({
           }
         : null;
     await updateBike(dataStore, bike.id, editedFields, replacement);
-    confirmSave();
+    announceSave();
 
     const position = POSITIONS.find(candidate =>
       needsFactorySettings(fields, candidate),

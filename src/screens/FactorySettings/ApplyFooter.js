@@ -15,7 +15,7 @@ import { t } from '../../i18n';
 import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
 import { spacing } from '../../theme';
 
-function describeSetup(bike, values, units) {
+function summarizeValues(bike, values, units) {
   const springs = listPositions(bike).map(position => {
     const { name, quantity } = getSpringField(bike, position);
     return t(`factory.summary.${values[name] === null ? 'empty' : 'spring'}`, {
@@ -71,7 +71,7 @@ export function ApplyFooter({ bike, factorySetup: { offers, values } }) {
         align="center"
         style={styles.summary}
       >
-        {describeSetup(bike, values, units)}
+        {summarizeValues(bike, values, units)}
       </Text>
       <Button
         label={t('factory.apply')}

@@ -21,10 +21,10 @@ export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
   const limits = useSetupLimits(bike);
   const [entries, setEntries] = useState(NO_ENTRIES);
   // An error waits until the rider leaves its field, since "1" is on the way to "180".
-  const [checkedFields, setCheckedFields] = useState({});
+  const [touchedFields, setTouchedFields] = useState({});
   const draft = buildDraft(entries);
 
-  function describeNumberField(fieldName) {
+  function getNumberFieldOptions(fieldName) {
     const field = getSetupField(fieldName);
     if (!field) {
       const range = getFieldConstraints('bike', fieldName);
@@ -44,31 +44,31 @@ export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
     if (fieldName === 'name') {
       return validateText(draft.name, getFieldConstraints('setup', 'name'));
     }
-    const { range, unit } = describeNumberField(fieldName);
+    const { range, unit } = getNumberFieldOptions(fieldName);
     return validateNumber(draft[fieldName], range, entryUnit ?? unit);
   }
 
   function getVisibleError(fieldName, entryUnit) {
-    return checkedFields[fieldName]
+    return touchedFields[fieldName]
       ? getError(fieldName, entryUnit)
       : undefined;
   }
 
-  function setChecked(fieldName, isChecked) {
-    setCheckedFields(current => ({ ...current, [fieldName]: isChecked }));
+  function setTouched(fieldName, isTouched) {
+    setTouchedFields(current => ({ ...current, [fieldName]: isTouched }));
   }
 
   function setValue(fieldName, value) {
     setEntries(current =>
       addEntry(current, buildDraft(current), fieldName, value),
     );
-    setChecked(fieldName, false);
+    setTouched(fieldName, false);
   }
 
   /** Returns a handler that shows the fields' errors, and runs `onValid` if there are none. */
   function handleSubmit(fieldNames, onValid) {
     return async function submitFields() {
-      fieldNames.forEach(fieldName => setChecked(fieldName, true));
+      fieldNames.forEach(fieldName => setTouched(fieldName, true));
       if (fieldNames.every(fieldName => !getError(fieldName))) {
         await onValid();
       }
@@ -77,14 +77,14 @@ export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
 
   /** `entryUnit` replaces the rider's unit for the field. */
   function getStepperProps(fieldName, entryUnit) {
-    const { unit, ...stepperProps } = describeNumberField(fieldName);
+    const { unit, ...stepperProps } = getNumberFieldOptions(fieldName);
     return {
       ...stepperProps,
       unit: entryUnit ?? unit,
       value: draft[fieldName],
       error: getVisibleError(fieldName, entryUnit),
       onChange: value => setValue(fieldName, value),
-      onBlur: () => setChecked(fieldName, true),
+      onBlur: () => setTouched(fieldName, true),
     };
   }
 
