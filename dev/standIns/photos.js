@@ -25,7 +25,7 @@ export const photoPicker = {
     const uris = (await pickFiles())
       .slice(0, limit)
       .map(file => URL.createObjectURL(file));
-    return { status: uris.length > 0 ? 'picked' : 'cancelled', uris };
+    return { status: uris.length > 0 ? 'picked' : 'canceled', uris };
   },
 };
 

@@ -77,7 +77,7 @@ export function isOriginChange({ oldValue, oldOrigin, newOrigin }) {
   return oldValue !== null && oldOrigin !== newOrigin;
 }
 
-/** Lists the fields that are ticked as one with `fieldName`: two dials cannot have different origins. */
+/** Lists the fields that are checked as one with `fieldName`: two dials cannot have different origins. */
 export function listLinkedFields(changes, fieldName) {
   const { damping, position } = getSetupField(fieldName);
   return damping === 'compression' && changes.some(isOriginChange)

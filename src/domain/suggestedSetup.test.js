@@ -79,14 +79,17 @@ describe('compareWithSuggestion', () => {
 it.each([
   ['open', ['forkLsc', 'forkHsc']],
   ['closed', ['forkLsc']],
-])('links the ticks of dials counted from %s as %j', (origin, expected) => {
-  const { changes } = compareWithSuggestion(
-    buildSetup({ forkCompressionOrigin: origin, forkLsc: 3, forkHsc: 2 }),
-    { ...CLOSED_LSC, forkHsc: 5 },
-  );
+])(
+  'links the checkboxes of dials counted from %s as %j',
+  (origin, expected) => {
+    const { changes } = compareWithSuggestion(
+      buildSetup({ forkCompressionOrigin: origin, forkLsc: 3, forkHsc: 2 }),
+      { ...CLOSED_LSC, forkHsc: 5 },
+    );
 
-  expect(listLinkedFields(changes, 'forkLsc')).toEqual(expected);
-});
+    expect(listLinkedFields(changes, 'forkLsc')).toEqual(expected);
+  },
+);
 
 describe('buildSuggestedSetupValues', () => {
   function buildValues(baseSetup, suggestedValues, skippedFields = []) {

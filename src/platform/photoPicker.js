@@ -5,13 +5,13 @@ export const photoPicker = {
    * Opens the system photo picker for at most `limit` photos. The returned
    * URIs are temporary files.
    *
-   * @returns {Promise<{status: 'picked' | 'cancelled' | 'denied', uris: string[]}>}
+   * @returns {Promise<{status: 'picked' | 'canceled' | 'denied', uris: string[]}>}
    */
   async pickPhotos(limit) {
     const { didCancel, errorCode, errorMessage, assets } =
       await launchImageLibrary({ mediaType: 'photo', selectionLimit: limit });
     if (didCancel) {
-      return { status: 'cancelled', uris: [] };
+      return { status: 'canceled', uris: [] };
     }
     if (errorCode === 'permission') {
       return { status: 'denied', uris: [] };

@@ -35,7 +35,7 @@ test('enforces the limit when the system picker ignores it', async () => {
 });
 
 test.each([
-  [{ didCancel: true }, 'cancelled'],
+  [{ didCancel: true }, 'canceled'],
   [{ errorCode: 'permission' }, 'denied'],
 ])('reports %j as %s', async (response, status) => {
   launchImageLibrary.mockResolvedValue(response);

@@ -62,7 +62,7 @@ export function createFakeServices(server, login = 'rider') {
     authBrowser: { openAuthSession: jest.fn(async () => null) },
     notifications: createFakeNotifications(),
     photoPicker: {
-      pickPhotos: jest.fn(async () => ({ status: 'cancelled', uris: [] })),
+      pickPhotos: jest.fn(async () => ({ status: 'canceled', uris: [] })),
     },
     photoFiles: createFakePhotoFiles(),
     DatePicker,

@@ -1,4 +1,4 @@
-/** The color names for each state of a task. A healthy task stays grey. */
+/** The color names for each state of a task. A healthy task stays gray. */
 export const STATE_COLORS = {
   ok: { fill: 'control', text: 'textMuted' },
   soon: { fill: 'warningFill', text: 'warning' },

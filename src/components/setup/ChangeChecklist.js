@@ -11,7 +11,7 @@ import { ValueChange } from './ValueChange';
 
 /**
  * Lists `changes` (from `diffSetups`) with what to pump, turn or fit for each
- * adjustment. With `checkedFields`, each row has a tick, and
+ * adjustment. With `checkedFields`, each row has a checkbox, and
  * `onCheckedFieldsChange` gets the new array of field names.
  */
 export function ChangeChecklist({

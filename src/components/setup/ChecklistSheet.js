@@ -18,9 +18,9 @@ import { Text } from '../Text';
 import { ChangeChecklist } from './ChangeChecklist';
 
 /**
- * The steps from the bike's active setup to `setup`, with a tick for each.
- * `onConfirm` saves the switch. Closing with ticks asks whether to save, since
- * the bike has changed. `variant` is that of the main button.
+ * The steps from the bike's active setup to `setup`, with a checkbox for each.
+ * `onConfirm` saves the switch. Closing with a step checked asks whether to save,
+ * since the bike has changed. `variant` is that of the main button.
  */
 export function ChecklistSheet({
   bike,

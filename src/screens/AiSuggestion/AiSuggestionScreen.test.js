@@ -56,7 +56,7 @@ it('shows the suggestion beside the current value', async () => {
   expect(await screen.findByLabelText('from 86 to 82 psi')).toBeOnTheScreen();
 });
 
-it('saves the ticked values over the active setup, with source ai', async () => {
+it('saves the checked values over the active setup, with source ai', async () => {
   const { account } = await openAiSuggestion();
 
   await pressControl('checkbox', /^Shock air/);

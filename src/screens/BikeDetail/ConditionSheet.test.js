@@ -38,7 +38,7 @@ it('gives tire changes in bar', async () => {
   expect(screen.getByLabelText('from 1.65 to 1.55 bar')).toBeOnTheScreen();
 });
 
-it('counts the ticked steps', async () => {
+it('counts the checked steps', async () => {
   await openChecklist(buildGarage());
 
   await pressControl('checkbox', /^Front tire/);
@@ -56,7 +56,7 @@ it('shows the saved wet copy as the active setup, with nothing left to change', 
   expect(screen.queryByRole('button', { name: /^Show the/ })).toBeNull();
 });
 
-it('closes without a question when nothing is ticked', async () => {
+it('closes without a question when nothing is checked', async () => {
   await openChecklist(buildGarage());
 
   await pressButton('Close');
@@ -64,7 +64,7 @@ it('closes without a question when nothing is ticked', async () => {
   expect(screen.queryByRole('button', { name: 'Save as wet copy' })).toBeNull();
 });
 
-it('offers to save when Android back closes it with ticks', async () => {
+it('offers to save when Android back closes it with checked steps', async () => {
   const { services } = await openChecklist(buildGarage());
   await pressControl('checkbox', /^Front tire/);
 
@@ -85,7 +85,7 @@ it('saves nothing when the rider declines on closing', async () => {
   expect(account.listRecords('setup')).toHaveLength(1);
 });
 
-it('keeps the ticks when the phone cannot save', async () => {
+it('keeps the checked steps when the phone cannot save', async () => {
   const { services, account } = await openChecklist(buildGarage());
   await pressControl('checkbox', /^Front tire/);
   services.createStorage(`rider-${account.id}`).isFull = true;

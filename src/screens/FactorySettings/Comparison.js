@@ -73,7 +73,7 @@ function listFootnotes(offer, units) {
   ]);
 }
 
-/** The rider's values against the maker's, with a tick for each one that differs. */
+/** The rider's values against the maker's, with a checkbox for each one that differs. */
 export function Comparison({ offer, onToggleField }) {
   const units = useUnits();
   const { chart, changes, checkedFields } = offer;

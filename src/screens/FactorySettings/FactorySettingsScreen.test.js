@@ -101,7 +101,7 @@ it('has no shock on a hardtail', async () => {
   expect(screen.queryByRole('radio', { name: 'Shock' })).not.toBeOnTheScreen();
 });
 
-it('applies the ticked values of both positions, with calculated tires', async () => {
+it('applies the checked values of both positions, with calculated tires', async () => {
   const { account } = await openFactorySettings({ setup: null });
 
   await pressControl('checkbox', /^Fork rebound/);

@@ -16,8 +16,8 @@ import {
 import { calculateTirePressures } from '../../domain/tirePressure';
 
 /**
- * Holds the rider's ticks. `offers` has what each position shows, and `values`
- * is the setup that the ticks of both positions add up to.
+ * Holds the rider's selection. `offers` has what each position shows, and `values`
+ * is the setup that the checked values of both positions add up to.
  */
 export function useFactorySetup(bike) {
   const profile = useProfile();
