@@ -1,7 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { createInMemoryServer } from './inMemoryServer';
-import { buildGarage, listChanges } from './records';
+import { buildGarage } from './records';
 import { pressControl, renderSignedIn } from './renderApp';
 
 /** Gives another rider a public bike, with `buildGarage` overrides, and returns their account. */
@@ -12,9 +12,7 @@ function addListing(server, { displayName, bike, setup }) {
     bike: { ...bike, isPublic: true },
     setup,
   });
-  for (const { type, record } of listChanges(garage, owner.id)) {
-    owner.putRecord(type, record);
-  }
+  owner.putRecords(garage);
   return owner;
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { getRecordDefaults } from '../src/domain/recordSchemas';
 
-const DAY_MS = 86_400_000;
+export const DAY_MS = 86_400_000;
 
 export function getTimestampDaysAgo(dayCount) {
   return new Date(Date.now() - dayCount * DAY_MS).toISOString();

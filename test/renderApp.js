@@ -11,7 +11,6 @@ import { App } from '../src/App';
 import { createFakeServices } from './fakes/services';
 import { createInMemoryServer } from './inMemoryServer';
 import { expectLabeledControls, setMountedApp } from './mountedApp';
-import { listChanges } from './records';
 
 // The default of one second is too short on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
@@ -50,6 +49,10 @@ export async function renderApp({
   };
 }
 
+export function findButton(name) {
+  return screen.findByRole('button', { name });
+}
+
 /** Waits for a control and presses it. Every control on screen must have a label. */
 export async function pressControl(role, name) {
   const control = await screen.findByRole(role, { name });
@@ -75,12 +78,10 @@ export async function renderSignedIn(
   { server = createInMemoryServer(), services } = {},
 ) {
   const account = server.getUser();
-  listChanges(recordsByType, account.id).forEach(({ type, record }) =>
-    account.putRecord(type, record),
-  );
+  account.putRecords(recordsByType);
   const app = await renderApp({ server, services });
   await pressButton('Sign in with Apple');
-  await screen.findByRole('button', { name: 'Add bike' });
+  await findButton('Add bike');
   return { ...app, account };
 }
 

@@ -3,7 +3,7 @@ import { createDataStore } from '../src/data/dataStore';
 import { buildUpdate } from '../src/data/records/changes';
 import { createMemoryStorage } from './fakes/memoryStorage';
 import { createInMemoryServer } from './inMemoryServer';
-import { buildGarage, buildRecord, listChanges } from './records';
+import { buildGarage, buildRecord } from './records';
 
 const openStores = [];
 
@@ -50,9 +50,7 @@ export async function createSyncedPhone(recordsByType = buildGarage()) {
   const server = createInMemoryServer();
   const account = server.getUser();
   const storage = createMemoryStorage();
-  listChanges(recordsByType, account.id).forEach(({ type, record }) =>
-    account.putRecord(type, record),
-  );
+  account.putRecords(recordsByType);
   const [setup] = recordsByType.setup;
 
   const phone = {

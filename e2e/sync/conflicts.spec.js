@@ -2,7 +2,8 @@ import { expect, test } from '@playwright/test';
 
 import { updateSetup } from '../../src/data/actions/setups';
 import { buildDeletion, buildUpdate } from '../../src/data/records/changes';
-import { DAY_MS, startSimulation } from './simulation';
+import { DAY_MS } from '../../test/records';
+import { startSimulation } from './simulation';
 
 let simulation;
 let fastDevice;

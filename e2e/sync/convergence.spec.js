@@ -2,8 +2,9 @@ import { test } from '@playwright/test';
 import fc from 'fast-check';
 import range from 'lodash/range';
 
+import { DAY_MS } from '../../test/records';
 import { assertInvariants } from './invariants';
-import { DAY_MS, startSimulation } from './simulation';
+import { startSimulation } from './simulation';
 import { runStep, stepArbitrary } from './steps';
 
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 50);

@@ -6,7 +6,6 @@ import { createAccount } from './account';
 import { startDevice } from './device';
 import { RECORD_TYPES } from './recordTypes';
 
-export const DAY_MS = 86_400_000;
 const START_TIME_MS = Date.parse('2026-06-01T12:00:00Z');
 
 /** Starts one device per clock offset, all signed in to a new account. */

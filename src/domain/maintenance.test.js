@@ -3,6 +3,7 @@ import {
   buildTask,
   SEALANT_TASK,
 } from '../../test/maintenanceRecords';
+import { DAY_MS } from '../../test/records';
 import {
   calculateTaskProgress,
   calculateUsageAt,
@@ -16,7 +17,7 @@ const MAY_RIDES = ['09', '05', '01'].map(day =>
 );
 
 function getTimeOnDay(day) {
-  return Date.parse(lastDoneAt) + day * 86_400_000;
+  return Date.parse(lastDoneAt) + day * DAY_MS;
 }
 
 it.each([

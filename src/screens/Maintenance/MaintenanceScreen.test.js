@@ -1,13 +1,14 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { SEALANT_TASK } from '../../../test/maintenanceRecords';
-import { fillField, pressButton, pressControl } from '../../../test/renderApp';
+import {
+  fillField,
+  findButton,
+  pressButton,
+  pressControl,
+} from '../../../test/renderApp';
 import { renderMaintenance } from '../../../test/renderMaintenance';
 import { waitForRecords } from '../../../test/waitForRecords';
-
-function findButton(name) {
-  return screen.findByRole('button', { name });
-}
 
 // The hero's button opens the task's sheet, whose button has the same label.
 async function confirmMarkDone() {

@@ -9,7 +9,11 @@ import {
   buildRecord,
   getTimestampDaysAgo,
 } from '../../../test/records';
-import { pressButton, renderBikeDetail } from '../../../test/renderApp';
+import {
+  findButton,
+  pressButton,
+  renderBikeDetail,
+} from '../../../test/renderApp';
 
 async function renderPhotos(photoCount, options) {
   const garage = buildGarage();
@@ -30,8 +34,6 @@ async function pickPhotos({ photoPicker }, uris) {
   photoPicker.pickPhotos.mockResolvedValue({ status: 'picked', uris });
   await pressButton('Add photos');
 }
-
-const findButton = name => screen.findByRole('button', { name });
 
 test('limits the picker to the free slots', async () => {
   const { services } = await renderPhotos(3);
