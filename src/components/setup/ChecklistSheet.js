@@ -17,6 +17,28 @@ import { Sheet } from '../overlays/Sheet';
 import { Text } from '../Text';
 import { ChangeChecklist } from './ChangeChecklist';
 
+function Steps({ setup, changes, ...checklistProps }) {
+  if (changes.length === 0) {
+    return (
+      <Notice
+        icon={CircleCheck}
+        tone="success"
+        title={t('setups.checklist.noChanges')}
+      />
+    );
+  }
+  return (
+    <View>
+      <ChangeChecklist changes={changes} {...checklistProps} />
+      {changes.some(({ field }) => getSetupField(field).damping) ? (
+        <Text variant="caption" color="textMuted">
+          {describeClickOrigins(setup)}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 /**
  * The steps from the bike's active setup to `setup`, with a checkbox for each.
  * `onConfirm` saves the switch. Closing with a step checked asks whether to save,
@@ -86,27 +108,13 @@ export function ChecklistSheet({
       }
       onClose={handleClose}
     >
-      <View>
-        {totalCount > 0 ? (
-          <ChangeChecklist
-            changes={changes}
-            checkedFields={checkedFields}
-            onCheckedFieldsChange={handleCheck}
-            tone={tone}
-          />
-        ) : (
-          <Notice
-            icon={CircleCheck}
-            tone="success"
-            title={t('setups.checklist.noChanges')}
-          />
-        )}
-        {changes.some(({ field }) => getSetupField(field).damping) ? (
-          <Text variant="caption" color="textMuted">
-            {describeClickOrigins(setup)}
-          </Text>
-        ) : null}
-      </View>
+      <Steps
+        setup={setup}
+        changes={changes}
+        checkedFields={checkedFields}
+        onCheckedFieldsChange={handleCheck}
+        tone={tone}
+      />
       {children}
       <View>
         <Button variant={variant} label={confirmLabel} onPress={saveSwitch} />

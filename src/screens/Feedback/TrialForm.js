@@ -19,6 +19,33 @@ import { RoundCard } from './RoundCard';
 import { useApplyTrial } from './useApplyTrial';
 import { useEndRun } from './useEndRun';
 
+function SubmitButton({ plan: { isSettled, nextValue }, formatter, onSubmit }) {
+  return isSettled ? (
+    <Button
+      label={t('feedback.trial.settle', {
+        value: formatter.formatWithUnit(nextValue),
+      })}
+      onPress={() => onSubmit('settled')}
+    />
+  ) : (
+    <Button
+      label={formatter.describeApplyAction(nextValue)}
+      onPress={() => onSubmit(null)}
+    />
+  );
+}
+
+function LaterButton() {
+  const navigation = useNavigation();
+  return (
+    <Button
+      variant="inverse"
+      label={t('feedback.trial.later')}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
+
 /** Feedback during a run: the rider rates the current trial, then applies the next or settles. */
 export function TrialForm({ bike, setup, limits, run, onEnd }) {
   const { fieldName } = run.remedy;
@@ -26,7 +53,6 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
     run.latestFeedback;
   const ratingField = RATING_FIELDS[getSetupField(fieldName).position];
 
-  const navigation = useNavigation();
   const formatter = createFieldFormatter(fieldName, setup, useUnits());
   const applyTrial = useApplyTrial(setup);
   const endRun = useEndRun({ bike, setup, run, formatter });
@@ -56,25 +82,6 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
     }
   });
 
-  const footer = isRated ? (
-    <Button
-      label={
-        isSettled
-          ? t('feedback.trial.settle', {
-              value: formatter.formatWithUnit(nextValue),
-            })
-          : formatter.describeApplyAction(nextValue)
-      }
-      onPress={() => submit(isSettled ? 'settled' : null)}
-    />
-  ) : (
-    <Button
-      variant="inverse"
-      label={t('feedback.trial.later')}
-      onPress={() => navigation.goBack()}
-    />
-  );
-
   return (
     <FeedbackLayout
       heading={t('feedback.trial.heading')}
@@ -82,7 +89,13 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
         field: formatter.label,
         value: formatter.describeValue(currentValue),
       })}
-      footer={footer}
+      footer={
+        isRated ? (
+          <SubmitButton plan={plan} formatter={formatter} onSubmit={submit} />
+        ) : (
+          <LaterButton />
+        )
+      }
     >
       <RatingCard ratings={ratings} onChange={setRatings} />
       {isSettled ? (

@@ -1,25 +1,17 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import { useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/Screen';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSetupForm } from '../../components/setup/useSetupForm';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { t } from '../../i18n';
-import { spacing, useTheme } from '../../theme';
-import { TabContent } from './TabContent';
+import { EditorTabs } from './EditorTabs';
 import { findFieldTab, listTabs } from './tabs';
 import { TextCard } from './TextCard';
 
 const LONG_NAME_LENGTH = 24;
-
-function ErrorIcon({ size }) {
-  return <CircleAlert size={size} color={useTheme().colors.danger} />;
-}
 
 /** `onSave` stores the draft. `onSaved` then leaves the screen. */
 export function SetupForm({
@@ -44,7 +36,6 @@ export function SetupForm({
   });
   const changeCount = setupForm.changedFields.length;
   const releaseGuard = useDiscardGuard(changeCount > 0);
-  const hasError = tab => tab.fieldNames.some(name => setupForm.errors[name]);
 
   async function saveDraft(draft) {
     await onSave(draft);
@@ -65,12 +56,6 @@ export function SetupForm({
   }
 
   const [submit] = useAction(setupForm.handleSubmit(saveDraft, showFirstError));
-
-  async function selectTab(tabId) {
-    Keyboard.dismiss();
-    await setupForm.form.trigger();
-    setSelectedTabId(tabId);
-  }
 
   return (
     <Screen
@@ -95,36 +80,13 @@ export function SetupForm({
         }
         selectTextOnFocus={isNew}
       />
-      <SegmentedControl
-        label={t('editor.sections')}
-        options={tabs.map(tab => ({
-          value: tab.id,
-          label: tab.label,
-          icon: hasError(tab) ? ErrorIcon : undefined,
-        }))}
-        value={selectedTabId}
-        onChange={selectTab}
+      <EditorTabs
+        setupForm={setupForm}
+        tabs={tabs}
+        selectedTabId={selectedTabId}
+        initialFieldName={initialFieldName}
+        onSelect={setSelectedTabId}
       />
-      {tabs
-        // A tab with an error stays mounted, which keeps the mistyped text.
-        .filter(tab => tab.id === selectedTabId || hasError(tab))
-        .map(tab => (
-          <View
-            key={tab.id}
-            style={tab.id === selectedTabId ? styles.tab : styles.hidden}
-          >
-            <TabContent
-              setupForm={setupForm}
-              tab={tab}
-              initialFieldName={initialFieldName}
-            />
-          </View>
-        ))}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  tab: { gap: spacing.gap },
-  hidden: { display: 'none' },
-});

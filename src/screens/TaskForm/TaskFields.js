@@ -22,9 +22,62 @@ const INTERVAL_KINDS = getFieldConstraints(
   'intervalKind',
 ).options;
 
+function UsageField({ name, usageKind, isRequired = false, ...fieldProps }) {
+  const units = useUnits();
+  return (
+    <FormNumberField
+      name={name}
+      constraints={{
+        ...getFieldConstraints('maintenanceTask', name),
+        isRequired,
+      }}
+      unit={getUsageUnit(usageKind, units)}
+      placeholder={t(
+        isRequired ? 'common.noValue' : 'maintenance.form.optional',
+      )}
+      {...fieldProps}
+    />
+  );
+}
+
+function IntervalCard({ bike, form, values, onKindChange }) {
+  const { intervalKind } = values;
+  return (
+    <ListCard>
+      <ChoiceField
+        label={t('maintenance.form.intervalKind')}
+        options={INTERVAL_KINDS.map(value => ({
+          value,
+          label: t(`maintenance.form.intervalKinds.${value ?? 'days'}`),
+        }))}
+        value={intervalKind}
+        onChange={onKindChange}
+      />
+      {intervalKind ? (
+        <UsageField
+          isRequired
+          form={form}
+          name="intervalValue"
+          usageKind={intervalKind}
+          nextName="intervalDays"
+          label={t('maintenance.form.every')}
+          hint={describeIntervalSource(values, bike)}
+        />
+      ) : null}
+      <UsageField
+        form={form}
+        name="intervalDays"
+        usageKind="days"
+        isRequired={!intervalKind}
+        label={t(`maintenance.form.${intervalKind ? 'orEvery' : 'every'}`)}
+        hint={intervalKind ? null : describeIntervalSource(values, bike)}
+      />
+    </ListCard>
+  );
+}
+
 export function TaskFields({ bike, form }) {
   const values = useWatch({ control: form.control });
-  const units = useUnits();
   const { type, intervalKind } = values;
 
   function setValues(newValues) {
@@ -53,21 +106,6 @@ export function TaskFields({ bike, form }) {
     }
   }
 
-  function getNumberProps(name, usageKind, isRequired) {
-    return {
-      form,
-      name,
-      constraints: {
-        ...getFieldConstraints('maintenanceTask', name),
-        isRequired,
-      },
-      unit: getUsageUnit(usageKind, units),
-      placeholder: t(
-        isRequired ? 'common.noValue' : 'maintenance.form.optional',
-      ),
-    };
-  }
-
   return (
     <>
       <ListCard>
@@ -83,30 +121,12 @@ export function TaskFields({ bike, form }) {
           />
         )}
       </ListCard>
-      <ListCard>
-        <ChoiceField
-          label={t('maintenance.form.intervalKind')}
-          options={INTERVAL_KINDS.map(value => ({
-            value,
-            label: t(`maintenance.form.intervalKinds.${value ?? 'days'}`),
-          }))}
-          value={intervalKind}
-          onChange={changeIntervalKind}
-        />
-        {intervalKind ? (
-          <FormNumberField
-            {...getNumberProps('intervalValue', intervalKind, true)}
-            nextName="intervalDays"
-            label={t('maintenance.form.every')}
-            hint={describeIntervalSource(values, bike)}
-          />
-        ) : null}
-        <FormNumberField
-          {...getNumberProps('intervalDays', 'days', !intervalKind)}
-          label={t(`maintenance.form.${intervalKind ? 'orEvery' : 'every'}`)}
-          hint={intervalKind ? null : describeIntervalSource(values, bike)}
-        />
-      </ListCard>
+      <IntervalCard
+        bike={bike}
+        form={form}
+        values={values}
+        onKindChange={changeIntervalKind}
+      />
       <ListCard>
         <DateField
           label={t('maintenance.form.lastDone')}
@@ -114,8 +134,10 @@ export function TaskFields({ bike, form }) {
           onChange={lastDoneAt => setValues({ lastDoneAt })}
         />
         {intervalKind ? (
-          <FormNumberField
-            {...getNumberProps('initialUsage', intervalKind, false)}
+          <UsageField
+            form={form}
+            name="initialUsage"
+            usageKind={intervalKind}
             label={t('maintenance.form.initialUsage')}
             hint={t('maintenance.form.initialUsageHint')}
           />
