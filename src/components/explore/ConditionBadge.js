@@ -12,7 +12,7 @@ const BADGE_PROPS = {
 export function ConditionBadge({ condition }) {
   return (
     <Badge
-      label={t(`explore.conditions.${condition}`)}
+      label={t(`wet.conditions.${condition}`)}
       {...BADGE_PROPS[condition]}
     />
   );

@@ -13,7 +13,7 @@ export function FrameFields({ form }) {
     return {
       ...getInputProps(form, name),
       label: t(`bikeForm.${name}`),
-      placeholder: t('bikeForm.optional'),
+      placeholder: t('common.optional'),
       autoCapitalize: 'words',
       autoCorrect: false,
     };

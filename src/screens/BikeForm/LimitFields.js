@@ -46,7 +46,7 @@ function LimitField({ form, position, parameter, chartLimit }) {
           ? t('bikeForm.limits.fromChart', {
               value: formatValue(chartLimit, unit),
             })
-          : t('bikeForm.optional')
+          : t('common.optional')
       }
     />
   );

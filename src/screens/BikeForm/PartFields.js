@@ -60,7 +60,7 @@ export function PartFields({ form, draft, position, ...replacementProps }) {
             {...getInputProps(form, getFieldName(position, 'model'))}
             nextName={getTravelFieldName(position)}
             label={t(`bikeForm.${position}.model`)}
-            placeholder={t('bikeForm.optional')}
+            placeholder={t('common.optional')}
             autoCapitalize="words"
             autoCorrect={false}
           />

@@ -53,7 +53,7 @@ export function TravelField({ form, draft, position }) {
       unit={UNITS.mm}
       label={t(`bikeForm.${position}.travel`)}
       placeholder={t(
-        position === 'fork' ? 'common.noValue' : 'bikeForm.optional',
+        position === 'fork' ? 'common.noValue' : 'common.optional',
       )}
       hint={hints.join('\n')}
       onChangeText={handleChangeText}

@@ -1,7 +1,7 @@
 import Bike from 'lucide-react-native/icons/bike';
 import Compass from 'lucide-react-native/icons/compass';
 import Smartphone from 'lucide-react-native/icons/smartphone';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { StyleSheet, View } from 'react-native';
 
@@ -53,7 +53,7 @@ function DeleteButton() {
   return (
     <Button
       variant="destructive"
-      icon={Trash}
+      icon={Trash2}
       label={t('account.deletion.action')}
       isBusy={isDeleting}
       onPress={confirmDeletion}

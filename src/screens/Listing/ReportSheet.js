@@ -62,7 +62,7 @@ export function ReportSheet({ form, onSend, onClose }) {
           name="comment"
           constraints={COMMENT_CONSTRAINTS}
           label={t('explore.report.comment')}
-          placeholder={t('explore.report.commentPlaceholder')}
+          placeholder={t('common.optional')}
         />
       </DividedList>
       <Button

@@ -85,7 +85,7 @@ export function ProfileFields({ form }) {
         <FormTextField
           {...getInputProps('displayName')}
           label={t('profile.displayName')}
-          placeholder={t('profile.displayNamePlaceholder')}
+          placeholder={t('common.optional')}
           hint={t('profile.displayNameHint')}
           autoCapitalize="words"
         />

@@ -75,7 +75,7 @@ export function ManualRideForm({ ride, bikeId }) {
           }}
           unit={units.distance}
           label={t('maintenance.counters.km')}
-          placeholder={t('maintenance.form.optional')}
+          placeholder={t('common.optional')}
           hint={t('maintenance.ride.distanceHint')}
         />
         <DateField

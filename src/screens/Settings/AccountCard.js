@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import LogOut from 'lucide-react-native/icons/log-out';
-import Trash from 'lucide-react-native/icons/trash';
+import Trash2 from 'lucide-react-native/icons/trash-2';
 
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
@@ -59,7 +59,7 @@ export function AccountCard() {
         onPress={confirmSignOut}
       />
       <ListRow
-        icon={Trash}
+        icon={Trash2}
         tone="danger"
         title={t('account.deletion.title')}
         onPress={() => navigation.navigate('DeleteAccount')}

@@ -32,9 +32,7 @@ function UsageField({ name, usageKind, isRequired = false, ...fieldProps }) {
         isRequired,
       }}
       unit={getUsageUnit(usageKind, units)}
-      placeholder={t(
-        isRequired ? 'common.noValue' : 'maintenance.form.optional',
-      )}
+      placeholder={t(isRequired ? 'common.noValue' : 'common.optional')}
       {...fieldProps}
     />
   );
