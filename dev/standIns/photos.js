@@ -62,7 +62,7 @@ export const photoFiles = {
       const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality });
       if (blob.size <= maxBytes) {
         await writeFile(path, blob);
-        return { width: canvas.width, height: canvas.height };
+        return;
       }
     }
     throw new Error(`The photo does not fit in ${maxBytes} bytes`);

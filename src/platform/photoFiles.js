@@ -44,7 +44,7 @@ async function moveToPhotos(temporaryPath, path) {
   await moveFile(temporaryPath, destinationPath);
 }
 
-/** Re-encodes `sourceUri` as a JPEG of at most `maxBytes` and returns its size in pixels. */
+/** Re-encodes `sourceUri` as a JPEG of at most `maxBytes`. */
 async function importPhoto(sourceUri, path, maxBytes) {
   for (const { maxEdgePx, quality } of JPEG_PRESETS) {
     const image = await ImageResizer.createResizedImage(
@@ -60,7 +60,7 @@ async function importPhoto(sourceUri, path, maxBytes) {
     );
     if (image.size <= maxBytes) {
       await moveToPhotos(image.path, path);
-      return { width: image.width, height: image.height };
+      return;
     }
     await unlink(image.path);
   }

@@ -32,13 +32,11 @@ let files;
 
 function mockEncodedSizes(...sizes) {
   for (const size of sizes) {
-    ImageResizer.createResizedImage.mockImplementationOnce(
-      async (uri, width) => {
-        const path = `/caches/${size}.jpg`;
-        files[path] = `${size} bytes`;
-        return { path, size, width, height: width / 2 };
-      },
-    );
+    ImageResizer.createResizedImage.mockImplementationOnce(async () => {
+      const path = `/caches/${size}.jpg`;
+      files[path] = `${size} bytes`;
+      return { path, size };
+    });
   }
 }
 
@@ -73,12 +71,6 @@ beforeEach(() => {
 });
 
 describe('importPhoto', () => {
-  test('returns the dimensions of the stored photo', async () => {
-    mockEncodedSizes(1000);
-
-    expect(await importPhoto()).toEqual({ width: 2048, height: 1024 });
-  });
-
   test('encodes a JPEG without metadata', async () => {
     mockEncodedSizes(1000);
 

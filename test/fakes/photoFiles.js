@@ -3,10 +3,7 @@ export function createFakePhotoFiles() {
   const paths = new Set();
   return {
     paths,
-    async importPhoto(sourceUri, path) {
-      paths.add(path);
-      return { width: 1600, height: 1200 };
-    },
+    importPhoto: async (sourceUri, path) => paths.add(path),
     downloadPhoto: async (url, headers, path) => paths.add(path),
     hasPhoto: async path => paths.has(path),
     getPhotoUri: async path =>
