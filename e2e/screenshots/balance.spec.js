@@ -1,7 +1,6 @@
 import { buildGarage, COIL_SHOCK } from '../../test/records';
+import { LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Whistler Bike Park and Squamish Enduro 1, race day';
 
 test('from front-heavy to balanced', async ({
   phone,
@@ -10,7 +9,12 @@ test('from front-heavy to balanced', async ({
 }) => {
   await openBike(
     buildGarage({
-      setup: { name: LONG_NAME, forkPsi: 66, forkSagMm: 40, shockSagMm: 14.3 },
+      setup: {
+        name: LONG_SETUP_NAME,
+        forkPsi: 66,
+        forkSagMm: 40,
+        shockSagMm: 14.3,
+      },
     }),
   );
   await captureScreen('balance-badge');

@@ -1,9 +1,8 @@
 import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
 import { buildGarageWithSetups } from '../../test/setupRecords';
+import { LONG_BIKE_NAME, LONG_SETUP_NAME } from '../support/longNames';
 import { addPhotos } from '../support/photos';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Whistler Bike Park and Squamish Enduro 1';
 
 test('from dry to wet and back', async ({ phone, openBike, captureScreen }) => {
   await openBike(buildGarage());
@@ -37,10 +36,10 @@ test('a hardtail at its limits, with long names', async ({
 }) => {
   await openBike(
     buildGarage({
-      bike: { ...HARDTAIL.bike, name: LONG_NAME },
+      bike: { ...HARDTAIL.bike, name: LONG_BIKE_NAME },
       setup: {
         ...HARDTAIL.setup,
-        name: `${LONG_NAME}, race day`,
+        name: LONG_SETUP_NAME,
         forkLsc: 16,
         frontTirePsi: 15,
         rearTirePsi: 16,

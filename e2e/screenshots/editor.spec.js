@@ -1,4 +1,5 @@
 import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
+import { LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
 
 test('setup editor', async ({ phone, openBike, captureScreen }) => {
@@ -35,7 +36,7 @@ test('editor of a coil shock with a long name', async ({
       bike: COIL_SHOCK.bike,
       setup: {
         ...COIL_SHOCK.setup,
-        name: 'Finale Ligure, rough and rocky race days',
+        name: LONG_SETUP_NAME,
       },
     }),
   );
@@ -72,6 +73,6 @@ test('adjusting one value', async ({ phone, openBike, captureScreen }) => {
     await captureScreen(`${name}-changed`);
     await phone.pressButton('Save');
     await phone.getText(`${label} saved`).waitFor();
-    await phone.getText(`${label} saved`).waitFor({ state: 'hidden' });
+    await phone.waitForToastToHide();
   }
 });

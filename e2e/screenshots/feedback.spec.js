@@ -1,16 +1,11 @@
 import { buildChangedGarage } from '../../test/feedbackRecords';
 import { buildGarage, COIL_SHOCK, HARDTAIL } from '../../test/records';
+import { LONG_BIKE_NAME, LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Long weekend at the bike park, race runs';
 
 async function rateBothEnds(phone, frontRating, rearRating) {
   await phone.pressControl('radio', `Front ${frontRating} of 5`);
   await phone.pressControl('radio', `Rear ${rearRating} of 5`);
-}
-
-function waitForToastToHide(phone) {
-  return phone.page.getByRole('status').waitFor({ state: 'hidden' });
 }
 
 test('a bracketing run', async ({ phone, openGarage, captureScreen }) => {
@@ -28,11 +23,11 @@ test('a bracketing run', async ({ phone, openGarage, captureScreen }) => {
   await phone.pressButton('Set compression to 9');
   await captureScreen('feedback-trial');
   await phone.pressControl('radio', 'Rear 4 of 5');
-  await waitForToastToHide(phone);
+  await phone.waitForToastToHide();
   await captureScreen('feedback-next-trial');
   await phone.pressButton('Set compression to 5');
   await phone.pressButton('Rate it after the ride');
-  await waitForToastToHide(phone);
+  await phone.waitForToastToHide();
   await captureScreen('feedback-prompt-trial');
   await phone.pressButton('Rate this run');
   await phone.pressButton('Stop tuning');
@@ -44,7 +39,7 @@ test('a bracketing run', async ({ phone, openGarage, captureScreen }) => {
     await phone.getButton('Rate it after the ride').waitFor();
   }
   await phone.pressControl('radio', 'Rear 3 of 5');
-  await waitForToastToHide(phone);
+  await phone.waitForToastToHide();
   await captureScreen('feedback-last-trial');
   await phone.pressButton('Settle on 10');
   await captureScreen('feedback-settled');
@@ -58,8 +53,8 @@ test('a setting that is not the cause, in bar with long names', async ({
   await openGarage(
     buildChangedGarage({
       profile: { pressureUnit: 'bar' },
-      bike: { name: LONG_NAME, shockChartId: null },
-      setup: { name: LONG_NAME },
+      bike: { name: LONG_BIKE_NAME, shockChartId: null },
+      setup: { name: LONG_SETUP_NAME },
     }),
   );
   await phone.getButton('Rate this setup').scrollIntoViewIfNeeded();
@@ -76,7 +71,7 @@ test('a setting that is not the cause, in bar with long names', async ({
     await phone.pressControl('radio', `Rear ${rating} of 5`);
   }
   await phone.pressButton(/^Settle on/);
-  await waitForToastToHide(phone);
+  await phone.waitForToastToHide();
   await captureScreen('feedback-not-the-cause');
 });
 
@@ -111,7 +106,7 @@ test('a stopped run on a hardtail’s tire', async ({
   await phone.pressButton('Set tire to 21.5 psi');
   await phone.pressButton('Rate it after the ride');
   await phone.getButton('Rate this run').scrollIntoViewIfNeeded();
-  await waitForToastToHide(phone);
+  await phone.waitForToastToHide();
   await captureScreen('feedback-prompt-bike-detail');
   await phone.pressButton('Rate this run');
   await phone.pressButton('Stop tuning');

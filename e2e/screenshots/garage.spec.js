@@ -5,6 +5,7 @@ import {
   getTimestampDaysAgo,
   HARDTAIL,
 } from '../../test/records';
+import { LONG_BIKE_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
 
 test('the demo rider’s Garage', async ({ phone, captureScreen }) => {
@@ -21,7 +22,7 @@ test('a wet coil bike in bar, with long names', async ({
     profile: { pressureUnit: 'bar' },
     bike: {
       ...COIL_SHOCK.bike,
-      name: 'Whistler Bike Park and Squamish Enduro 1',
+      name: LONG_BIKE_NAME,
     },
     setup: { ...COIL_SHOCK.setup, condition: 'wet' },
   });

@@ -5,9 +5,8 @@ import {
   buildSetup,
   getTimestampDaysAgo,
 } from '../../test/records';
+import { LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Finale Ligure, rough and rocky race days';
 
 function buildGarageWithHistory() {
   const garage = buildGarage();
@@ -72,10 +71,14 @@ function buildGarageWithHistory() {
         changes: diffSetups(setup, wetSetup),
       }),
       buildEntry(15, { event: 'settled', changes: diffFrom({ shockLsc: 9 }) }),
-      buildEntry(16, { event: 'deleted', refId: null, summary: LONG_NAME }),
+      buildEntry(16, {
+        event: 'deleted',
+        refId: null,
+        summary: LONG_SETUP_NAME,
+      }),
       buildEntry(17, {
         refId: null,
-        summary: LONG_NAME,
+        summary: LONG_SETUP_NAME,
         changes: [
           ...diffFrom({ forkCompressionOrigin: 'middle', forkSagMm: null }),
           { field: 'notes', oldValue: 'Dry', newValue: 'Dusty, with holes' },

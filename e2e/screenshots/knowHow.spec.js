@@ -3,10 +3,10 @@ import {
   buildGarage,
   getTimestampDaysAgo,
 } from '../../test/records';
+import { LONG_BIKE_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
 
 const SEARCH_LABEL = 'Search guides and terms';
-const LONG_BIKE_NAME = 'Winter enduro bike with the coil shock 2';
 
 async function browseAsGuest(phone) {
   await phone.page.goto('/');

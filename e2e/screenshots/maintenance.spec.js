@@ -70,7 +70,7 @@ test('starter plan and a logged ride', async ({
   await phone.pressText('Log a ride');
   await phone.pressButton('Increase Hours');
   await phone.pressButton('Increase Minutes');
-  await phone.getText('Starter plan added').waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide();
   await captureScreen('ride-form');
 });
 

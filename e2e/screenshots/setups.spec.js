@@ -1,8 +1,7 @@
 import { buildGarage } from '../../test/records';
 import { buildGarageWithSetups } from '../../test/setupRecords';
+import { LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
-
-const LONG_NAME = 'Whistler Bike Park and Squamish Enduro, race day';
 
 test('list, view, activate and compare', async ({
   phone,
@@ -33,11 +32,11 @@ test('delete and rename, with long names', async ({
   captureScreen,
 }) => {
   await openBike(
-    buildGarageWithSetups({ isWet: true, setup: { name: LONG_NAME } }),
+    buildGarageWithSetups({ isWet: true, setup: { name: LONG_SETUP_NAME } }),
   );
   await phone.pressText('Setups');
   await captureScreen('setups-long-names');
-  await phone.pressText(`${LONG_NAME} (wet)`);
+  await phone.pressText(`${LONG_SETUP_NAME} (wet)`);
   await phone.pressButton('Delete setup');
   await captureScreen('setup-delete-active');
   await phone.pressButton('Close');

@@ -17,7 +17,7 @@ test('sharing', async ({ phone, openBike, captureScreen }) => {
   await captureScreen('share-rules');
   await phone.pressButton('Agree and share');
   await phone.getText('Trail 1 is now in Explore').waitFor();
-  await phone.getText('Trail 1 is now in Explore').waitFor({ state: 'hidden' });
+  await phone.waitForToastToHide();
   await captureScreen('share-public');
   await phone.setOffline(true);
   await captureScreen('share-offline');

@@ -1,5 +1,6 @@
 import { buildGarage } from '../../test/records';
 import { buildGarageWithSetups } from '../../test/setupRecords';
+import { LONG_SETUP_NAME } from '../support/longNames';
 import { test } from '../support/screenshotFixtures';
 
 test('the calculator', async ({ phone, openBike, captureScreen }) => {
@@ -19,7 +20,7 @@ test('a wet copy in bar, with a long name', async ({
     buildGarageWithSetups({
       isWet: true,
       profile: { pressureUnit: 'bar', weightUnit: 'lb' },
-      setup: { name: 'Whistler Bike Park and Squamish Enduro 1' },
+      setup: { name: LONG_SETUP_NAME },
     }),
   );
   await phone.pressButton(/^Tire pressure/);

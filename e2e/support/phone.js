@@ -17,6 +17,8 @@ export function createPhone(page) {
         .getByLabel(label, { exact: true })
         .and(page.locator('input:visible, textarea:visible'))
         .fill(text),
+    waitForToastToHide: () =>
+      page.getByRole('status').waitFor({ state: 'hidden' }),
 
     async signIn(login) {
       await page.goto('/');
