@@ -57,7 +57,7 @@ describe('listAdjustableFields', () => {
   });
 });
 
-test('groups titles from A to Z, whatever their case and accents', () => {
+it('groups titles from A to Z, whatever their case and accents', () => {
   const articles = ['Öhlins', 'Eye', '29er', 'e-MTB'].map(title => ({ title }));
 
   expect(groupByInitial(articles)).toEqual([
@@ -67,11 +67,11 @@ test('groups titles from A to Z, whatever their case and accents', () => {
   ]);
 });
 
-test('rounds the reading time of 200 words up to 2 minutes', () => {
+it('rounds the reading time of 200 words up to 2 minutes', () => {
   expect(estimateReadingMinutes({ body: 'word '.repeat(200) })).toBe(2);
 });
 
-test('splits a body before its first heading', () => {
+it('splits a body before its first heading', () => {
   expect(splitFirstSection('1. Step\n## Why\nText\n## More')).toEqual([
     '1. Step',
     '## Why\nText\n## More',

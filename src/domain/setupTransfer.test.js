@@ -19,7 +19,7 @@ function transferOverrides({ shared, own, keptPositions }) {
 }
 
 describe('compareParts', () => {
-  test.each([
+  it.each([
     ['one chart under two names', { forkModel: '36' }, {}, 'sameModel'],
     [
       'one name with two charts',
@@ -53,7 +53,7 @@ describe('compareParts', () => {
 });
 
 describe('transferSetup', () => {
-  test('copies pressures, clicks, spacers and tires', () => {
+  it('copies pressures, clicks, spacers and tires', () => {
     const setup = {
       forkPsi: 78,
       forkTokens: 3,
@@ -64,14 +64,14 @@ describe('transferSetup', () => {
     expect(transferOverrides({ shared: { setup } })).toMatchObject(setup);
   });
 
-  test('clears sag, even at the same pressure', () => {
+  it('clears sag, even at the same pressure', () => {
     expect(transferOverrides({})).toMatchObject({
       forkSagMm: null,
       shockSagMm: null,
     });
   });
 
-  test('keeps the values and the sag of a kept position', () => {
+  it('keeps the values and the sag of a kept position', () => {
     const values = transferOverrides({
       shared: { setup: { forkPsi: 140, shockPsi: 200 } },
       keptPositions: ['fork'],
@@ -80,7 +80,7 @@ describe('transferSetup', () => {
     expect(values).toMatchObject({ forkPsi: 86, forkSagMm: 28, shockPsi: 200 });
   });
 
-  test('keeps an air shock when the shared one is a coil', () => {
+  it('keeps an air shock when the shared one is a coil', () => {
     const shared = {
       bike: COIL_SHOCK.bike,
       setup: { ...COIL_SHOCK.setup, shockRebound: 12 },
@@ -93,7 +93,7 @@ describe('transferSetup', () => {
     });
   });
 
-  test('gives a hardtail the rear tire and no shock values', () => {
+  it('gives a hardtail the rear tire and no shock values', () => {
     const values = transferOverrides({
       shared: { setup: { rearTirePsi: 27 } },
       own: HARDTAIL,
@@ -102,7 +102,7 @@ describe('transferSetup', () => {
     expect(values).toMatchObject({ shockPsi: null, rearTirePsi: 27 });
   });
 
-  test('keeps a value that the shared setup leaves empty', () => {
+  it('keeps a value that the shared setup leaves empty', () => {
     const shared = { setup: { forkHsr: null, frontTirePsi: null } };
 
     expect(transferOverrides({ shared })).toMatchObject({
@@ -111,7 +111,7 @@ describe('transferSetup', () => {
     });
   });
 
-  test('never mixes compression clicks from two origins', () => {
+  it('never mixes compression clicks from two origins', () => {
     const setup = {
       forkLsc: -2,
       forkHsc: null,
@@ -121,7 +121,7 @@ describe('transferSetup', () => {
     expect(transferOverrides({ shared: { setup } })).toMatchObject(setup);
   });
 
-  test('keeps the origin when the shared setup has no compression', () => {
+  it('keeps the origin when the shared setup has no compression', () => {
     const setup = {
       forkLsc: null,
       forkHsc: null,
@@ -134,7 +134,7 @@ describe('transferSetup', () => {
     });
   });
 
-  test('starts from empty values on a bike without a setup', () => {
+  it('starts from empty values on a bike without a setup', () => {
     const values = transferSetup({
       shared: buildBikeWithSetup(),
       own: { bike: buildBike(), setup: null },

@@ -6,16 +6,16 @@ const HISTORY_ENTRY = {
   record: { id: 'h1', refId: 's1' },
 };
 
-test('counts an edit and its history entry as one change', () => {
+it('counts an edit and its history entry as one change', () => {
   expect(countUnsyncedChanges([SETUP_ENTRY, HISTORY_ENTRY], 0)).toEqual({
     setup: 1,
   });
 });
 
-test('counts a history entry whose setup has synced', () => {
+it('counts a history entry whose setup has synced', () => {
   expect(countUnsyncedChanges([HISTORY_ENTRY], 0)).toEqual({ historyEntry: 1 });
 });
 
-test('counts photos', () => {
+it('counts photos', () => {
   expect(countUnsyncedChanges([], 2)).toEqual({ photo: 2 });
 });

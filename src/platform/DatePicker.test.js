@@ -35,14 +35,14 @@ beforeEach(() => {
 describe('on iOS', () => {
   beforeEach(() => render(<IosDatePicker {...buildProps()} />));
 
-  test('shows the inline calendar with value and maximumDate', () => {
+  it('shows the inline calendar with value and maximumDate', () => {
     expect(screen.getByLabelText('Last done').props).toMatchObject({
       ...DATES,
       display: 'inline',
     });
   });
 
-  test('calls onChange and then onClose after a pick', async () => {
+  it('calls onChange and then onClose after a pick', async () => {
     await fireEvent(
       screen.getByLabelText('Last done'),
       'valueChange',
@@ -53,7 +53,7 @@ describe('on iOS', () => {
     expect(events).toEqual([PICKED_DATE, 'close']);
   });
 
-  test('calls only onClose after a press on the backdrop', async () => {
+  it('calls only onClose after a press on the backdrop', async () => {
     await fireEvent.press(screen.getByTestId('date-picker-backdrop'));
 
     expect(events).toEqual(['close']);
@@ -68,17 +68,17 @@ describe('on Android', () => {
     [dialogOptions] = DateTimePickerAndroid.open.mock.lastCall;
   });
 
-  test('opens the dialog with value and maximumDate', () => {
+  it('opens the dialog with value and maximumDate', () => {
     expect(dialogOptions).toMatchObject(DATES);
   });
 
-  test('calls onChange and then onClose after a pick', () => {
+  it('calls onChange and then onClose after a pick', () => {
     dialogOptions.onValueChange({}, PICKED_DATE);
 
     expect(events).toEqual([PICKED_DATE, 'close']);
   });
 
-  test.each(['onDismiss', 'onError'])(
+  it.each(['onDismiss', 'onError'])(
     'calls only onClose after %s',
     callbackName => {
       dialogOptions[callbackName]();
@@ -87,13 +87,13 @@ describe('on Android', () => {
     },
   );
 
-  test('does not reopen the dialog when its callbacks change', async () => {
+  it('does not reopen the dialog when its callbacks change', async () => {
     await screen.rerender(<AndroidDatePicker {...buildProps()} />);
 
     expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
   });
 
-  test('dismisses the dialog on unmount', async () => {
+  it('dismisses the dialog on unmount', async () => {
     await screen.unmount();
 
     expect(DateTimePickerAndroid.dismiss).toHaveBeenCalledWith('date');

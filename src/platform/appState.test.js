@@ -2,7 +2,7 @@ import { AppState } from 'react-native';
 
 import { subscribeToForeground } from './appState';
 
-test.each([
+it.each([
   { state: 'active', expectedCallCount: 1 },
   { state: 'inactive', expectedCallCount: 0 },
   { state: 'background', expectedCallCount: 0 },

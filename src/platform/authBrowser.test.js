@@ -29,7 +29,7 @@ beforeEach(() => {
   authBrowser = createAuthBrowser();
 });
 
-test('opens the URL in an authentication session', async () => {
+it('opens the URL in an authentication session', async () => {
   await openSession();
 
   expect(InAppBrowser.openAuth).toHaveBeenCalledWith(
@@ -39,11 +39,11 @@ test('opens the URL in an authentication session', async () => {
   );
 });
 
-test('resolves to the return URL', async () => {
+it('resolves to the return URL', async () => {
   await expect(openSession()).resolves.toBe(RETURN_URL);
 });
 
-test('removes the fragment that iOS can append', async () => {
+it('removes the fragment that iOS can append', async () => {
   InAppBrowser.openAuth.mockResolvedValueOnce({
     type: 'success',
     url: `${RETURN_URL}#`,
@@ -52,19 +52,19 @@ test('removes the fragment that iOS can append', async () => {
   await expect(openSession()).resolves.toBe(RETURN_URL);
 });
 
-test.each(['cancel', 'dismiss'])('resolves to null after %s', async type => {
+it.each(['cancel', 'dismiss'])('resolves to null after %s', async type => {
   InAppBrowser.openAuth.mockResolvedValueOnce({ type });
 
   await expect(openSession()).resolves.toBeNull();
 });
 
-test('opens one session for concurrent calls', async () => {
+it('opens one session for concurrent calls', async () => {
   await Promise.all([openSession(), openSession()]);
 
   expect(InAppBrowser.openAuth).toHaveBeenCalledTimes(1);
 });
 
-test('allows a new session after a failure', async () => {
+it('allows a new session after a failure', async () => {
   InAppBrowser.openAuth.mockRejectedValueOnce(new Error('No activity'));
 
   await expect(openSession()).rejects.toThrow('No activity');
@@ -84,21 +84,21 @@ describe('without an in-app browser', () => {
     return session;
   }
 
-  test('opens the URL in the default browser', async () => {
+  it('opens the URL in the default browser', async () => {
     await runSession([]);
 
     expect(Linking.openURL).toHaveBeenCalledWith(AUTH_URL);
   });
 
-  test('resolves to the URL of the redirect', async () => {
+  it('resolves to the URL of the redirect', async () => {
     await expect(runSession([RETURN_URL])).resolves.toBe(RETURN_URL);
   });
 
-  test('resolves to null when the rider returns without a redirect', async () => {
+  it('resolves to null when the rider returns without a redirect', async () => {
     await expect(runSession([])).resolves.toBeNull();
   });
 
-  test('ignores a link to another part of the app', async () => {
+  it('ignores a link to another part of the app', async () => {
     await expect(runSession(['stanchion://other'])).resolves.toBeNull();
   });
 });

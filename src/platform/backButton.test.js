@@ -8,7 +8,7 @@ beforeEach(() => {
   jest.spyOn(BackHandler, 'addEventListener').mockReturnValue({ remove });
 });
 
-test('consumes the back press and calls onPress', () => {
+it('consumes the back press and calls onPress', () => {
   const onPress = jest.fn();
   backButton.subscribe(onPress);
   const [, emitBackPress] = BackHandler.addEventListener.mock.lastCall;
@@ -17,7 +17,7 @@ test('consumes the back press and calls onPress', () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('removes the handler on unsubscribe', () => {
+it('removes the handler on unsubscribe', () => {
   const unsubscribe = backButton.subscribe(jest.fn());
 
   unsubscribe();

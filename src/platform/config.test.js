@@ -10,14 +10,14 @@ const ENVIRONMENT = {
 
 afterEach(() => jest.restoreAllMocks());
 
-test('reads the API URL and the support address', () => {
+it('reads the API URL and the support address', () => {
   expect(parseConfig(ENVIRONMENT)).toMatchObject({
     apiUrl: 'https://api.example.com',
     supportEmail: 'help@example.com',
   });
 });
 
-test('removes a trailing slash and whitespace from API_URL', () => {
+it('removes a trailing slash and whitespace from API_URL', () => {
   const config = parseConfig({
     ...ENVIRONMENT,
     API_URL: 'https://api.example.com/ ',
@@ -26,17 +26,17 @@ test('removes a trailing slash and whitespace from API_URL', () => {
   expect(config.apiUrl).toBe('https://api.example.com');
 });
 
-test('names API_URL when there is no .env file', () => {
+it('names API_URL when there is no .env file', () => {
   expect(() => parseConfig({})).toThrow('API_URL is not set');
 });
 
-test('rejects an empty variable', () => {
+it('rejects an empty variable', () => {
   expect(() => parseConfig({ ...ENVIRONMENT, SUPPORT_EMAIL: '' })).toThrow(
     'SUPPORT_EMAIL is not set',
   );
 });
 
-test('requires the Google client id on Android', () => {
+it('requires the Google client id on Android', () => {
   jest.replaceProperty(Platform, 'OS', 'android');
 
   expect(() =>
@@ -44,7 +44,7 @@ test('requires the Google client id on Android', () => {
   ).toThrow('GOOGLE_WEB_CLIENT_ID is not set');
 });
 
-test('needs no Google client id on iOS', () => {
+it('needs no Google client id on iOS', () => {
   jest.replaceProperty(Platform, 'OS', 'ios');
 
   const config = parseConfig({ ...ENVIRONMENT, GOOGLE_WEB_CLIENT_ID: '' });

@@ -15,13 +15,13 @@ beforeEach(() => {
   connectivity = createConnectivity('https://api.example.com');
 });
 
-test('probes only the health route of the API', () => {
+it('probes only the health route of the API', () => {
   const [configuration] = NetInfo.configure.mock.lastCall;
 
   expect(configuration.reachabilityUrl).toBe('https://api.example.com/health');
 });
 
-test.each([
+it.each([
   [200, true],
   [503, false],
 ])('treats HTTP status %i as reachable: %s', async (status, expected) => {
@@ -30,7 +30,7 @@ test.each([
   expect(await reachabilityTest({ status })).toBe(expected);
 });
 
-test.each([
+it.each([
   [{ isConnected: true, isInternetReachable: true }, true],
   [{ isConnected: true, isInternetReachable: null }, true],
   [{ isConnected: true, isInternetReachable: false }, false],
@@ -45,7 +45,7 @@ test.each([
   expect(listener.mock.calls).toEqual([[expected]]);
 });
 
-test('refreshes the network state on foreground', () => {
+it('refreshes the network state on foreground', () => {
   connectivity.subscribe(jest.fn());
   const [emitForeground] = subscribeToForeground.mock.lastCall;
 
@@ -54,7 +54,7 @@ test('refreshes the network state on foreground', () => {
   expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
 });
 
-test('removes both subscriptions on unsubscribe', () => {
+it('removes both subscriptions on unsubscribe', () => {
   const removeSubscription = jest.fn();
   NetInfo.addEventListener.mockReturnValue(removeSubscription);
   subscribeToForeground.mockReturnValue(removeSubscription);

@@ -35,7 +35,7 @@ beforeEach(() => {
   services = createNativeServices();
 });
 
-test('builds config from .env and the package version', () => {
+it('builds config from .env and the package version', () => {
   expect(services.config).toEqual({
     apiUrl: 'https://api.example.com',
     appVersion: expect.stringMatching(/^\d+\.\d+\.\d+$/),
@@ -43,27 +43,27 @@ test('builds config from .env and the package version', () => {
   });
 });
 
-test('registers the background notification handler before any render', () => {
+it('registers the background notification handler before any render', () => {
   expect(notifee.onBackgroundEvent).toHaveBeenCalledTimes(1);
 });
 
-test('plays the selection haptic for a tick', () => {
+it('plays the selection haptic for a tick', () => {
   services.haptics.playTick();
 
   expect(trigger).toHaveBeenCalledWith('selection');
 });
 
-test('reads the country code of the phone', () => {
+it('reads the country code of the phone', () => {
   expect(services.region.getCountryCode()).toBe('CH');
 });
 
-test('opens a URL with the system', async () => {
+it('opens a URL with the system', async () => {
   await services.links.openUrl('https://example.com/manual');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/manual');
 });
 
-test('rejects when no app handles a URL', async () => {
+it('rejects when no app handles a URL', async () => {
   Linking.openURL.mockRejectedValueOnce(new Error('No handler'));
 
   await expect(
@@ -71,13 +71,13 @@ test('rejects when no app handles a URL', async () => {
   ).rejects.toThrow('No handler');
 });
 
-test('opens the system settings', async () => {
+it('opens the system settings', async () => {
   await services.links.openSystemSettings();
 
   expect(Linking.openSettings).toHaveBeenCalledTimes(1);
 });
 
-test.each(['sharedAction', 'dismissedAction'])(
+it.each(['sharedAction', 'dismissedAction'])(
   'shares text and resolves after %s',
   async action => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action });
@@ -88,7 +88,7 @@ test.each(['sharedAction', 'dismissedAction'])(
   },
 );
 
-test('rejects when the share sheet fails to open', async () => {
+it('rejects when the share sheet fails to open', async () => {
   jest.spyOn(Share, 'share').mockRejectedValue(new Error('No activity'));
 
   await expect(services.shareSheet.shareText('Fork 86 psi')).rejects.toThrow(

@@ -31,14 +31,14 @@ beforeEach(() => {
   });
 });
 
-test('returns the Google credential and the display name', async () => {
+it('returns the Google credential and the display name', async () => {
   expect(await requestCredential()).toEqual({
     credential: { provider: 'google', identityToken: 'google-jwt' },
     displayName: 'Demo rider A',
   });
 });
 
-test('requests the token for the web client id', async () => {
+it('requests the token for the web client id', async () => {
   await requestCredential();
 
   expect(GoogleSignin.configure).toHaveBeenCalledWith({
@@ -46,7 +46,7 @@ test('requests the token for the web client id', async () => {
   });
 });
 
-test('signs the previous Google account out before signing in', async () => {
+it('signs the previous Google account out before signing in', async () => {
   await requestCredential();
 
   const [signOutOrder] = GoogleSignin.signOut.mock.invocationCallOrder;
@@ -54,13 +54,13 @@ test('signs the previous Google account out before signing in', async () => {
   expect(signOutOrder).toBeLessThan(signInOrder);
 });
 
-test('returns null when the rider cancels', async () => {
+it('returns null when the rider cancels', async () => {
   GoogleSignin.signIn.mockResolvedValue({ type: 'cancelled', data: null });
 
   expect(await requestCredential()).toBeNull();
 });
 
-test('rejects when Play services are missing', async () => {
+it('rejects when Play services are missing', async () => {
   GoogleSignin.hasPlayServices.mockRejectedValueOnce(
     new Error('No Play services'),
   );
@@ -68,7 +68,7 @@ test('rejects when Play services are missing', async () => {
   await expect(requestCredential()).rejects.toThrow('No Play services');
 });
 
-test('rejects a response with no ID token', async () => {
+it('rejects a response with no ID token', async () => {
   GoogleSignin.signIn.mockResolvedValue({
     type: 'success',
     data: { idToken: null },
@@ -77,7 +77,7 @@ test('rejects a response with no ID token', async () => {
   await expect(requestCredential()).rejects.toThrow('no idToken');
 });
 
-test('forwards a button press', async () => {
+it('forwards a button press', async () => {
   const onPress = jest.fn();
   await render(<SignInButton onPress={onPress} />);
 
@@ -86,7 +86,7 @@ test('forwards a button press', async () => {
   expect(onPress).toHaveBeenCalledTimes(1);
 });
 
-test('disables the button when isDisabled is set', async () => {
+it('disables the button when isDisabled is set', async () => {
   await render(<SignInButton isDisabled />);
 
   expect(screen.getByRole('button')).toBeDisabled();

@@ -31,7 +31,7 @@ function mockAppleError(code) {
   jest.spyOn(appleAuth, 'performRequest').mockRejectedValue(error);
 }
 
-test('returns the Apple credential and the display name', async () => {
+it('returns the Apple credential and the display name', async () => {
   mockAppleResponse();
 
   expect(await requestCredential()).toEqual({
@@ -45,13 +45,13 @@ test('returns the Apple credential and the display name', async () => {
   });
 });
 
-test('returns no display name on a repeat sign-in', async () => {
+it('returns no display name on a repeat sign-in', async () => {
   mockAppleResponse({ fullName: { givenName: null, familyName: null } });
 
   expect((await requestCredential()).displayName).toBeNull();
 });
 
-test('omits a null authorization code', async () => {
+it('omits a null authorization code', async () => {
   mockAppleResponse({ authorizationCode: null });
 
   const { credential } = await requestCredential();
@@ -59,25 +59,25 @@ test('omits a null authorization code', async () => {
   expect(credential.authorizationCode).toBeUndefined();
 });
 
-test('returns null when the rider cancels', async () => {
+it('returns null when the rider cancels', async () => {
   mockAppleError('1001');
 
   expect(await requestCredential()).toBeNull();
 });
 
-test('rejects when the request fails', async () => {
+it('rejects when the request fails', async () => {
   mockAppleError('1004');
 
   await expect(requestCredential()).rejects.toThrow('Apple error 1004');
 });
 
-test('rejects a response with no identity token', async () => {
+it('rejects a response with no identity token', async () => {
   mockAppleResponse({ identityToken: null });
 
   await expect(requestCredential()).rejects.toThrow('no identityToken');
 });
 
-test.each([
+it.each([
   { isDisabled: false, expectedCallCount: 1 },
   { isDisabled: true, expectedCallCount: 0 },
 ])(

@@ -31,20 +31,20 @@ beforeEach(() => {
   );
 });
 
-test('reads the saved token', async () => {
+it('reads the saved token', async () => {
   await keychain.saveToken('token-1');
 
   expect(await keychain.readToken()).toBe('token-1');
 });
 
-test('reads null after the token is cleared', async () => {
+it('reads null after the token is cleared', async () => {
   await keychain.saveToken('token-1');
   await keychain.clearToken();
 
   expect(await keychain.readToken()).toBeNull();
 });
 
-test('restricts the token to this device', async () => {
+it('restricts the token to this device', async () => {
   await keychain.saveToken('token-1');
 
   expect([...entries.values()]).toMatchObject([
@@ -52,7 +52,7 @@ test('restricts the token to this device', async () => {
   ]);
 });
 
-test('rejects when the keychain does not store the token', async () => {
+it('rejects when the keychain does not store the token', async () => {
   setGenericPassword.mockResolvedValue(false);
 
   await expect(keychain.saveToken('token-1')).rejects.toThrow('did not store');

@@ -22,7 +22,7 @@ function mockSystem({ os, version, status }) {
 
 beforeEach(() => storage.clear());
 
-test.each([
+it.each([
   ['NOT_DETERMINED', 'undetermined'],
   ['DENIED', 'denied'],
   ['AUTHORIZED', 'granted'],
@@ -33,13 +33,13 @@ test.each([
   expect(await getPermission()).toBe(expected);
 });
 
-test('reports undetermined on Android 13 before the first request', async () => {
+it('reports undetermined on Android 13 before the first request', async () => {
   mockSystem({ os: 'android', version: 33, status: 'DENIED' });
 
   expect(await getPermission()).toBe('undetermined');
 });
 
-test('reports denied on Android 13 after a refused request', async () => {
+it('reports denied on Android 13 after a refused request', async () => {
   mockSystem({ os: 'android', version: 33, status: 'DENIED' });
 
   await requestPermission();
@@ -47,13 +47,13 @@ test('reports denied on Android 13 after a refused request', async () => {
   expect(await getPermission()).toBe('denied');
 });
 
-test('reports denied on Android 12, which has no permission prompt', async () => {
+it('reports denied on Android 12, which has no permission prompt', async () => {
   mockSystem({ os: 'android', version: 32, status: 'DENIED' });
 
   expect(await getPermission()).toBe('denied');
 });
 
-test.each([
+it.each([
   ['AUTHORIZED', 'granted'],
   ['DENIED', 'denied'],
 ])('resolves a request answered with %s to %s', async (status, expected) => {

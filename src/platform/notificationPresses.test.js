@@ -30,7 +30,7 @@ beforeEach(() => {
 
 afterEach(() => jest.useRealTimers());
 
-test.each(['onForegroundEvent', 'onBackgroundEvent'])(
+it.each(['onForegroundEvent', 'onBackgroundEvent'])(
   'delivers a press from %s',
   async methodName => {
     const presses = await launchApp();
@@ -42,7 +42,7 @@ test.each(['onForegroundEvent', 'onBackgroundEvent'])(
   },
 );
 
-test('ignores a dismissal', async () => {
+it('ignores a dismissal', async () => {
   const presses = await launchApp();
   presses.subscribeToPresses(listener);
 
@@ -51,7 +51,7 @@ test('ignores a dismissal', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('delivers the launch press to the first subscription only', async () => {
+it('delivers the launch press to the first subscription only', async () => {
   const presses = await launchApp({ notification: NOTIFICATION });
 
   const unsubscribe = presses.subscribeToPresses(listener);
@@ -61,7 +61,7 @@ test('delivers the launch press to the first subscription only', async () => {
   expect(listener.mock.calls).toEqual([[DATA]]);
 });
 
-test('delivers the launch press once when it also arrives as an event', async () => {
+it('delivers the launch press once when it also arrives as an event', async () => {
   const presses = await launchApp({ notification: NOTIFICATION });
   presses.subscribeToPresses(listener);
 
@@ -70,7 +70,7 @@ test('delivers the launch press once when it also arrives as an event', async ()
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('delivers a later press of a notification with the same id', async () => {
+it('delivers a later press of a notification with the same id', async () => {
   const presses = await launchApp({ notification: NOTIFICATION });
   presses.subscribeToPresses(listener);
 
@@ -80,7 +80,7 @@ test('delivers a later press of a notification with the same id', async () => {
   expect(listener).toHaveBeenCalledTimes(2);
 });
 
-test('stops delivering after unsubscribe', async () => {
+it('stops delivering after unsubscribe', async () => {
   const presses = await launchApp();
   const unsubscribe = presses.subscribeToPresses(listener);
 

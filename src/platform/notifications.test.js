@@ -23,7 +23,7 @@ beforeEach(() => {
   notifications = createNotifications(createAsyncStorage('notifications'));
 });
 
-test('shows a notification that opens the app when pressed', async () => {
+it('shows a notification that opens the app when pressed', async () => {
   await notifications.showNotification(CONTENT);
 
   expect(notifee.displayNotification.mock.lastCall).toMatchObject([
@@ -31,7 +31,7 @@ test('shows a notification that opens the app when pressed', async () => {
   ]);
 });
 
-test('posts to an Android channel named channelName', async () => {
+it('posts to an Android channel named channelName', async () => {
   await notifications.showNotification(CONTENT);
 
   const [channel] = notifee.createChannel.mock.lastCall;
@@ -42,7 +42,7 @@ test('posts to an Android channel named channelName', async () => {
   });
 });
 
-test('schedules a future notification without an exact alarm', async () => {
+it('schedules a future notification without an exact alarm', async () => {
   const timestamp = Date.now() + 3_600_000;
 
   await notifications.scheduleNotification({ ...CONTENT, timestamp });
@@ -56,7 +56,7 @@ test('schedules a future notification without an exact alarm', async () => {
   );
 });
 
-test('shows a notification immediately when its timestamp has passed', async () => {
+it('shows a notification immediately when its timestamp has passed', async () => {
   await notifications.scheduleNotification({
     ...CONTENT,
     timestamp: Date.now() - 1,
@@ -66,7 +66,7 @@ test('shows a notification immediately when its timestamp has passed', async () 
   expect(notifee.createTriggerNotification).not.toHaveBeenCalled();
 });
 
-test('rejects when the system refuses a notification', async () => {
+it('rejects when the system refuses a notification', async () => {
   notifee.displayNotification.mockRejectedValueOnce(new Error('Not allowed'));
 
   await expect(notifications.showNotification(CONTENT)).rejects.toThrow(
@@ -74,13 +74,13 @@ test('rejects when the system refuses a notification', async () => {
   );
 });
 
-test('cancels a notification by id', async () => {
+it('cancels a notification by id', async () => {
   await notifications.cancelNotification('task-1');
 
   expect(notifee.cancelNotification).toHaveBeenCalledWith('task-1');
 });
 
-test('cancels all notifications', async () => {
+it('cancels all notifications', async () => {
   await notifications.cancelAllNotifications();
 
   expect(notifee.cancelAllNotifications).toHaveBeenCalledWith();

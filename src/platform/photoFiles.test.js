@@ -71,7 +71,7 @@ beforeEach(() => {
 });
 
 describe('importPhoto', () => {
-  test('encodes a JPEG without metadata', async () => {
+  it('encodes a JPEG without metadata', async () => {
     mockEncodedSizes(1000);
 
     await importPhoto();
@@ -84,7 +84,7 @@ describe('importPhoto', () => {
     });
   });
 
-  test('creates the parent directory', async () => {
+  it('creates the parent directory', async () => {
     mockEncodedSizes(1000);
 
     await importPhoto();
@@ -92,7 +92,7 @@ describe('importPhoto', () => {
     expect(mkdir).toHaveBeenCalledWith('/documents/photos/user-1');
   });
 
-  test('keeps only the first encoding that fits maxBytes', async () => {
+  it('keeps only the first encoding that fits maxBytes', async () => {
     mockEncodedSizes(3000, 1001, 800);
 
     await importPhoto();
@@ -100,7 +100,7 @@ describe('importPhoto', () => {
     expect(files).toEqual({ [ABSOLUTE_PATH]: '800 bytes' });
   });
 
-  test('rejects and leaves no file when no encoding fits', async () => {
+  it('rejects and leaves no file when no encoding fits', async () => {
     mockEncodedSizes(5000, 4000, 3000, 2000);
 
     await expect(importPhoto()).rejects.toThrow('exceeds maxBytes (1000)');
@@ -111,7 +111,7 @@ describe('importPhoto', () => {
 describe('downloadPhoto', () => {
   beforeEach(() => mockDownload(async () => ({ statusCode: 200 })));
 
-  test('requests the URL with the headers', async () => {
+  it('requests the URL with the headers', async () => {
     await downloadPhoto();
 
     expect(downloadFile.mock.lastCall).toMatchObject([
@@ -119,7 +119,7 @@ describe('downloadPhoto', () => {
     ]);
   });
 
-  test('replaces the file at path with the response body', async () => {
+  it('replaces the file at path with the response body', async () => {
     files[ABSOLUTE_PATH] = 'previous photo';
 
     await downloadPhoto();
@@ -127,14 +127,14 @@ describe('downloadPhoto', () => {
     expect(files).toEqual({ [ABSOLUTE_PATH]: 'response body' });
   });
 
-  test('rejects and leaves no file after an error status', async () => {
+  it('rejects and leaves no file after an error status', async () => {
     mockDownload(async () => ({ statusCode: 404 }));
 
     await expect(downloadPhoto()).rejects.toThrow('HTTP status 404');
     expect(files).toEqual({});
   });
 
-  test('rejects and leaves no file after an interrupted transfer', async () => {
+  it('rejects and leaves no file after an interrupted transfer', async () => {
     mockDownload(() => Promise.reject(new Error('Connection lost')));
 
     await expect(downloadPhoto()).rejects.toThrow('Connection lost');
@@ -142,7 +142,7 @@ describe('downloadPhoto', () => {
   });
 });
 
-test('returns a file URI for a stored photo', async () => {
+it('returns a file URI for a stored photo', async () => {
   files[ABSOLUTE_PATH] = 'photo';
 
   expect(await photoFiles.getPhotoUri(PATH)).toBe(
@@ -150,11 +150,11 @@ test('returns a file URI for a stored photo', async () => {
   );
 });
 
-test('returns a null URI for a missing photo', async () => {
+it('returns a null URI for a missing photo', async () => {
   expect(await photoFiles.getPhotoUri(PATH)).toBeNull();
 });
 
-test('describes an upload with the URI, name and MIME type', async () => {
+it('describes an upload with the URI, name and MIME type', async () => {
   expect(await photoFiles.getUploadPart(PATH)).toEqual({
     uri: 'file:///documents/photos/user-1/photo-1.jpg',
     name: 'photo-1.jpg',
@@ -166,7 +166,7 @@ describe.each([
   ['deletePhoto', PATH, ABSOLUTE_PATH],
   ['deleteDirectory', 'user-1', '/documents/photos/user-1'],
 ])('%s', (methodName, path, absolutePath) => {
-  test('removes an existing path', async () => {
+  it('removes an existing path', async () => {
     files[absolutePath] = 'content';
 
     await photoFiles[methodName](path);
@@ -174,7 +174,7 @@ describe.each([
     expect(files).toEqual({});
   });
 
-  test('succeeds when the path is missing', async () => {
+  it('succeeds when the path is missing', async () => {
     await expect(photoFiles[methodName](path)).resolves.toBeUndefined();
   });
 });

@@ -12,14 +12,14 @@ beforeEach(() => {
   });
 });
 
-test('returns the URIs of the picked photos', async () => {
+it('returns the URIs of the picked photos', async () => {
   expect(await photoPicker.pickPhotos(5)).toEqual({
     status: 'picked',
     uris: ['file:///a.heic', 'file:///b.png'],
   });
 });
 
-test('passes the limit to the system picker', async () => {
+it('passes the limit to the system picker', async () => {
   await photoPicker.pickPhotos(3);
 
   expect(launchImageLibrary).toHaveBeenLastCalledWith({
@@ -28,13 +28,13 @@ test('passes the limit to the system picker', async () => {
   });
 });
 
-test('enforces the limit when the system picker ignores it', async () => {
+it('enforces the limit when the system picker ignores it', async () => {
   const { uris } = await photoPicker.pickPhotos(1);
 
   expect(uris).toEqual(['file:///a.heic']);
 });
 
-test.each([
+it.each([
   [{ didCancel: true }, 'canceled'],
   [{ errorCode: 'permission' }, 'denied'],
 ])('reports %j as %s', async (response, status) => {
@@ -43,7 +43,7 @@ test.each([
   expect(await photoPicker.pickPhotos(5)).toEqual({ status, uris: [] });
 });
 
-test('rejects on any other picker error', async () => {
+it('rejects on any other picker error', async () => {
   launchImageLibrary.mockResolvedValue({
     errorCode: 'others',
     errorMessage: 'Activity error',

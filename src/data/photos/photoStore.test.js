@@ -54,20 +54,20 @@ async function addPhoto(bikeId = bike.id) {
 }
 
 describe('uploads', () => {
-  test('stores the file in the rider’s directory', async () => {
+  it('stores the file in the rider’s directory', async () => {
     const photo = await addPhoto();
 
     expect([...photoFiles.paths]).toEqual([`${account.id}/${photo.id}.jpg`]);
   });
 
-  test('sends a photo once, however often it syncs', async () => {
+  it('sends a photo once, however often it syncs', async () => {
     await addPhoto();
     await photoStore.sync();
 
     expect(countUploads()).toBe(1);
   });
 
-  test('stores one photo when the upload’s response is lost', async () => {
+  it('stores one photo when the upload’s response is lost', async () => {
     interceptUploads(async request => {
       await routeRequest(server, request);
       throw new TypeError('Network request failed');
@@ -79,7 +79,7 @@ describe('uploads', () => {
     expect(account.listRecords('photo')).toHaveLength(1);
   });
 
-  test('completes an upload that takes two minutes', async () => {
+  it('completes an upload that takes two minutes', async () => {
     jest.useFakeTimers();
     server.delayMs = 120_000;
     await photoStore.addPhoto(bike.id, 'file:///picked.jpg');
@@ -92,13 +92,13 @@ describe('uploads', () => {
     expect(countUploads()).toBe(1);
   });
 
-  test.each([401, 429, 503])('stays pending after status %i', async status => {
+  it.each([401, 429, 503])('stays pending after status %i', async status => {
     interceptUploads(() => createErrorResponse(status, 'FAILED'));
 
     expect((await addPhoto()).status).toBe('pendingUpload');
   });
 
-  test('waits until the server has the bike', async () => {
+  it('waits until the server has the bike', async () => {
     const creation = buildCreation('bike', buildBike());
     server.refusals.set(creation.id, 'Refused');
     await dataStore.saveChanges([creation]);
@@ -108,7 +108,7 @@ describe('uploads', () => {
     expect(countUploads()).toBe(0);
   });
 
-  test('does not repeat a rejected upload', async () => {
+  it('does not repeat a rejected upload', async () => {
     interceptUploads(() => createErrorResponse(422, 'INVALID_IMAGE'));
     await addPhoto();
     await photoStore.sync();
@@ -116,7 +116,7 @@ describe('uploads', () => {
     expect(countUploads()).toBe(1);
   });
 
-  test('uploads the photo after a rejected one', async () => {
+  it('uploads the photo after a rejected one', async () => {
     interceptUploads(
       jest.fn().mockReturnValueOnce(createErrorResponse(422, 'INVALID_IMAGE')),
     );
@@ -125,7 +125,7 @@ describe('uploads', () => {
     expect((await addPhoto()).status).toBe('synced');
   });
 
-  test('rejects an upload whose file is missing', async () => {
+  it('rejects an upload whose file is missing', async () => {
     server.isOffline = true;
     await addPhoto();
     photoFiles.paths.clear();
@@ -138,14 +138,14 @@ describe('uploads', () => {
 });
 
 describe('deletions', () => {
-  test('deletes a photo that is removed during its upload', async () => {
+  it('deletes a photo that is removed during its upload', async () => {
     interceptUploads(() => photoStore.removePhoto(listLocalPhotos()[0]));
     await addPhoto();
 
     expect(account.listRecords('photo')).toEqual([]);
   });
 
-  test('replaces one of five photos after an offline edit', async () => {
+  it('replaces one of five photos after an offline edit', async () => {
     for (let index = 0; index < 5; index += 1) {
       await addPhoto();
     }
@@ -160,7 +160,7 @@ describe('deletions', () => {
     });
   });
 
-  test('removes the file of a photo deleted on another phone', async () => {
+  it('removes the file of a photo deleted on another phone', async () => {
     const { id } = await addPhoto();
     const deletedAt = new Date().toISOString();
     account.putRecord('photo', { id, updatedAt: deletedAt, deletedAt });
@@ -170,7 +170,7 @@ describe('deletions', () => {
     expect(photoFiles.paths.size).toBe(0);
   });
 
-  test('removes the files of a deleted bike', async () => {
+  it('removes the files of a deleted bike', async () => {
     await addPhoto();
     await dataStore.saveChanges([buildDeletion('bike', bike.id)]);
     await photoStore.sync();
@@ -179,7 +179,7 @@ describe('deletions', () => {
   });
 });
 
-test('downloads a missing file with the session token', async () => {
+it('downloads a missing file with the session token', async () => {
   const photo = await addPhoto();
   photoFiles.paths.clear();
   jest.spyOn(photoFiles, 'downloadPhoto');

@@ -28,7 +28,7 @@ function getLastSearch(server) {
     .query;
 }
 
-test('searches by brand', async () => {
+it('searches by brand', async () => {
   await renderExplore(LISTINGS);
 
   await fillField('Brand or model', ' canyon ');
@@ -36,7 +36,7 @@ test('searches by brand', async () => {
   await expectOwners(['Demo rider A']);
 });
 
-test('filters by bike type', async () => {
+it('filters by bike type', async () => {
   await renderExplore(LISTINGS);
 
   await pressControl('checkbox', 'E-MTB');
@@ -44,7 +44,7 @@ test('filters by bike type', async () => {
   await expectOwners(['Demo rider B']);
 });
 
-test('filters by travel in the sheet', async () => {
+it('filters by travel in the sheet', async () => {
   await renderExplore(LISTINGS);
 
   await pressButton('Filters');
@@ -54,7 +54,7 @@ test('filters by travel in the sheet', async () => {
   await expectOwners(['Demo rider A']);
 });
 
-test('ranks by the rider’s bike at first', async () => {
+it('ranks by the rider’s bike at first', async () => {
   const garage = buildGarage();
   const { server } = await renderExplore(LISTINGS, garage);
 
@@ -63,7 +63,7 @@ test('ranks by the rider’s bike at first', async () => {
   expect(getLastSearch(server)).toEqual({ likeBikeId: garage.bike[0].id });
 });
 
-test('stops ranking when the chip is turned off', async () => {
+it('stops ranking when the chip is turned off', async () => {
   const { server } = await renderExplore(LISTINGS);
 
   await pressControl('checkbox', 'Like Trail 1');
@@ -71,7 +71,7 @@ test('stops ranking when the chip is turned off', async () => {
   await waitFor(() => expect(getLastSearch(server)).toEqual({}));
 });
 
-test('leads from no results back to all bikes', async () => {
+it('leads from no results back to all bikes', async () => {
   await renderExplore(LISTINGS);
   await fillField('Brand or model', 'Penny-farthing');
 
@@ -80,7 +80,7 @@ test('leads from no results back to all bikes', async () => {
   await expectOwners(['Demo rider A', 'Demo rider B']);
 });
 
-test('invites the rider to share when nothing is shared', async () => {
+it('invites the rider to share when nothing is shared', async () => {
   await renderExplore([]);
 
   await pressButton('Share my bike');
@@ -88,7 +88,7 @@ test('invites the rider to share when nothing is shared', async () => {
   expect(await screen.findByText('Only you see this bike')).toBeVisible();
 });
 
-test('repeats a failed search on reconnect', async () => {
+it('repeats a failed search on reconnect', async () => {
   const { setOffline } = await renderExplore(LISTINGS);
   await setOffline(true);
   await pressControl('checkbox', 'MTB');
@@ -99,7 +99,7 @@ test('repeats a failed search on reconnect', async () => {
   await expectOwners(['Demo rider A']);
 });
 
-test('keeps the loaded bikes under a notice when the connection drops', async () => {
+it('keeps the loaded bikes under a notice when the connection drops', async () => {
   const { setOffline } = await renderExplore(LISTINGS);
   await screen.findByText('Canyon Spectral');
 
@@ -109,7 +109,7 @@ test('keeps the loaded bikes under a notice when the connection drops', async ()
   await expectOwners(['Demo rider A', 'Demo rider B']);
 });
 
-test('refreshes when the rider returns to the tab', async () => {
+it('refreshes when the rider returns to the tab', async () => {
   const { server } = await renderExplore(LISTINGS);
   await screen.findByText('Canyon Spectral');
   await pressControl('tab', 'Garage');
@@ -120,13 +120,13 @@ test('refreshes when the rider returns to the tab', async () => {
   await expectOwners(['Demo rider B']);
 });
 
-test('does not ask the rider to share a bike that is already shared', async () => {
+it('does not ask the rider to share a bike that is already shared', async () => {
   await renderExplore([], buildGarage({ bike: { isPublic: true } }));
 
   expect(await screen.findByText('No other bikes yet')).toBeVisible();
 });
 
-test('marks the rider’s own bike', async () => {
+it('marks the rider’s own bike', async () => {
   await renderExplore([], buildGarage({ bike: { isPublic: true } }));
 
   await pressControl('checkbox', 'Like Trail 1');

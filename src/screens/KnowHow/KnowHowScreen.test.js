@@ -11,7 +11,7 @@ import {
 } from '../../../test/renderApp';
 import { renderGuestKnowHow } from '../../../test/renderKnowHow';
 
-test('a guest calls no authenticated endpoint', async () => {
+it('calls no authenticated endpoint for a guest', async () => {
   const { server, setOffline } = await renderGuestKnowHow();
 
   for (const name of [
@@ -37,7 +37,7 @@ test('a guest calls no authenticated endpoint', async () => {
   expect(routes.filter(route => !isPublicRoute(route))).toEqual([]);
 });
 
-test('opens an article from the search results', async () => {
+it('opens an article from the search results', async () => {
   await renderGuestKnowHow();
 
   await fillField('Search guides and terms', 'crush washers');
@@ -48,7 +48,7 @@ test('opens an article from the search results', async () => {
   ).toBeVisible();
 });
 
-test('returns to the overview from a search with no result', async () => {
+it('returns to the overview from a search with no result', async () => {
   await renderGuestKnowHow();
   await fillField('Search guides and terms', 'xylophone');
 
@@ -57,7 +57,7 @@ test('returns to the overview from a search with no result', async () => {
   expect(screen.getByText('Start here')).toBeVisible();
 });
 
-test('narrows the glossary to one letter', async () => {
+it('narrows the glossary to one letter', async () => {
   await renderGuestKnowHow();
   await pressButton(/^Glossary/);
 
@@ -67,7 +67,7 @@ test('narrows the glossary to one letter', async () => {
   expect(screen.queryByText('Air can')).toBeNull();
 });
 
-test('downloads the guides on retry after a first launch offline', async () => {
+it('downloads the guides on retry after a first launch offline', async () => {
   const server = createInMemoryServer();
   server.articles = loadArticles();
   server.isOffline = true;

@@ -11,7 +11,7 @@ async function blockOwner() {
   await pressButton('Block');
 }
 
-test('shows the setup in the viewer’s units', async () => {
+it('shows the setup in the viewer’s units', async () => {
   await renderListing(
     LISTING,
     buildGarage({ profile: { pressureUnit: 'bar' } }),
@@ -20,14 +20,14 @@ test('shows the setup in the viewer’s units', async () => {
   expect(await screen.findByLabelText('Fork air, 5.9 bar')).toBeVisible();
 });
 
-test('offers nothing to try on a listing without a setup', async () => {
+it('offers nothing to try on a listing without a setup', async () => {
   await renderListing({ ...LISTING, setup: null });
 
   await screen.findByText('Shared by Demo rider A');
   expect(screen.queryByRole('button', { name: 'Try on my bike' })).toBeNull();
 });
 
-test('says when a search result is no longer shared', async () => {
+it('says when a search result is no longer shared', async () => {
   const { owners } = await renderExplore([LISTING]);
   await screen.findByText('Demo rider A');
   const [bike] = owners[0].listRecords('bike');
@@ -38,7 +38,7 @@ test('says when a search result is no longer shared', async () => {
   expect(await screen.findByText('No longer shared')).toBeVisible();
 });
 
-test('sends a report with its reason and details', async () => {
+it('sends a report with its reason and details', async () => {
   const { account } = await renderListing(LISTING);
 
   await pressButton(/^Report this bike/);
@@ -52,7 +52,7 @@ test('sends a report with its reason and details', async () => {
   ]);
 });
 
-test('requires a reason for a report', async () => {
+it('requires a reason for a report', async () => {
   await renderListing(LISTING);
 
   await pressButton(/^Report this bike/);
@@ -61,7 +61,7 @@ test('requires a reason for a report', async () => {
   expect(await screen.findByText('Choose a reason')).toBeVisible();
 });
 
-test('hides the bikes of a blocked rider', async () => {
+it('hides the bikes of a blocked rider', async () => {
   await renderListing(LISTING);
 
   await blockOwner();
@@ -69,7 +69,7 @@ test('hides the bikes of a blocked rider', async () => {
   expect(await screen.findByText('Nothing shared yet')).toBeVisible();
 });
 
-test('shows the bikes of a rider who is unblocked in Settings', async () => {
+it('shows the bikes of a rider who is unblocked in Settings', async () => {
   await renderListing(LISTING);
   await blockOwner();
   await pressControl('tab', 'Garage');

@@ -35,7 +35,7 @@ async function pickPhotos({ photoPicker }, uris) {
   await pressButton('Add photos');
 }
 
-test('limits the picker to the free slots', async () => {
+it('limits the picker to the free slots', async () => {
   const { services } = await renderPhotos(3);
 
   await pressButton('Add photos');
@@ -43,14 +43,14 @@ test('limits the picker to the free slots', async () => {
   expect(services.photoPicker.pickPhotos).toHaveBeenCalledWith(2);
 });
 
-test('offers no sixth photo', async () => {
+it('offers no sixth photo', async () => {
   await renderPhotos(5);
 
   await screen.findByText('Remove a photo to add another');
   expect(screen.queryByRole('button', { name: 'Add photos' })).toBeNull();
 });
 
-test('explains a denied gallery', async () => {
+it('explains a denied gallery', async () => {
   const { services } = await renderPhotos(0);
   services.photoPicker.pickPhotos.mockResolvedValue({
     status: 'denied',
@@ -62,7 +62,7 @@ test('explains a denied gallery', async () => {
   expect(await screen.findByText('No access to your photos')).toBeVisible();
 });
 
-test('adds the other photos when one is unreadable', async () => {
+it('adds the other photos when one is unreadable', async () => {
   const { services } = await renderPhotos(0);
   jest
     .spyOn(services.photoFiles, 'importPhoto')
@@ -74,7 +74,7 @@ test('adds the other photos when one is unreadable', async () => {
   expect(await findButton('Photo 1 of 1')).toBeVisible();
 });
 
-test('saves the chosen cover on the bike', async () => {
+it('saves the chosen cover on the bike', async () => {
   const { account, photos } = await renderPhotos(3);
 
   await pressButton('Set cover: photo 3');
@@ -84,7 +84,7 @@ test('saves the chosen cover on the bike', async () => {
   );
 });
 
-test('hides a photo that is removed offline', async () => {
+it('hides a photo that is removed offline', async () => {
   const { setOffline } = await renderPhotos(2);
   await setOffline(true);
 
@@ -94,7 +94,7 @@ test('hides a photo that is removed offline', async () => {
   expect(await findButton('Photo 1 of 1')).toBeVisible();
 });
 
-test('uploads a rejected photo when the rider tries again', async () => {
+it('uploads a rejected photo when the rider tries again', async () => {
   const { server, services, account } = await renderPhotos(0);
   server.interceptRequest = ({ route }) =>
     route === 'POST /bikes/{id}/photos'
@@ -109,7 +109,7 @@ test('uploads a rejected photo when the rider tries again', async () => {
   await waitFor(() => expect(account.listRecords('photo')).toHaveLength(1));
 });
 
-test('repeats a failed download after the next sync', async () => {
+it('repeats a failed download after the next sync', async () => {
   const server = createInMemoryServer();
   const services = createFakeServices(server);
   const download = jest
@@ -127,7 +127,7 @@ test('repeats a failed download after the next sync', async () => {
   expect(services.photoFiles.paths.size).toBe(1);
 });
 
-test('opens the pressed photo full screen', async () => {
+it('opens the pressed photo full screen', async () => {
   await renderPhotos(3);
 
   await pressButton('Photo 2 of 3');

@@ -30,7 +30,7 @@ function setAiConsent(hasAiConsent) {
   return fireEvent(getConsentSwitch(), 'valueChange', hasAiConsent);
 }
 
-test('withdraws AI consent', async () => {
+it('withdraws AI consent', async () => {
   const { account } = await openSettings({ profile: { hasAiConsent: true } });
 
   await setAiConsent(false);
@@ -38,7 +38,7 @@ test('withdraws AI consent', async () => {
   await waitForRecords(account, 'profile', [{ hasAiConsent: false }]);
 });
 
-test('links the support address in the privacy text', async () => {
+it('links the support address in the privacy text', async () => {
   const { services } = await openSettings();
   await pressButton('Privacy');
 
@@ -49,7 +49,7 @@ test('links the support address in the privacy text', async () => {
   );
 });
 
-test('shows the license of a dependency', async () => {
+it('shows the license of a dependency', async () => {
   await openSettings();
   await pressButton('Open-source licenses');
 
@@ -183,7 +183,7 @@ describe('sign-out', () => {
   });
 });
 
-test('deleting the account needs a connection', async () => {
+it('needs a connection to delete the account', async () => {
   const { server } = await openSettings();
   await pressButton('Delete account');
   server.isOffline = true;

@@ -16,7 +16,7 @@ async function renderShare(overrides) {
   return app;
 }
 
-test('shares a bike after the rider agrees to the rules', async () => {
+it('shares a bike after the rider agrees to the rules', async () => {
   const { account } = await renderShare();
 
   await pressButton('Share in Explore');
@@ -26,7 +26,7 @@ test('shares a bike after the rider agrees to the rules', async () => {
   expect(account.listRecords('bike')[0].isPublic).toBe(true);
 });
 
-test('asks for the rules only once', async () => {
+it('asks for the rules only once', async () => {
   await renderShare(ACCEPTED_RULES);
 
   await pressButton('Share in Explore');
@@ -34,7 +34,7 @@ test('asks for the rules only once', async () => {
   expect(await screen.findByText('Shared in Explore')).toBeVisible();
 });
 
-test('requires a display name', async () => {
+it('requires a display name', async () => {
   await renderShare(ACCEPTED_RULES);
 
   await fillField('Display name', '  ');
@@ -43,7 +43,7 @@ test('requires a display name', async () => {
   expect(await screen.findByText('Fill this in')).toBeVisible();
 });
 
-test('previews the display name as it is typed', async () => {
+it('previews the display name as it is typed', async () => {
   await renderShare();
 
   await fillField('Display name', 'Demo rider B');
@@ -51,7 +51,7 @@ test('previews the display name as it is typed', async () => {
   expect(screen.getByText('Shared by Demo rider B')).toBeVisible();
 });
 
-test('saves a new display name for a shared bike', async () => {
+it('saves a new display name for a shared bike', async () => {
   const { account } = await renderShare(PUBLIC_BIKE);
 
   await fillField('Display name', ' Demo rider B ');
@@ -62,7 +62,7 @@ test('saves a new display name for a shared bike', async () => {
   );
 });
 
-test('stops sharing', async () => {
+it('stops sharing', async () => {
   const { account } = await renderShare(PUBLIC_BIKE);
 
   await pressButton('Stop sharing');
@@ -71,7 +71,7 @@ test('stops sharing', async () => {
   expect(account.listRecords('bike')[0].isPublic).toBe(false);
 });
 
-test('still shows the bike as shared when stopping fails', async () => {
+it('still shows the bike as shared when stopping fails', async () => {
   const { server } = await renderShare(PUBLIC_BIKE);
   server.isOffline = true;
 
@@ -81,7 +81,7 @@ test('still shows the bike as shared when stopping fails', async () => {
   expect(screen.getByText('Shared in Explore')).toBeVisible();
 });
 
-test('sends the active setup to the share sheet', async () => {
+it('sends the active setup to the share sheet', async () => {
   const { services } = await renderShare();
 
   await pressButton(/^Send setup as text/);

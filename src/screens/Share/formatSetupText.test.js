@@ -15,7 +15,7 @@ function formatText({ bike, setup, profile }) {
   });
 }
 
-test('lists the known values of each part, with click origins', () => {
+it('lists the known values of each part, with click origins', () => {
   const setup = { ...HARDTAIL.setup, forkHsr: null, forkHsc: 1 };
 
   expect(formatText({ bike: HARDTAIL.bike, setup }).split('\n')).toEqual([
@@ -35,25 +35,25 @@ test('lists the known values of each part, with click origins', () => {
   ]);
 });
 
-test('uses the rider’s units', () => {
+it('uses the rider’s units', () => {
   expect(formatText({ profile: { pressureUnit: 'bar' } })).toContain(
     'Air pressure: 12.8 bar',
   );
 });
 
-test('leaves out an unknown shock stroke', () => {
+it('leaves out an unknown shock stroke', () => {
   const text = formatText({ bike: { shockStrokeMm: null } });
 
   expect(text).toContain('Shock: Fox FLOAT X\n');
 });
 
-test('gives sag no percentage when the stroke is unknown', () => {
+it('gives sag no percentage when the stroke is unknown', () => {
   const text = formatText({ bike: { shockStrokeMm: null } });
 
   expect(text).toContain('Sag: 15 mm\n');
 });
 
-test('leaves the notes out', () => {
+it('leaves the notes out', () => {
   expect(formatText({ setup: { notes: 'Gate code 4711' } })).not.toContain(
     '4711',
   );

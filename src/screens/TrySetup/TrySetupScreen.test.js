@@ -35,13 +35,13 @@ async function saveSetup(account) {
   });
 }
 
-test('previews what to change on the bike', async () => {
+it('previews what to change on the bike', async () => {
   await renderTrySetup({ setup: { forkPsi: 80 } });
 
   expect(await screen.findByText('Let out 6 psi')).toBeVisible();
 });
 
-test('warns that another model’s numbers don’t carry over', async () => {
+it('warns that another model’s numbers don’t carry over', async () => {
   await renderTrySetup(OTHER_FORK);
 
   expect(
@@ -49,7 +49,7 @@ test('warns that another model’s numbers don’t carry over', async () => {
   ).toBeVisible();
 });
 
-test('keeps the rider’s fork on request', async () => {
+it('keeps the rider’s fork on request', async () => {
   const { account } = await renderTrySetup(OTHER_FORK);
 
   await pressControl('radio', 'Keep mine');
@@ -60,13 +60,13 @@ test('keeps the rider’s fork on request', async () => {
   });
 });
 
-test('explains why a coil’s values are not copied', async () => {
+it('explains why a coil’s values are not copied', async () => {
   await renderTrySetup(COIL_SHOCK);
 
   expect(await screen.findByText(/^Theirs has a coil/)).toBeVisible();
 });
 
-test('saves on the chosen bike', async () => {
+it('saves on the chosen bike', async () => {
   const garage = buildGarage();
   const parkBike = buildBike({
     name: 'Park bike',
@@ -80,13 +80,13 @@ test('saves on the chosen bike', async () => {
   expect((await saveSetup(account)).bikeId).toBe(parkBike.id);
 });
 
-test('saves a wet setup as wet', async () => {
+it('saves a wet setup as wet', async () => {
   const { account } = await renderTrySetup({ setup: { condition: 'wet' } });
 
   expect((await saveSetup(account)).condition).toBe('wet');
 });
 
-test('keeps the rider’s wet values in a wet setup', async () => {
+it('keeps the rider’s wet values in a wet setup', async () => {
   const garage = buildGarage();
   const [bike] = garage.bike;
   const wetSetup = buildSetup({
@@ -105,7 +105,7 @@ test('keeps the rider’s wet values in a wet setup', async () => {
   expect((await saveSetup(account)).forkRebound).toBe(7);
 });
 
-test('asks before a pressure above the fork’s maximum', async () => {
+it('asks before a pressure above the fork’s maximum', async () => {
   const garage = buildGarage({ bike: { forkMaxPsi: 100 } });
   await renderTrySetup({ setup: { forkPsi: 110 } }, garage);
 
@@ -116,7 +116,7 @@ test('asks before a pressure above the fork’s maximum', async () => {
   ).toBeVisible();
 });
 
-test('tells a rider without a bike to add one', async () => {
+it('tells a rider without a bike to add one', async () => {
   await renderTrySetup({}, { profile: [buildProfile()] });
 
   expect(await screen.findByText('No bike to try it on')).toBeVisible();
