@@ -57,7 +57,7 @@ export function GuideLayout({
             />
           ) : null}
           <Button
-            label={t(`guide.next.${pager.nextPageId}`)}
+            label={action.label ?? t(`guide.next.${pager.nextPageId}`)}
             style={styles.mainButton}
             {...action}
           />
