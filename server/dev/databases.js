@@ -66,7 +66,13 @@ export async function createScratchDatabase() {
 
   async function drop() {
     await pool.end();
-    await queryMaintenanceDatabase(`DROP DATABASE ${database} WITH (FORCE)`);
+    // WITH (FORCE) fails on an autovacuum worker, which only a superuser may terminate.
+    await queryMaintenanceDatabase(
+      `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+       WHERE datname = $1 AND usename = current_user`,
+      [database],
+    );
+    await queryMaintenanceDatabase(`DROP DATABASE ${database}`);
   }
 
   const environment = { DATABASE_URL: buildDatabaseUrl(database) };
