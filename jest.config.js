@@ -29,6 +29,7 @@ module.exports = {
     setupFiles: [
       'react-native-gesture-handler/jestSetup',
       '<rootDir>/test/mockNativeModules.js',
+      '<rootDir>/test/mockTranslation.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/test/mountedApp.js'],
   })),
