@@ -10,6 +10,8 @@ export default async function startTestEnvironment() {
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
+  // Tests provoke refusals, which the server would log as warnings.
+  process.env.LOG_LEVEL ??= 'error';
   const preview = await startPreview({
     previewPort: await getPort({ host: '127.0.0.1' }),
     apiPort: await getPort({ host: '127.0.0.1' }),

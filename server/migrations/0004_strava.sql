@@ -6,6 +6,11 @@ CREATE TABLE strava_authorizations (
   -- Null once the OAuth state has been used.
   state_hash bytea UNIQUE,
   expires_at timestamptz NOT NULL,
+  -- The consent that Strava reported, held until the app confirms it. The hash
+  -- is null once the confirmation has been used.
+  confirmation_hash bytea,
+  encrypted_code text,
+  scopes text[],
   outcome text,
   -- Outlives the connection, so the app can say why the rides are gone.
   is_revoked boolean NOT NULL DEFAULT false

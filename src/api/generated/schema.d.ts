@@ -969,7 +969,7 @@ export interface components {
             shockLsc: number | null;
         };
         /**
-         * @description How the latest connection attempt ended, or null if it has not (the rider closed the browser, or the app has not confirmed it). declined: cancelled on the consent page. missingScope: no access to activities was granted. athleteLinked: the athlete belongs to another account. expired: the attempt took over 10 minutes or was used before. unreachable: the code exchange failed. A failed attempt leaves an existing connection in place.
+         * @description How the latest connection attempt ended, or null if it has not (the rider closed the browser, or the app has not confirmed it). declined: canceled on the consent page. missingScope: no access to activities was granted. athleteLinked: the athlete belongs to another account. expired: the attempt took over 10 minutes or was used before. unreachable: the code exchange failed. A failed attempt leaves an existing connection in place.
          * @enum {string|null}
          */
         StravaOutcome: "connected" | "declined" | "missingScope" | "athleteLinked" | "expired" | "unreachable" | null;
