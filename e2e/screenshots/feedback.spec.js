@@ -99,6 +99,8 @@ test('a stopped run on a hardtail’s tire', async ({
   captureScreen,
 }) => {
   await openBike(buildGarage(HARDTAIL));
+  // A browser that scrolls and hides a screen in one frame reports a scroll offset of 0.
+  await phone.getButton(/^Give feedback/).scrollIntoViewIfNeeded();
   await phone.pressButton(/^Give feedback/);
   await rateBothEnds(phone, 4, 3);
   await phone.pressControl('checkbox', 'Low grip');
