@@ -3,12 +3,18 @@ export function createPhone(page) {
   const getControl = (role, name) =>
     page.getByRole(role, { name, exact: true });
 
+  // Playwright counts clipped and transparent text as visible.
+  const exposedElements = page.locator(':not([aria-hidden="true"] *)');
+
   const phone = {
     page,
     getControl,
     getButton: name => getControl('button', name),
     getText: text =>
-      page.getByText(text, { exact: true }).filter({ visible: true }),
+      page
+        .getByText(text, { exact: true })
+        .filter({ visible: true })
+        .and(exposedElements),
     pressControl: (role, name) => getControl(role, name).click(),
     pressButton: name => getControl('button', name).click(),
     pressText: text => phone.getText(text).click(),

@@ -29,12 +29,10 @@ export function useScrollProps() {
   };
 }
 
-export function ScreenFooter({ style, children }) {
+export function ScreenFooter({ children }) {
   const styles = useStyles();
   const paddingBottom = useFooterPadding();
-  return (
-    <View style={[styles.footer, { paddingBottom }, style]}>{children}</View>
-  );
+  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
 }
 
 /**

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
@@ -12,13 +13,10 @@ import {
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-function Segment({
-  option: { label, icon: Icon, fillColor },
-  isSelected,
-  onPress,
-}) {
+const SegmentContent = memo(function SegmentContent({ option, isSelected }) {
   const { colors } = useTheme();
   const styles = useStyles();
+  const { label, icon: Icon, fillColor } = option;
   const selectedColor = fillColor ? 'textInverse' : 'text';
   const color = isSelected ? selectedColor : 'textMuted';
   const selectedStyle = {
@@ -27,24 +25,19 @@ function Segment({
   };
 
   return (
-    <Touchable
-      role="radio"
-      aria-label={label}
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={styles.target}
-    >
-      <View style={[styles.segment, isSelected && selectedStyle]}>
-        {Icon ? <Icon size={sizes.iconSmall} color={colors[color]} /> : null}
-        <Text variant="bodyStrong" color={color} numberOfLines={1}>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
+    <View style={[styles.content, isSelected && selectedStyle]}>
+      {Icon ? <Icon size={sizes.iconSmall} color={colors[color]} /> : null}
+      <Text variant="bodyStrong" color={color} numberOfLines={1}>
+        {label}
+      </Text>
+    </View>
   );
-}
+});
 
-/** Picks one of `options`, each `{value, label, icon?, fillColor?}`. */
+/**
+ * Picks one of `options`, each `{value, label, icon?, fillColor?}`. A segment's
+ * selected look lies over its plain one, so a tap changes only two opacities.
+ */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
@@ -52,16 +45,22 @@ export function SegmentedControl({ label, options, value, onChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map(option => (
-        <View
+        <Touchable
           key={String(option.value)}
-          style={isLargeText ? styles.wrappingSlot : styles.slot}
+          role="radio"
+          aria-label={option.label}
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={isLargeText ? styles.wrappingSegment : styles.segment}
         >
-          <Segment
-            option={option}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-          />
-        </View>
+          <SegmentContent option={option} />
+          <View
+            aria-hidden
+            style={[styles.overlay, option.value !== value && styles.hidden]}
+          >
+            <SegmentContent option={option} isSelected />
+          </View>
+        </Touchable>
       ))}
     </View>
   );
@@ -75,15 +74,17 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.hero,
     backgroundColor: colors.surfaceMuted,
   },
-  slot: { flex: 1 },
-  wrappingSlot: { flexGrow: 1, minWidth: '45%' },
-  target: { paddingVertical: spacing.tight },
-  segment: {
+  segment: { flex: 1 },
+  wrappingSegment: { flexGrow: 1, minWidth: '45%' },
+  overlay: { position: 'absolute', width: '100%' },
+  hidden: { opacity: 0 },
+  content: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: 6,
+    marginVertical: spacing.tight,
     paddingHorizontal: spacing.tight,
     borderRadius: radii.pill,
   },

@@ -1,4 +1,8 @@
+import { createContext, use } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+
+/** While it is false, a hardware keyboard skips the Touchables inside. */
+export const FocusableContext = createContext(true);
 
 /** A Pressable with a role, and the app's pressed and disabled looks. */
 export function Touchable({
@@ -7,10 +11,13 @@ export function Touchable({
   style,
   ...pressableProps
 }) {
+  const isFocusable = use(FocusableContext);
+
   return (
     <Pressable
       role={role}
       disabled={isDisabled}
+      tabIndex={isFocusable ? undefined : -1}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

@@ -1,8 +1,10 @@
 import clamp from 'lodash/clamp';
 import times from 'lodash/times';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import Animated, {
+  interpolate,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
@@ -23,7 +25,10 @@ const ORIGIN_ANGLES = {
   closed: SWEEP_DEGREES / 2,
 };
 
-function getPointerAngle(clicks, clickTotal, origin) {
+function getPointerAngle({ clicks, origin }, clickTotal) {
+  if (!Number.isFinite(clicks)) {
+    return ORIGIN_ANGLES[origin];
+  }
   const turnDegrees =
     (clicks / (clickTotal ?? Math.max(TYPICAL_CLICK_TOTAL, clicks))) *
     SWEEP_DEGREES;
@@ -47,45 +52,40 @@ function Ticks({ angles, color, opacity }) {
   );
 }
 
-// The face and the pointer are memoized, so a turn renders only the counted ticks.
-const Face = memo(function Face({ color }) {
-  return (
-    <>
-      <Ticks angles={TICK_ANGLES} color={color} opacity={0.25} />
-      <Circle r={11.5} fill={color} />
-    </>
-  );
-});
-
-const Pointer = memo(function Pointer({ rotation }) {
+function Pointer({ angle, transitionAngles, progress }) {
   const styles = useStyles();
-  const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{ rotate: `${rotation.get()}deg` }],
-  }));
+  const animatedAngle = useAnimatedNumber(angle);
+  const rotationStyle = useAnimatedStyle(() => {
+    const degrees = progress
+      ? interpolate(progress.get(), [0, 1], transitionAngles)
+      : animatedAngle.get();
+    return { transform: [{ rotate: `${degrees}deg` }] };
+  });
 
   return (
     <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
       <View style={styles.pointer} />
     </Animated.View>
   );
-});
+}
 
-/** A red rebound or blue compression dial, turned `clicks` from its origin. Closed is fully clockwise. */
-export const Dial = memo(function Dial({
+/**
+ * A red rebound or blue compression dial, turned `clicks` from its origin.
+ * Closed is fully clockwise. With a `transition` (`{settings, progress}`), the
+ * shared value `progress` turns the pointer between two `{clicks, origin}`.
+ */
+export function Dial({
   damping,
   clicks,
   clickTotal,
   origin = 'closed',
   size = 40,
+  transition,
 }) {
   const { colors } = useTheme();
-  const hasClicks = Number.isFinite(clicks);
-  const pointerAngle = hasClicks
-    ? getPointerAngle(clicks, clickTotal, origin)
-    : ORIGIN_ANGLES[origin];
-  const rotation = useAnimatedNumber(pointerAngle);
+  const pointerAngle = getPointerAngle({ clicks, origin }, clickTotal);
   const dialColor = damping === 'rebound' ? colors.rebound : colors.accentText;
-  const color = hasClicks ? dialColor : colors.control;
+  const color = Number.isFinite(clicks) ? dialColor : colors.control;
   const countedAngles = TICK_ANGLES.filter(
     angle => (angle - pointerAngle) * (angle - ORIGIN_ANGLES[origin]) <= 0,
   );
@@ -93,13 +93,20 @@ export const Dial = memo(function Dial({
   return (
     <View aria-hidden style={{ width: size, height: size }}>
       <Svg width={size} height={size} viewBox="-20 -20 40 40">
-        <Face color={color} />
+        <Ticks angles={TICK_ANGLES} color={color} opacity={0.25} />
+        <Circle r={11.5} fill={color} />
         <Ticks angles={countedAngles} color={color} />
       </Svg>
-      <Pointer rotation={rotation} />
+      <Pointer
+        angle={pointerAngle}
+        transitionAngles={transition?.settings.map(setting =>
+          getPointerAngle(setting, clickTotal),
+        )}
+        progress={transition?.progress}
+      />
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   pointer: {

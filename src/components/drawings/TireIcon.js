@@ -1,7 +1,7 @@
 import times from 'lodash/times';
 import { memo } from 'react';
 import { View } from 'react-native';
-import Svg, { Circle, G, Path } from 'react-native-svg';
+import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '../../theme';
 import { formatPolarPoint } from './geometry';
@@ -10,16 +10,6 @@ const SPOKES_PATH = times(
   12,
   index => `M0,0L${formatPolarPoint(13, index * 30)}`,
 ).join('');
-
-// One constant element, so a new color renders only the Svg.
-const TIRE = (
-  <G stroke="currentColor">
-    <Circle r={17} strokeWidth={2.4} strokeDasharray="2.6 1.85" />
-    <Circle r={14.6} strokeWidth={3.6} />
-    <Path d={SPOKES_PATH} strokeWidth={0.7} />
-    <Circle r={1.2} strokeWidth={2.4} />
-  </G>
-);
 
 export const TireIcon = memo(function TireIcon({
   size = 40,
@@ -34,9 +24,12 @@ export const TireIcon = memo(function TireIcon({
         height={size}
         viewBox="-20 -20 40 40"
         fill="none"
-        color={color}
+        stroke={color}
       >
-        {TIRE}
+        <Circle r={17} strokeWidth={2.4} strokeDasharray="2.6 1.85" />
+        <Circle r={14.6} strokeWidth={3.6} />
+        <Path d={SPOKES_PATH} strokeWidth={0.7} />
+        <Circle r={1.2} strokeWidth={2.4} />
       </Svg>
     </View>
   );

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFactoryChart } from '../../data/hooks/catalog';
@@ -39,68 +38,6 @@ function describeSpring({ value, change, unit, units }) {
   return { figure: to, suffix, spokenValue: `${to} ${unit.symbol}, ${suffix}` };
 }
 
-// A preview disables both cells but rarely changes their content, so that is memoized.
-const SpringContent = memo(function SpringContent({
-  label,
-  figure,
-  suffix,
-  color,
-  canAdd,
-}) {
-  return (
-    <>
-      <Text variant="label" color="textMuted" numberOfLines={1}>
-        {label}
-      </Text>
-      <View style={styles.springValue}>
-        {figure ? (
-          <Figure
-            variant="numeric"
-            value={figure}
-            suffix={suffix}
-            color={color}
-          />
-        ) : (
-          <MissingValue variant="heading" canAdd={canAdd} />
-        )}
-      </View>
-    </>
-  );
-});
-
-const SagContent = memo(function SagContent({
-  position,
-  sagPercent,
-  sagText,
-  canAdd,
-}) {
-  const band = getSagBand(useProfile().style, position);
-
-  return (
-    <>
-      <View style={styles.sagRow}>
-        <Text variant="caption" color="textMuted">
-          {t('setup.parameters.sagMm')}
-        </Text>
-        {sagText ? (
-          <Text variant="captionStrong">{sagText}</Text>
-        ) : (
-          <MissingValue variant="captionStrong" canAdd={canAdd} />
-        )}
-        <Text
-          variant="caption"
-          color="textMuted"
-          align="right"
-          style={styles.band}
-        >
-          {`${band.min}–${band.max}`}
-        </Text>
-      </View>
-      <SagGauge sagPercent={sagPercent} band={band} />
-    </>
-  );
-});
-
 /** Leaves out the brand, which would push the model out of the column, unless the model starts with a number. */
 function getShortModelName({ brand, model }) {
   return /^\d/.test(model) ? `${brand} ${model}` : model;
@@ -126,18 +63,27 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
       valueText={spokenValue}
       onPressField={onPressField}
     >
-      <SpringContent
-        label={joinDetails(t(`setup.positions.${position}`), partName)}
-        figure={figure}
-        suffix={suffix}
-        color={change ? TONES[tone].foreground : 'text'}
-        canAdd={!figure && Boolean(onPressField)}
-      />
+      <Text variant="label" color="textMuted" numberOfLines={1}>
+        {joinDetails(t(`setup.positions.${position}`), partName)}
+      </Text>
+      <View style={styles.springValue}>
+        {figure ? (
+          <Figure
+            variant="numeric"
+            value={figure}
+            suffix={suffix}
+            color={change ? TONES[tone].foreground : 'text'}
+          />
+        ) : (
+          <MissingValue variant="heading" canAdd={Boolean(onPressField)} />
+        )}
+      </View>
     </FieldCell>
   );
 }
 
 function SagCell({ bike, setup, position, onPressField }) {
+  const band = getSagBand(useProfile().style, position);
   const sagPercent = calculateSagPercent(setup, bike, position);
   const sagText =
     sagPercent === null ? null : t('setup.percent', { value: sagPercent });
@@ -149,12 +95,28 @@ function SagCell({ bike, setup, position, onPressField }) {
       onPressField={onPressField}
       style={styles.sagCell}
     >
-      <SagContent
-        position={position}
-        sagPercent={sagPercent}
-        sagText={sagText}
-        canAdd={!sagText && Boolean(onPressField)}
-      />
+      <View style={styles.sagRow}>
+        <Text variant="caption" color="textMuted">
+          {t('setup.parameters.sagMm')}
+        </Text>
+        {sagText ? (
+          <Text variant="captionStrong">{sagText}</Text>
+        ) : (
+          <MissingValue
+            variant="captionStrong"
+            canAdd={Boolean(onPressField)}
+          />
+        )}
+        <Text
+          variant="caption"
+          color="textMuted"
+          align="right"
+          style={styles.band}
+        >
+          {`${band.min}–${band.max}`}
+        </Text>
+      </View>
+      <SagGauge sagPercent={sagPercent} band={band} />
     </FieldCell>
   );
 }

@@ -1,32 +1,20 @@
-import CloudRain from 'lucide-react-native/icons/cloud-rain';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import Sun from 'lucide-react-native/icons/sun';
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BalanceBadge } from '../../components/balance/BalanceBadge';
-import { Notice } from '../../components/Notice';
-import { SegmentedControl } from '../../components/SegmentedControl';
-import { SetupCard } from '../../components/setup/SetupCard';
+import { Card } from '../../components/Card';
+import { SetupTransitionContext } from '../../components/setup/FieldIcon';
 import { Text } from '../../components/Text';
-import { diffSetups } from '../../domain/setupChanges';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
-import { useSelectedCondition } from './ConditionProvider';
-import { LimitNotes } from './LimitNotes';
+import { ConditionLayer } from './ConditionLayer';
+import { useWetProgress } from './ConditionProvider';
+import { ConditionToggle } from './ConditionToggle';
+import { ConditionValues } from './ConditionValues';
 
-const CONDITION_OPTIONS = [
-  { value: 'dry', label: t('wet.conditions.dry'), icon: Sun },
-  {
-    value: 'wet',
-    label: t('wet.conditions.wet'),
-    icon: CloudRain,
-    fillColor: 'wet',
-  },
-];
+const CONDITIONS = ['dry', 'wet'];
 
-const CardHeading = memo(function CardHeading({ bike, setup }) {
+function CardHeading({ bike, setup }) {
   const isLargeText = useIsLargeText();
 
   return (
@@ -42,63 +30,43 @@ const CardHeading = memo(function CardHeading({ bike, setup }) {
       <BalanceBadge bike={bike} setup={setup} />
     </View>
   );
-});
-
-function buildPreview(activeSetup, { operation, setup, limitedValues }) {
-  return {
-    label: t(`wet.preview.${operation}`, { name: setup.name }),
-    changes: diffSetups(activeSetup, setup),
-    tone: setup.condition === 'wet' ? 'wet' : 'accent',
-    footnote: <LimitNotes limitedValues={limitedValues} />,
-  };
 }
 
-/** The active setup, or a preview from `plans` while the toggle is on the other condition. */
+/** The active setup in both conditions, of which the Dry/Wet toggle shows one. */
 export function ActiveSetupCard({ bike, activeSetup, plans }) {
-  const [condition, setCondition] = useSelectedCondition();
-
-  const plan = plans[condition];
-  const isActiveCondition = condition === activeSetup.condition;
-  const isPreview = !isActiveCondition && plan !== null;
-  const isBaseMissing = !isActiveCondition && plan === null;
-  const isOutdated = isActiveCondition && plan !== null;
+  const transition = {
+    progress: useWetProgress(),
+    setups: CONDITIONS.map(condition => plans[condition]?.setup ?? activeSetup),
+  };
 
   return (
-    <SetupCard
-      bike={bike}
-      setup={isPreview ? plan.setup : activeSetup}
-      preview={isPreview ? buildPreview(activeSetup, plan) : null}
-    >
+    <Card style={styles.card}>
       <CardHeading bike={bike} setup={activeSetup} />
       <View style={styles.toggle}>
-        <SegmentedControl
-          label={t('wet.toggle')}
-          options={CONDITION_OPTIONS}
-          value={condition}
-          onChange={setCondition}
-        />
+        <ConditionToggle />
       </View>
-      {isBaseMissing ? (
-        <Notice
-          icon={Sun}
-          tone="warning"
-          title={t('wet.missingBase.title')}
-          message={t('wet.missingBase.message')}
-        />
-      ) : null}
-      {isOutdated ? (
-        <Notice
-          icon={RefreshCw}
-          tone="wet"
-          title={t('wet.outdated.title')}
-          message={t('wet.outdated.message')}
-        />
-      ) : null}
-    </SetupCard>
+      <SetupTransitionContext value={transition}>
+        <View style={styles.layers}>
+          {CONDITIONS.map(condition => (
+            <ConditionLayer key={condition} condition={condition}>
+              <View style={styles.layerContent}>
+                <ConditionValues
+                  bike={bike}
+                  activeSetup={activeSetup}
+                  condition={condition}
+                  plan={plans[condition]}
+                />
+              </View>
+            </ConditionLayer>
+          ))}
+        </View>
+      </SetupTransitionContext>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.tight },
   heading: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.tight,
@@ -109,4 +77,7 @@ const styles = StyleSheet.create({
   stackedHeading: { alignItems: 'flex-start', gap: spacing.small },
   title: { flex: 1 },
   toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },
+  // A layer clips its content, and tinted cells reach into the card's padding.
+  layers: { marginHorizontal: -spacing.gutter },
+  layerContent: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
 });

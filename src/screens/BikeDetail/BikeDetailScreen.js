@@ -9,7 +9,11 @@ import Animated, {
 import { SuggestionChangeNotice } from '../../components/factory/SuggestionChangeNotice';
 import { FeedbackPrompt } from '../../components/feedback/FeedbackPrompt';
 import { RejectedRecordNotice } from '../../components/RejectedRecordNotice';
-import { ScreenFrame, useScrollProps } from '../../components/Screen';
+import {
+  ScreenFooter,
+  ScreenFrame,
+  useScrollProps,
+} from '../../components/Screen';
 import { SyncBanner } from '../../components/SyncBanner';
 import { useSetupLimits } from '../../data/hooks/catalog';
 import { useActiveSetup, useRecords } from '../../data/hooks/records';
@@ -20,7 +24,7 @@ import { createThemedStyles, spacing } from '../../theme';
 import { ActiveSetupCard } from './ActiveSetupCard';
 import { BikeMenu } from './BikeMenu';
 import { ConditionButton } from './ConditionButton';
-import { ConditionFooter } from './ConditionFooter';
+import { ConditionLayer } from './ConditionLayer';
 import { ConditionProvider } from './ConditionProvider';
 import { PinnedHeader } from './PinnedHeader';
 import { OverscrollSky, WeatherScene } from './WeatherScene';
@@ -85,13 +89,15 @@ function BikeDetail({ bike }) {
           </View>
         </Animated.ScrollView>
         {listSwitchConditions(activeSetup, plans).map(condition => (
-          <ConditionFooter key={condition} condition={condition}>
-            <ConditionButton
-              bike={bike}
-              activeSetup={activeSetup}
-              plan={plans[condition]}
-            />
-          </ConditionFooter>
+          <ConditionLayer key={condition} condition={condition}>
+            <ScreenFooter>
+              <ConditionButton
+                bike={bike}
+                activeSetup={activeSetup}
+                plan={plans[condition]}
+              />
+            </ScreenFooter>
+          </ConditionLayer>
         ))}
       </ConditionProvider>
     </ScreenFrame>

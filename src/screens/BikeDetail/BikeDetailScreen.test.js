@@ -9,6 +9,7 @@ import {
 import * as maintenanceRowModule from '../../components/maintenance/MaintenanceRow';
 import * as coverPhotoModule from '../../components/photos/CoverPhoto';
 import * as screenModule from '../../components/Screen';
+import * as setupValuesModule from '../../components/setup/SetupValues';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -24,6 +25,16 @@ describe('the Dry/Wet toggle', () => {
     expect(
       screen.getByLabelText('Fork compression, 11 clicks, was 10'),
     ).toBeOnTheScreen();
+  });
+
+  it('hides the wet values and their button again on Dry', async () => {
+    await renderBikeDetail(buildGarage());
+
+    await pressControl('radio', 'Wet');
+    await pressControl('radio', 'Dry');
+
+    expect(screen.queryByLabelText(/, was /)).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Show the/ })).toBeNull();
   });
 
   it('makes previewed values read-only', async () => {
@@ -54,6 +65,7 @@ describe('the Dry/Wet toggle', () => {
     ['the frame', screenModule, 'ScreenFrame'],
     ['the rows', maintenanceRowModule, 'MaintenanceRow'],
     ['the scene', coverPhotoModule, 'CoverPhoto'],
+    ['the values', setupValuesModule, 'SetupValues'],
   ])('does not render %s again', async (_, module, componentName) => {
     const component = jest.spyOn(module, componentName);
     await renderBikeDetail(buildGarage());

@@ -1,38 +1,41 @@
-import { createContext, use, useState } from 'react';
+import { createContext, use, useMemo } from 'react';
+import { createStore, useStore } from 'zustand';
 
 import { useAnimatedNumber } from '../../hooks/useAnimatedNumber';
 
-const ConditionContext = createContext(null);
-const WetOpacityContext = createContext(null);
+const SelectionStoreContext = createContext(null);
+const WetProgressContext = createContext(null);
 
 /**
  * Holds the state of the Dry/Wet toggle, so that a tap renders only the
  * components that read it. It resets whenever another setup becomes active.
  */
 export function ConditionProvider({ activeSetup, children }) {
-  const activeCondition = activeSetup?.condition ?? 'dry';
-  const [condition, setCondition] = useState(activeCondition);
-  const [previousSetupId, setPreviousSetupId] = useState(activeSetup?.id);
-  const wetOpacity = useAnimatedNumber(condition === 'wet' ? 1 : 0);
-
-  if (activeSetup?.id !== previousSetupId) {
-    setPreviousSetupId(activeSetup?.id);
-    setCondition(activeCondition);
-  }
+  const { id: setupId, condition = 'dry' } = activeSetup ?? {};
+  const selectionStore = useMemo(
+    () => createStore(() => ({ setupId, condition })),
+    [setupId, condition],
+  );
+  const isWet = useStore(selectionStore).condition === 'wet';
+  const wetProgress = useAnimatedNumber(isWet ? 1 : 0);
 
   return (
-    <ConditionContext value={[condition, setCondition]}>
-      <WetOpacityContext value={wetOpacity}>{children}</WetOpacityContext>
-    </ConditionContext>
+    <SelectionStoreContext value={selectionStore}>
+      <WetProgressContext value={wetProgress}>{children}</WetProgressContext>
+    </SelectionStoreContext>
   );
 }
 
 /** Returns `[condition, setCondition]`. */
 export function useSelectedCondition() {
-  return use(ConditionContext);
+  const selectionStore = use(SelectionStoreContext);
+  return [
+    useStore(selectionStore).condition,
+    condition => selectionStore.setState({ condition }),
+  ];
 }
 
 /** Returns a shared value that eases between 0 (dry) and 1 (wet) without a render. */
-export function useWetOpacity() {
-  return use(WetOpacityContext);
+export function useWetProgress() {
+  return use(WetProgressContext);
 }

@@ -7,15 +7,15 @@ import { Landscape } from '../../components/drawings/Landscape';
 import { CoverPhoto } from '../../components/photos/CoverPhoto';
 import { useBikePhotos } from '../../data/photos/useBikePhotos';
 import { SKY_COLORS, spacing } from '../../theme';
-import { useWetOpacity } from './ConditionProvider';
+import { useWetProgress } from './ConditionProvider';
 import { Rain } from './Rain';
 
 const SCENE_HEIGHT = 202;
 const CARD_OVERLAP = 24;
 
 function WetLayer({ children }) {
-  const wetOpacity = useWetOpacity();
-  const fadeStyle = useAnimatedStyle(() => ({ opacity: wetOpacity.get() }));
+  const wetProgress = useWetProgress();
+  const fadeStyle = useAnimatedStyle(() => ({ opacity: wetProgress.get() }));
   return (
     <Animated.View aria-hidden style={[StyleSheet.absoluteFill, fadeStyle]}>
       {children}

@@ -1,6 +1,7 @@
 import GitCompareArrows from 'lucide-react-native/icons/git-compare-arrows';
 import TextCursorInput from 'lucide-react-native/icons/text-cursor-input';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
@@ -10,11 +11,12 @@ import { RejectedRecordNotice } from '../../components/RejectedRecordNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { CopySetupRow } from '../../components/setup/CopySetupRow';
-import { SetupCard } from '../../components/setup/SetupCard';
+import { EditableSetup } from '../../components/setup/EditableSetup';
 import { Text } from '../../components/Text';
 import { useRecord, useRecords } from '../../data/hooks/records';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
+import { spacing } from '../../theme';
 import { ActivateSetupButton } from './ActivateSetupButton';
 import { DeleteSetupButton } from './DeleteSetupButton';
 import { RenameSheet } from './RenameSheet';
@@ -39,9 +41,10 @@ function SetupDetail({ bike, navigation, route }) {
       }
     >
       <RejectedRecordNotice recordId={setup.id} />
-      <SetupCard bike={bike} setup={setup}>
+      <Card style={styles.setupCard}>
         <SetupHeading setup={setup} isActive={isActive} />
-      </SetupCard>
+        <EditableSetup bike={bike} setup={setup} />
+      </Card>
       {setup.notes ? (
         <Card>
           <Text variant="label" color="textMuted">
@@ -75,3 +78,7 @@ function SetupDetail({ bike, navigation, route }) {
 }
 
 export const SetupDetailScreen = withBike(SetupDetail);
+
+const styles = StyleSheet.create({
+  setupCard: { paddingBottom: spacing.tight },
+});
