@@ -13,19 +13,23 @@ export function Collapsible({ isCollapsed, children }) {
   const isFocusable = useDeferredValue(!isCollapsed);
 
   return (
-    <View
-      aria-hidden={isCollapsed}
-      style={[styles.clip, isCollapsed && styles.collapsed]}
-    >
-      <FocusableContext value={isFocusable}>
-        {isCollapsed ? deferredChildren : children}
-      </FocusableContext>
+    <View style={styles.clip}>
+      <View
+        aria-hidden={isCollapsed}
+        // React Native would otherwise flatten this view when expanded, and reparent its children.
+        collapsable={false}
+        style={isCollapsed && styles.outOfFlow}
+      >
+        <FocusableContext value={isFocusable}>
+          {isCollapsed ? deferredChildren : children}
+        </FocusableContext>
+      </View>
     </View>
   );
 }
 
-// `display: 'none'` would discard the children's native views and layout.
+// Content that is out of flow keeps its layout, which `display: 'none'` and `height: 0` discard.
 const styles = StyleSheet.create({
   clip: { overflow: 'hidden' },
-  collapsed: { height: 0 },
+  outOfFlow: { position: 'absolute', width: '100%' },
 });
