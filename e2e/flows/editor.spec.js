@@ -15,7 +15,7 @@ test('a label opens its glossary entry, and the edits are there on return', asyn
   ).toBeVisible();
   await phone.pressButton('Back');
 
-  await expect(phone.getControl('slider', 'Rebound')).toHaveValue('9');
+  await expect(phone.getControl('textbox', 'Rebound')).toHaveValue('9');
 });
 
 test('a sheet dismissed by accident reopens with its edit', async ({

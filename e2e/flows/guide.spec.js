@@ -75,7 +75,7 @@ test('a guide finished offline syncs as the active setup', async ({
 }) => {
   const rider = await openBike(buildGarage({ setup: null }));
   await phone.pressButton(/^Setup guide/);
-  await expect(phone.getControl('slider', 'Fork air')).toHaveValue('86');
+  await expect(phone.getControl('textbox', 'Fork air')).toHaveValue('86');
   await phone.setOffline(true);
 
   await phone.pressButton('Next: fork sag');

@@ -1,9 +1,10 @@
-import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { createErrorResponse } from '../../test/inMemoryServer/errorResponse';
 import { buildBike, buildGarage, buildProfile } from '../../test/records';
 import {
+  fillField,
   pressButton,
   renderApp,
   renderBikeDetail,
@@ -20,7 +21,7 @@ function getStorage({ services, server }) {
 
 async function saveRearTirePsi(psi) {
   await pressButton('Rear tire, 24 psi');
-  await userEvent.paste(screen.getByRole('slider'), String(psi));
+  await fillField('Rear tire', String(psi));
   await pressButton('Save');
 }
 
@@ -114,7 +115,7 @@ describe('a full disk', () => {
     expect(
       await screen.findByText('Not saved. Your phone may be out of storage.'),
     ).toBeOnTheScreen();
-    expect(screen.getByRole('slider')).toHaveDisplayValue('26');
+    expect(screen.getByLabelText('Rear tire')).toHaveDisplayValue('26');
     expect(app.account.listRecords('setup')).toMatchObject([
       { rearTirePsi: 24 },
     ]);

@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DarkTheme,
   DefaultTheme,
@@ -6,6 +5,7 @@ import {
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { SheetProvider } from '../components/overlays/SheetProvider';
 import { useTheme } from '../theme';
 
 const Stack = createNativeStackNavigator();
@@ -16,7 +16,7 @@ export function StackNavigator({ routes, children }) {
 
   return (
     <NavigationContainer theme={isDark ? DarkTheme : DefaultTheme}>
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator
           screenOptions={{
             headerShown: false,
@@ -33,7 +33,7 @@ export function StackNavigator({ routes, children }) {
           ))}
         </Stack.Navigator>
         {children}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -1,8 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildGarage } from '../../../test/records';
 import {
+  fillField,
   pressButton,
   pressControl,
   renderBikeDetail,
@@ -13,10 +14,6 @@ async function openSheet(label, overrides) {
   const app = await renderBikeDetail(buildGarage(overrides));
   await pressButton(new RegExp(`^${label},`));
   return app;
-}
-
-function typeValue(text) {
-  return userEvent.paste(screen.getByRole('slider'), text);
 }
 
 it('says which way to turn a dial', async () => {
@@ -43,7 +40,7 @@ it('records only the adjusted value in history', async () => {
 it('warns that a new pressure clears the sag', async () => {
   await openSheet('Fork air');
 
-  await typeValue('90');
+  await fillField('Fork air', '90');
 
   expect(
     screen.getByText('was 86 · clears sag, so measure again'),
@@ -53,7 +50,7 @@ it('warns that a new pressure clears the sag', async () => {
 it('moves the gauge to 17.8 % for a sag of "28,5"', async () => {
   await openSheet('Fork sag');
 
-  await typeValue('28,5');
+  await fillField('Fork sag', '28,5');
 
   expect(
     screen.getByRole('img', { name: /^Sag 17.8 %, in range/ }),
@@ -64,7 +61,7 @@ it('stores a sag of 20 % on 160 mm as 32 mm', async () => {
   const { account } = await openSheet('Fork sag');
 
   await pressControl('radio', 'Percent');
-  await typeValue('20');
+  await fillField('Fork sag', '20');
   await pressButton('Save');
 
   await waitForRecords(account, 'setup', [{ forkSagMm: 32 }]);
@@ -73,7 +70,7 @@ it('stores a sag of 20 % on 160 mm as 32 mm', async () => {
 it('rejects a sag beyond the travel', async () => {
   await openSheet('Fork sag');
 
-  await typeValue('170');
+  await fillField('Fork sag', '170');
   await pressButton('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter 0 to 160 mm');
@@ -93,7 +90,7 @@ it('offers a keypad with a minus sign for a count from the middle', async () => 
     setup: { forkCompressionOrigin: 'middle' },
   });
 
-  expect(screen.getByRole('slider')).toHaveProp(
+  expect(screen.getByLabelText('Fork compression')).toHaveProp(
     'keyboardType',
     Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
   );
