@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useServices, useSessionStore } from '../data/AppProvider';
+import { useServices } from '../data/AppProvider';
 import { useGarageTasks } from '../data/hooks/maintenance';
 import { useDataState, useUnits } from '../data/hooks/records';
 import { useDataStore } from '../data/RiderProvider';
@@ -25,7 +25,6 @@ function buildContent({ bike, task }, units) {
 export function DueNotifications() {
   const navigation = useNavigation();
   const { notifications } = useServices();
-  const sessionStore = useSessionStore();
   const dataStore = useDataStore();
   const trackedTasks = useGarageTasks();
   const units = useUnits();
@@ -53,17 +52,6 @@ export function DueNotifications() {
         }
       }),
     [notifications, navigation],
-  );
-
-  // Whoever signs in next must not get this rider's reminders.
-  useEffect(
-    () =>
-      sessionStore.subscribe(({ session }) => {
-        if (!session) {
-          notifications.cancelAllNotifications();
-        }
-      }),
-    [sessionStore, notifications],
   );
 
   return null;
