@@ -10,7 +10,8 @@ paths:
           in: query
           description: >-
             A chart id, or words that must all be in the chart's name. A number
-            may also be a travel in mm, as in "Fox 36 160".
+            may also be a travel in mm, as in "Fox 36 160". A model's whole name
+            excludes the brand's other models, so "Fox 34" is not a Fox 34 SL.
           allowReserved: true
           schema: { type: string, maxLength: 200 }
         - name: weight
