@@ -39,6 +39,34 @@ function Steps({ setup, changes, ...checklistProps }) {
   );
 }
 
+function getProgress(changes, checkedFields) {
+  const checkedChanges = changes.filter(({ field }) =>
+    checkedFields.includes(field),
+  );
+  return { checkedCount: checkedChanges.length, totalCount: changes.length };
+}
+
+function ProgressBadge({ checkedCount, totalCount, tone }) {
+  return totalCount > 0 ? (
+    <Badge
+      tone={checkedCount === totalCount ? 'success' : tone}
+      label={t('setups.checklist.progress', { checkedCount, totalCount })}
+    />
+  ) : null;
+}
+
+function describeUnsavedSteps({ checkedCount, totalCount }) {
+  const messageKey = checkedCount < totalCount ? 'partialMessage' : 'message';
+  return {
+    title: t('setups.checklist.unsaved.title'),
+    message: t(`setups.checklist.unsaved.${messageKey}`, {
+      checkedCount,
+      totalCount,
+    }),
+    cancelLabel: t('setups.checklist.unsaved.cancel'),
+  };
+}
+
 /**
  * The steps from the bike's active setup to `setup`, with a checkbox for each.
  * `onConfirm` saves the switch. Closing with a step checked asks whether to save,
@@ -62,10 +90,7 @@ export function ChecklistSheet({
   const [saveSwitch] = useAction(onConfirm);
 
   const changes = listAdjustments(bike, activeSetup, setup);
-  const totalCount = changes.length;
-  const checkedCount = changes.filter(({ field }) =>
-    checkedFields.includes(field),
-  ).length;
+  const progress = getProgress(changes, checkedFields);
   const tone = variant === 'wet' ? 'wet' : 'accent';
 
   function handleCheck(fields) {
@@ -74,22 +99,16 @@ export function ChecklistSheet({
   }
 
   function askToSave() {
-    const messageKey = checkedCount < totalCount ? 'partialMessage' : 'message';
     return confirm({
-      title: t('setups.checklist.unsaved.title'),
-      message: t(`setups.checklist.unsaved.${messageKey}`, {
-        checkedCount,
-        totalCount,
-      }),
+      ...describeUnsavedSteps(progress),
       confirmLabel,
-      cancelLabel: t('setups.checklist.unsaved.cancel'),
       isDestructive: variant === 'destructive',
     });
   }
 
   async function handleClose() {
     onClose();
-    if (checkedCount > 0 && (await askToSave())) {
+    if (progress.checkedCount > 0 && (await askToSave())) {
       await saveSwitch();
     }
   }
@@ -98,14 +117,7 @@ export function ChecklistSheet({
     <Sheet
       title={title}
       subtitle={subtitle}
-      accessory={
-        totalCount > 0 ? (
-          <Badge
-            tone={checkedCount === totalCount ? 'success' : tone}
-            label={t('setups.checklist.progress', { checkedCount, totalCount })}
-          />
-        ) : null
-      }
+      accessory={<ProgressBadge {...progress} tone={tone} />}
       onClose={handleClose}
     >
       <Steps

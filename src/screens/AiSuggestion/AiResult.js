@@ -6,56 +6,29 @@ import { useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
-import { useToast } from '../../components/overlays/ToastProvider';
-import { createActiveSetup } from '../../data/actions/setups';
-import { useActiveDrySetup, useProfile } from '../../data/hooks/records';
-import { useDataStore } from '../../data/RiderProvider';
-import {
-  buildSuggestedSetupValues,
-  compareWithSuggestion,
-} from '../../domain/suggestedSetup';
-import { calculateTirePressures } from '../../domain/tirePressure';
-import { useAction } from '../../hooks/useAction';
-import { usePressureConfirmation } from '../../hooks/usePressureConfirmation';
+import { useActiveDrySetup } from '../../data/hooks/records';
+import { compareWithSuggestion } from '../../domain/suggestedSetup';
 import { t } from '../../i18n';
 import { AiLayout } from './AiLayout';
 import { ComparisonCard } from './ComparisonCard';
 import { SuggestionHero } from './SuggestionHero';
 import { UnknownMaximums } from './UnknownMaximums';
+import { useApplySuggestion } from './useApplySuggestion';
 
 export function AiResult({ bike, values }) {
   const navigation = useNavigation();
-  const dataStore = useDataStore();
-  const showToast = useToast();
-  const confirmPressures = usePressureConfirmation(bike);
-  const profile = useProfile();
   const baseSetup = useActiveDrySetup(bike);
+  const applySuggestion = useApplySuggestion({
+    bike,
+    baseSetup,
+    suggestedValues: values,
+  });
   const [skippedFields, setSkippedFields] = useState([]);
 
   const comparison = compareWithSuggestion(baseSetup, values);
   const changedFields = comparison.changes.map(change => change.field);
   const hasChanges = changedFields.length > 0;
   const checkedFields = difference(changedFields, skippedFields);
-
-  const [applySuggestion] = useAction(async () => {
-    const setupValues = buildSuggestedSetupValues({
-      baseSetup,
-      suggestedValues: values,
-      skippedFields,
-      tirePressures: calculateTirePressures(profile, bike),
-    });
-    if (!(await confirmPressures(setupValues))) {
-      return;
-    }
-    await createActiveSetup(dataStore, {
-      bikeId: bike.id,
-      name: t('ai.result.setupName'),
-      source: 'ai',
-      values: setupValues,
-    });
-    showToast(t('ai.result.saved'));
-    navigation.popTo('BikeDetail', { bikeId: bike.id });
-  });
 
   return (
     <AiLayout
@@ -64,7 +37,7 @@ export function AiResult({ bike, values }) {
           <Button
             label={t('ai.result.apply')}
             isDisabled={checkedFields.length === 0}
-            onPress={applySuggestion}
+            onPress={() => applySuggestion(skippedFields)}
           />
         ) : (
           <Button

@@ -1,19 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-
 import { Button } from '../../components/Button';
-import { useToast } from '../../components/overlays/ToastProvider';
 import { MaxPressureNotice } from '../../components/setup/MaxPressureNotice';
 import { TextButton } from '../../components/TextButton';
-import { saveFeedback } from '../../data/actions/feedback';
 import { useLatestChange } from '../../data/hooks/feedback';
 import { useProfile, useUnits } from '../../data/hooks/records';
-import { useDataStore } from '../../data/RiderProvider';
 import { listEntryAdjustments } from '../../domain/feedbackPrompt';
 import { getRecommendation } from '../../domain/recommendation';
-import { choosePositionToTune } from '../../domain/symptoms';
-import { useAction } from '../../hooks/useAction';
-import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { t } from '../../i18n';
 import { FeedbackLayout } from './FeedbackLayout';
 import { createFieldFormatter } from './fieldFormatter';
@@ -21,10 +12,8 @@ import { NoRecommendation } from './NoRecommendation';
 import { RatingCard } from './RatingCard';
 import { Recommendation } from './Recommendation';
 import { SymptomPicker } from './SymptomPicker';
-import { useApplyTrial } from './useApplyTrial';
+import { useFeedbackForm } from './useFeedbackForm';
 import { useScrollToSymptoms } from './useScrollToSymptoms';
-
-const NO_RATINGS = { frontRating: null, rearRating: null };
 
 function describeSubject(latestChange, setup, units) {
   const adjustments = latestChange ? listEntryAdjustments(latestChange) : [];
@@ -39,52 +28,38 @@ function describeSubject(latestChange, setup, units) {
   });
 }
 
+function getTrial({ kind, remedy, plan }) {
+  return kind === 'trial'
+    ? { fieldName: remedy.fieldName, nextValue: plan.nextValue }
+    : null;
+}
+
+function getSubmitLabel(trial, setup, units) {
+  if (!trial) {
+    return t('feedback.save');
+  }
+  const formatter = createFieldFormatter(trial.fieldName, setup, units);
+  return formatter.describeApplyAction(trial.nextValue);
+}
+
 /** Feedback outside a run: ratings, symptoms, and the recommendation that can start one. */
 export function FeedbackForm({ bike, setup, limits }) {
-  const navigation = useNavigation();
-  const dataStore = useDataStore();
-  const showToast = useToast();
   const units = useUnits();
   const { style } = useProfile();
   const latestChange = useLatestChange(bike, setup);
-  const applyTrial = useApplyTrial(setup);
-  const [ratings, setRatings] = useState(NO_RATINGS);
-  const [tagsByPosition, setTagsByPosition] = useState({});
-  const releaseGuard = useDiscardGuard(ratings !== NO_RATINGS);
+  const { ratings, feedback, isRated, position, setRatings, setTags, submit } =
+    useFeedbackForm(setup);
 
-  const isRated = !Object.values(ratings).includes(null);
-  const position = isRated ? choosePositionToTune(ratings) : null;
-  const feedback = { ...ratings, tags: tagsByPosition[position] ?? [] };
   const recommendation = getRecommendation(feedback, {
     bike,
     setup,
     limits,
     style,
   });
-  const { kind, remedy, plan } = recommendation;
-  const trial =
-    kind === 'trial'
-      ? { fieldName: remedy.fieldName, nextValue: plan.nextValue }
-      : null;
-  const submitLabel = trial
-    ? createFieldFormatter(trial.fieldName, setup, units).describeApplyAction(
-        trial.nextValue,
-      )
-    : t('feedback.save');
-
+  const { kind, remedy } = recommendation;
+  const trial = getTrial(recommendation);
   const { scrollViewRef, handleContentSizeChange, handleSymptomsLayout } =
     useScrollToSymptoms(kind !== 'none');
-
-  const [submit] = useAction(async acceptedTrial => {
-    if (acceptedTrial) {
-      await applyTrial(feedback, acceptedTrial);
-      return;
-    }
-    await saveFeedback(dataStore, setup, feedback);
-    showToast(t('feedback.saved'));
-    releaseGuard();
-    navigation.goBack();
-  });
 
   return (
     <FeedbackLayout
@@ -94,7 +69,7 @@ export function FeedbackForm({ bike, setup, limits }) {
       subheading={describeSubject(latestChange, setup, units)}
       footer={
         <Button
-          label={submitLabel}
+          label={getSubmitLabel(trial, setup, units)}
           isDisabled={!isRated}
           onPress={() => submit(trial)}
         />
@@ -106,9 +81,7 @@ export function FeedbackForm({ bike, setup, limits }) {
           bike={bike}
           position={position}
           tags={feedback.tags}
-          onChange={tags =>
-            setTagsByPosition({ ...tagsByPosition, [position]: tags })
-          }
+          onChange={setTags}
           onLayout={handleSymptomsLayout}
         />
       ) : null}

@@ -46,6 +46,24 @@ function LaterButton() {
   );
 }
 
+function PlanCard({ plan, oldValue, formatter, ...cardProps }) {
+  return plan.isSettled ? (
+    <BestValueCard
+      label={t('feedback.trial.lastRun')}
+      best={plan.best}
+      oldValue={oldValue}
+      {...cardProps}
+    />
+  ) : (
+    <RoundCard
+      plan={plan}
+      oldValue={oldValue}
+      message={formatter.describeInstruction(oldValue, plan.nextValue)}
+      {...cardProps}
+    />
+  );
+}
+
 /** Feedback during a run: the rider rates the current trial, then applies the next or settles. */
 export function TrialForm({ bike, setup, limits, run, onEnd }) {
   const { fieldName } = run.remedy;
@@ -98,25 +116,14 @@ export function TrialForm({ bike, setup, limits, run, onEnd }) {
       }
     >
       <RatingCard ratings={ratings} onChange={setRatings} />
-      {isSettled ? (
-        <BestValueCard
-          label={t('feedback.trial.lastRun')}
-          fieldName={fieldName}
-          best={best}
-          oldValue={lastRatedValue}
-          setup={setup}
-          limits={limits}
-        />
-      ) : (
-        <RoundCard
-          fieldName={fieldName}
-          plan={plan}
-          oldValue={lastRatedValue}
-          setup={setup}
-          limits={limits}
-          message={formatter.describeInstruction(lastRatedValue, nextValue)}
-        />
-      )}
+      <PlanCard
+        fieldName={fieldName}
+        plan={plan}
+        oldValue={lastRatedValue}
+        setup={setup}
+        limits={limits}
+        formatter={formatter}
+      />
       {isSettled ? null : (
         <TextButton
           label={t('feedback.stop.action')}

@@ -62,6 +62,49 @@ function Counters({ progress }) {
   );
 }
 
+function LastDoneRow({ task, doneEntry, onUndo }) {
+  return (
+    <ListRow
+      icon={History}
+      tone="neutral"
+      title={t('maintenance.lastDone', { date: formatDate(task.lastDoneAt) })}
+      trailing={
+        doneEntry ? (
+          <TextButton
+            label={t('common.undo')}
+            aria-label={t('maintenance.undoDone')}
+            onPress={() => onUndo(doneEntry)}
+            style={styles.undo}
+          />
+        ) : null
+      }
+    />
+  );
+}
+
+function SecondaryActions({ task, onEdit, onOpenManual }) {
+  return (
+    <Columns>
+      {getManualId(task) ? (
+        <Button
+          isCompact
+          variant="secondary"
+          icon={BookOpen}
+          label={t('maintenance.manual')}
+          onPress={() => onOpenManual(task)}
+        />
+      ) : null}
+      <Button
+        isCompact
+        variant="secondary"
+        icon={Pencil}
+        label={t('maintenance.editTask')}
+        onPress={() => onEdit(task)}
+      />
+    </Columns>
+  );
+}
+
 export function TaskSheet({
   bike,
   task,
@@ -94,23 +137,7 @@ export function TaskSheet({
     >
       <DividedList>
         <Counters progress={progress} />
-        <ListRow
-          icon={History}
-          tone="neutral"
-          title={t('maintenance.lastDone', {
-            date: formatDate(task.lastDoneAt),
-          })}
-          trailing={
-            doneEntry ? (
-              <TextButton
-                label={t('common.undo')}
-                aria-label={t('maintenance.undoDone')}
-                onPress={() => undoDone(doneEntry)}
-                style={styles.undo}
-              />
-            ) : null
-          }
-        />
+        <LastDoneRow task={task} doneEntry={doneEntry} onUndo={undoDone} />
         <DateField
           label={t('maintenance.doneOn')}
           value={doneAt}
@@ -122,24 +149,11 @@ export function TaskSheet({
         label={t('maintenance.markDone')}
         onPress={markDone}
       />
-      <Columns>
-        {getManualId(task) ? (
-          <Button
-            isCompact
-            variant="secondary"
-            icon={BookOpen}
-            label={t('maintenance.manual')}
-            onPress={() => onOpenManual(task)}
-          />
-        ) : null}
-        <Button
-          isCompact
-          variant="secondary"
-          icon={Pencil}
-          label={t('maintenance.editTask')}
-          onPress={() => onEdit(task)}
-        />
-      </Columns>
+      <SecondaryActions
+        task={task}
+        onEdit={onEdit}
+        onOpenManual={onOpenManual}
+      />
     </Sheet>
   );
 }

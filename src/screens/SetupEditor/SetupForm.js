@@ -13,6 +13,25 @@ import { TextCard } from './TextCard';
 
 const LONG_NAME_LENGTH = 24;
 
+function NameCard({ setupForm, setup, isNew }) {
+  const isLongName = setup.name.length > LONG_NAME_LENGTH;
+  return (
+    <TextCard
+      setupForm={setupForm}
+      fieldName="name"
+      variant={isLongName ? 'bodyStrong' : 'numericSmall'}
+      selectTextOnFocus={isNew}
+    />
+  );
+}
+
+function SaveButton({ isNew, changeCount, onPress }) {
+  const label = isNew
+    ? t('editor.saveNew')
+    : t('editor.saveChanges', { count: changeCount });
+  return <Button label={label} onPress={onPress} />;
+}
+
 /** `onSave` stores the draft. `onSaved` then leaves the screen. */
 export function SetupForm({
   header,
@@ -61,25 +80,11 @@ export function SetupForm({
     <Screen
       header={header}
       footer={
-        <Button
-          label={
-            isNew
-              ? t('editor.saveNew')
-              : t('editor.saveChanges', { count: changeCount })
-          }
-          onPress={submit}
-        />
+        <SaveButton isNew={isNew} changeCount={changeCount} onPress={submit} />
       }
     >
       {children}
-      <TextCard
-        setupForm={setupForm}
-        fieldName="name"
-        variant={
-          setup.name.length > LONG_NAME_LENGTH ? 'bodyStrong' : 'numericSmall'
-        }
-        selectTextOnFocus={isNew}
-      />
+      <NameCard setupForm={setupForm} setup={setup} isNew={isNew} />
       <EditorTabs
         setupForm={setupForm}
         tabs={tabs}

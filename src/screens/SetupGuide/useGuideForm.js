@@ -1,52 +1,22 @@
 import { useState } from 'react';
 
-import { validateNumber, validateText } from '../../components/form/validation';
-import { useSetupLimits } from '../../data/hooks/catalog';
-import { useProfile, useUnits } from '../../data/hooks/records';
 import { addEntry, NO_ENTRIES } from '../../domain/guideEntries';
-import { getFieldConstraints } from '../../domain/recordSchemas';
-import { getStartValue } from '../../domain/setupDraft';
-import { getSetupField } from '../../domain/setupFields';
-import { getEntryRange } from '../../domain/setupLimits';
-
-const TYPICAL_CLICK_TOTAL = 12;
+import { useFieldRules } from './useFieldRules';
 
 /**
  * Holds the rider's entries for every page. `buildDraft(entries)` fills in
  * the rest, and `requiredFieldNames` cannot stay empty.
  */
 export function useGuideForm({ bike, buildDraft, requiredFieldNames = [] }) {
-  const profile = useProfile();
-  const units = useUnits();
-  const limits = useSetupLimits(bike);
   const [entries, setEntries] = useState(NO_ENTRIES);
   // An error waits until the rider leaves its field, since "1" is on the way to "180".
   const [touchedFields, setTouchedFields] = useState({});
   const draft = buildDraft(entries);
-
-  function getNumberFieldOptions(fieldName) {
-    const field = getSetupField(fieldName);
-    if (!field) {
-      const range = getFieldConstraints('bike', fieldName);
-      return { range, unit: units.clicks, startValue: TYPICAL_CLICK_TOTAL };
-    }
-    const unit = units[field.quantity];
-    const context = { bike, setup: draft, profile, limits };
-    const range = {
-      ...getFieldConstraints('setup', fieldName),
-      ...getEntryRange(fieldName, draft, limits),
-      isRequired: requiredFieldNames.includes(fieldName),
-    };
-    return { range, unit, startValue: getStartValue(fieldName, unit, context) };
-  }
-
-  function getError(fieldName, entryUnit) {
-    if (fieldName === 'name') {
-      return validateText(draft.name, getFieldConstraints('setup', 'name'));
-    }
-    const { range, unit } = getNumberFieldOptions(fieldName);
-    return validateNumber(draft[fieldName], range, entryUnit ?? unit);
-  }
+  const { limits, getNumberFieldOptions, getError } = useFieldRules({
+    bike,
+    draft,
+    requiredFieldNames,
+  });
 
   function getVisibleError(fieldName, entryUnit) {
     return touchedFields[fieldName]
