@@ -1,5 +1,6 @@
 import compact from 'lodash/compact';
 import groupBy from 'lodash/groupBy';
+import memoize from 'lodash/memoize';
 import sumBy from 'lodash/sumBy';
 
 const SECONDS_PER_MINUTE = 60;
@@ -10,32 +11,48 @@ export function listGearIds(bike) {
   return compact([bike.stravaGearId, ...(bike.otherStravaGearIds ?? [])]);
 }
 
+// Every ride is looked up in the same list of bikes, which is replaced and never mutated.
+const indexBikes = memoize(bikes => {
+  const gearPairs = bikes.flatMap(bike =>
+    listGearIds(bike).map(gearId => [gearId, bike]),
+  );
+  return {
+    bikesById: new Map(bikes.map(bike => [bike.id, bike])),
+    // If two offline phones gave one gear to different bikes, the first bike keeps it.
+    bikesByGearId: new Map(gearPairs.reverse()),
+  };
+});
+indexBikes.cache = new WeakMap();
+
 function findLinkedBike(gearId, bikes) {
-  return bikes.find(bike => listGearIds(bike).includes(gearId)) ?? null;
+  return indexBikes(bikes).bikesByGearId.get(gearId) ?? null;
 }
 
 /** Returns the bike that the rider chose for a ride, else the bike with its Strava gear, else null. */
 export function findRideBike(ride, bikes) {
   return (
-    bikes.find(bike => bike.id === ride.bikeId) ??
+    indexBikes(bikes).bikesById.get(ride.bikeId) ??
     findLinkedBike(ride.stravaGearId, bikes)
   );
 }
 
+function getCountedBikeId(ride, bikes) {
+  return ride.isIgnored ? undefined : findRideBike(ride, bikes)?.id;
+}
+
 /** Whether a ride counts for a bike. */
 export function isBikeRide(ride, bikeId, bikes) {
-  return !ride.isIgnored && findRideBike(ride, bikes)?.id === bikeId;
+  return getCountedBikeId(ride, bikes) === bikeId;
 }
 
 /** Lists the rides that count for a bike, in their given order. */
 export function listBikeRides(bikeId, rides, bikes) {
-  const gearIds = bikes.filter(bike => bike.id === bikeId).flatMap(listGearIds);
-  // `isBikeRide` searches all bikes, so it gets only the rides that name this bike or its gear.
-  return rides
-    .filter(
-      ride => ride.bikeId === bikeId || gearIds.includes(ride.stravaGearId),
-    )
-    .filter(ride => isBikeRide(ride, bikeId, bikes));
+  return rides.filter(ride => isBikeRide(ride, bikeId, bikes));
+}
+
+/** Returns what `listBikeRides` does for every bike, by bike id, in one pass. */
+export function groupRidesByBikeId(rides, bikes) {
+  return groupBy(rides, ride => getCountedBikeId(ride, bikes));
 }
 
 export function sumRides(rides) {

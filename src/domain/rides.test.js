@@ -2,6 +2,7 @@ import { buildRide, IMPORTED_RIDE } from '../../test/maintenanceRecords';
 import { buildBike } from '../../test/records';
 import {
   findRideBike,
+  groupRidesByBikeId,
   listBikeRides,
   listGears,
   listRidesWithoutGear,
@@ -32,6 +33,22 @@ it('falls back to the gear when the chosen bike was deleted', () => {
   expect(findRideBike(buildImportedRide({ bikeId: BIKE_B.id }), [BIKE_A])).toBe(
     BIKE_A,
   );
+});
+
+it('gives a gear that two bikes have to the first one', () => {
+  const bikes = [BIKE_A, buildBike({ stravaGearId: 'b1' })];
+
+  expect(findRideBike(buildImportedRide(), bikes)).toBe(BIKE_A);
+});
+
+it('groups rides by their gear or their chosen bike', () => {
+  const gearRide = buildImportedRide();
+  const assignedRide = buildImportedRide({ bikeId: BIKE_B.id });
+
+  expect(groupRidesByBikeId([gearRide, assignedRide], BIKES)).toEqual({
+    [BIKE_A.id]: [gearRide],
+    [BIKE_B.id]: [assignedRide],
+  });
 });
 
 it('leaves an ignored ride out of its bike’s rides', () => {

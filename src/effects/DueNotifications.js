@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '../data/AppProvider';
-import { useGarageTasks } from '../data/hooks/maintenance';
 import { useDataState, useUnits } from '../data/hooks/records';
 import { useDataStore } from '../data/RiderProvider';
 import { createTaskNotifier } from '../data/taskNotifier';
+import { useGarageTasks } from '../data/TaskProgressProvider';
 import { t } from '../i18n';
 import { formatInterval, formatTaskName } from '../i18n/formatMaintenance';
 

@@ -1,9 +1,9 @@
-import { useEffect, useEffectEvent } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 
 import { useSuggestionChanges } from '../components/factory/useSuggestionChanges';
 import { useRecords } from '../data/hooks/records';
 
-function SuggestionBaseline({ bike }) {
+const SuggestionBaseline = memo(function SuggestionBaseline({ bike }) {
   const { needsBaseline, markAsSeen } = useSuggestionChanges(bike);
   const storeBaseline = useEffectEvent(markAsSeen);
 
@@ -14,7 +14,7 @@ function SuggestionBaseline({ bike }) {
   }, [needsBaseline]);
 
   return null;
-}
+});
 
 /** Stores each bike's first factory suggestions on this phone, so that a later change can be noticed. */
 export function SuggestionBaselines() {

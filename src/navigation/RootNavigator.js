@@ -4,6 +4,7 @@ import { useSessionStore } from '../data/AppProvider';
 import { useDataState, useProfile } from '../data/hooks/records';
 import { PhotoProvider } from '../data/photos/PhotoProvider';
 import { RiderProvider } from '../data/RiderProvider';
+import { TaskProgressProvider } from '../data/TaskProgressProvider';
 import { DueNotifications } from '../effects/DueNotifications';
 import { StravaUpdates } from '../effects/StravaUpdates';
 import { SuggestionBaselines } from '../effects/SuggestionBaselines';
@@ -23,11 +24,13 @@ function RiderNavigator() {
   }
   return (
     <PhotoProvider>
-      <StackNavigator routes={RIDER_ROUTES}>
-        <DueNotifications />
-        <SuggestionBaselines />
-        <StravaUpdates />
-      </StackNavigator>
+      <TaskProgressProvider>
+        <StackNavigator routes={RIDER_ROUTES}>
+          <DueNotifications />
+          <SuggestionBaselines />
+          <StravaUpdates />
+        </StackNavigator>
+      </TaskProgressProvider>
     </PhotoProvider>
   );
 }

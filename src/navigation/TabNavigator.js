@@ -3,7 +3,7 @@ import Bike from 'lucide-react-native/icons/bike';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Compass from 'lucide-react-native/icons/compass';
 
-import { useDueTaskCount } from '../data/hooks/maintenance';
+import { useDueTaskCount } from '../data/TaskProgressProvider';
 import { t } from '../i18n';
 import { ExploreScreen } from '../screens/Explore/ExploreScreen';
 import { GarageScreen } from '../screens/Garage/GarageScreen';

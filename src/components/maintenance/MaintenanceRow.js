@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Wrench from 'lucide-react-native/icons/wrench';
 
-import { useTrackedTasks } from '../../data/hooks/maintenance';
 import { useUnits } from '../../data/hooks/records';
+import { useTrackedTasks } from '../../data/TaskProgressProvider';
 import { isTaskDue } from '../../domain/maintenance';
 import { t } from '../../i18n';
 import { describeNextTask } from '../../i18n/formatMaintenance';

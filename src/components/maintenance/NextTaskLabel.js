@@ -1,8 +1,8 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import { StyleSheet } from 'react-native';
 
-import { useTrackedTasks } from '../../data/hooks/maintenance';
 import { useUnits } from '../../data/hooks/records';
+import { useTrackedTasks } from '../../data/TaskProgressProvider';
 import { describeNextTask } from '../../i18n/formatMaintenance';
 import { spacing } from '../../theme';
 import { Badge } from '../Badge';

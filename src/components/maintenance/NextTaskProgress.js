@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { useTrackedTasks } from '../../data/hooks/maintenance';
 import { useUnits } from '../../data/hooks/records';
+import { useTrackedTasks } from '../../data/TaskProgressProvider';
 import { describeDueState, formatTaskName } from '../../i18n/formatMaintenance';
 import { Badge } from '../Badge';
 import { Text } from '../Text';

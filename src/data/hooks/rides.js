@@ -1,21 +1,7 @@
 import { useMemo } from 'react';
 
-import {
-  listBikeRides,
-  listGears,
-  listRidesWithoutGear,
-} from '../../domain/rides';
+import { listGears, listRidesWithoutGear } from '../../domain/rides';
 import { useProfile, useRecords } from './records';
-
-/** Lists the rides that count for a bike, newest first. It is empty until `areRidesLoaded`. */
-export function useBikeRides(bike) {
-  const rides = useRecords('ride');
-  const bikes = useRecords('bike');
-  return useMemo(
-    () => listBikeRides(bike.id, rides, bikes),
-    [bike.id, rides, bikes],
-  );
-}
 
 /** Lists the Strava gears of the imported rides, as `listGears` does. */
 export function useGears() {
