@@ -6,14 +6,13 @@ import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useServices } from '../../data/AppProvider';
 import { stepValue } from '../../domain/units';
 import { t } from '../../i18n';
-import { formatMeasurement } from '../../i18n/format';
 import { sizes } from '../../theme';
 import { Text } from '../Text';
 import { RepeatButton } from './RepeatButton';
+import { ScreenReaderSlider } from './ScreenReaderSlider';
 import { TextInput } from './TextInput';
 import { useNumberInput } from './useNumberInput';
 
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 // The decimal keypad has no minus sign.
 const SIGNED_KEYPAD_PROPS = {
   inputMode: undefined,
@@ -34,6 +33,39 @@ const LARGE_LAYOUT = {
   maxFontScale: 1,
 };
 
+function ValueInput({ isLarge, caption, ...inputProps }) {
+  const { fontScale } = useWindowDimensions();
+  const { variant, inputWidth, maxFontScale } = isLarge
+    ? LARGE_LAYOUT
+    : REGULAR_LAYOUT;
+
+  return (
+    <View style={styles.value}>
+      <TextInput
+        variant={variant}
+        maxFontSizeMultiplier={maxFontScale}
+        placeholder={t('common.noValue')}
+        returnKeyType="done"
+        style={[
+          styles.input,
+          { width: inputWidth * clamp(fontScale, 1, maxFontScale) },
+        ]}
+        {...inputProps}
+      />
+      {isLarge && caption ? (
+        <Text
+          variant="bodyStrong"
+          color="textMuted"
+          align="center"
+          style={styles.symbol}
+        >
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
 /**
  * Edits a stored number in a display unit, by buttons or keypad. The buttons
  * stay within `range` (`{min, max}`), and start an empty value at `startValue`.
@@ -53,16 +85,11 @@ export function Stepper({
   ...inputProps
 }) {
   const { haptics } = useServices();
-  const { fontScale } = useWindowDimensions();
   const numberInputProps = useNumberInput({ value, unit, onChange });
-  const { variant, inputWidth, maxFontScale } = isLarge
-    ? LARGE_LAYOUT
-    : REGULAR_LAYOUT;
-  const hasValue = Number.isFinite(value);
 
   function handleStep(direction) {
     const nextValue = clamp(
-      hasValue ? stepValue(value, direction, unit) : startValue,
+      Number.isFinite(value) ? stepValue(value, direction, unit) : startValue,
       range.min,
       range.max,
     );
@@ -74,48 +101,27 @@ export function Stepper({
 
   return (
     <View style={styles.stepper}>
+      <ScreenReaderSlider
+        label={label}
+        value={value}
+        unit={unit}
+        onStep={handleStep}
+      />
       <RepeatButton
         icon={Minus}
         size={buttonSize}
         label={t('common.decrease', { label })}
         onPress={() => handleStep(-1)}
       />
-      <View style={styles.value}>
-        <TextInput
-          role="slider"
-          aria-label={label}
-          aria-valuenow={hasValue ? Math.round(value / unit.factor) : 0}
-          aria-valuetext={
-            hasValue ? formatMeasurement(value, unit) : t('common.notSet')
-          }
-          accessibilityActions={ADJUST_ACTIONS}
-          onAccessibilityAction={event =>
-            handleStep(event.nativeEvent.actionName === 'increment' ? 1 : -1)
-          }
-          variant={variant}
-          color={hasError ? 'danger' : 'text'}
-          maxFontSizeMultiplier={maxFontScale}
-          placeholder={t('common.noValue')}
-          returnKeyType="done"
-          style={[
-            styles.input,
-            { width: inputWidth * clamp(fontScale, 1, maxFontScale) },
-          ]}
-          {...numberInputProps}
-          {...(range.min < 0 && SIGNED_KEYPAD_PROPS)}
-          {...inputProps}
-        />
-        {isLarge && caption ? (
-          <Text
-            variant="bodyStrong"
-            color="textMuted"
-            align="center"
-            style={styles.symbol}
-          >
-            {caption}
-          </Text>
-        ) : null}
-      </View>
+      <ValueInput
+        aria-label={label}
+        isLarge={isLarge}
+        caption={caption}
+        color={hasError ? 'danger' : 'text'}
+        {...numberInputProps}
+        {...(range.min < 0 && SIGNED_KEYPAD_PROPS)}
+        {...inputProps}
+      />
       <RepeatButton
         icon={Plus}
         size={buttonSize}
