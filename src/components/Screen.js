@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useImperativeHandle, useRef } from 'react';
+import { useImperativeHandle, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles, spacing, useTheme } from '../theme';
 import { useRevealFocusedInput } from './form/useRevealFocusedInput';
+import { useToastClearance } from './overlays/ToastProvider';
 
 function useFooterPadding() {
   return Math.max(useSafeAreaInsets().bottom, spacing.gutter);
@@ -32,7 +33,18 @@ export function useScrollProps() {
 export function ScreenFooter({ children }) {
   const styles = useStyles();
   const paddingBottom = useFooterPadding();
-  return <View style={[styles.footer, { paddingBottom }]}>{children}</View>;
+  const isFocused = useIsFocused();
+  const [height, setHeight] = useState(0);
+  useToastClearance(isFocused ? height : 0);
+
+  return (
+    <View
+      onLayout={event => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.footer, { paddingBottom }]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /**

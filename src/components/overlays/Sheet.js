@@ -4,8 +4,8 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState } from 'react';
+import { AccessibilityInfo, Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useServices } from '../../data/AppProvider';
@@ -18,8 +18,12 @@ import {
 } from '../../theme';
 import { TextInputContext } from '../form/TextInput';
 import { Text } from '../Text';
+import { useRegisterSheet } from './SheetProvider';
+import { useToastClearance } from './ToastProvider';
 
 const ANIMATION_CONFIG = { duration: MOTION_DURATION_MS };
+const HANDLE_BAR_HEIGHT = 4;
+const HANDLE_HEIGHT = HANDLE_BAR_HEIGHT + 2 * spacing.gap;
 
 function Backdrop(props) {
   return (
@@ -44,15 +48,22 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
-// VoiceOver ignores only the siblings of a modal view, and this one is the navigator's sibling.
-function Container({ children }) {
+function Heading({ titleRef, title, subtitle, accessory }) {
   const styles = useStyles();
   return (
-    <View
-      accessibilityViewIsModal
-      style={[StyleSheet.absoluteFill, styles.container]}
-    >
-      {children}
+    <View style={styles.heading}>
+      <View style={styles.titleRow}>
+        <Text
+          ref={titleRef}
+          role="heading"
+          variant="heading"
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {accessory}
+      </View>
+      {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
     </View>
   );
 }
@@ -62,7 +73,11 @@ function PresentedSheet({ title, subtitle, accessory, onClose, children }) {
   const insets = useSafeAreaInsets();
   const { backButton, SheetTextInput } = useServices();
   const modalRef = useRef(null);
+  const titleRef = useRef(null);
   const isMountedRef = useRef(false);
+  const [contentHeight, setContentHeight] = useState(0);
+  useRegisterSheet();
+  useToastClearance(HANDLE_HEIGHT + contentHeight);
 
   useEffect(() => {
     isMountedRef.current = true;
@@ -74,6 +89,12 @@ function PresentedSheet({ title, subtitle, accessory, onClose, children }) {
       unsubscribe();
     };
   }, [backButton]);
+
+  function handleSnap(snapPointIndex) {
+    if (snapPointIndex === 0 && titleRef.current) {
+      AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }
+  }
 
   function handleDismiss() {
     if (isMountedRef.current) {
@@ -90,10 +111,10 @@ function PresentedSheet({ title, subtitle, accessory, onClose, children }) {
       animationConfigs={ANIMATION_CONFIG}
       topInset={insets.top + spacing.small}
       keyboardBlurBehavior="restore"
-      containerComponent={Container}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
@@ -104,20 +125,18 @@ function PresentedSheet({ title, subtitle, accessory, onClose, children }) {
           onAccessibilityEscape={() => modalRef.current.dismiss()}
           // The content stays on screen while the sheet slides away, where a second tap would save twice.
           onStartShouldSetResponderCapture={() => !isMountedRef.current}
+          onLayout={event => setContentHeight(event.nativeEvent.layout.height)}
           style={[
             styles.content,
             { paddingBottom: Math.max(insets.bottom, spacing.gutter) },
           ]}
         >
-          <View style={styles.heading}>
-            <View style={styles.titleRow}>
-              <Text role="heading" variant="heading" style={styles.title}>
-                {title}
-              </Text>
-              {accessory}
-            </View>
-            {subtitle ? <Text color="textMuted">{subtitle}</Text> : null}
-          </View>
+          <Heading
+            titleRef={titleRef}
+            title={title}
+            subtitle={subtitle}
+            accessory={accessory}
+          />
           <TextInputContext value={SheetTextInput}>{children}</TextInputContext>
         </View>
       </BottomSheetScrollView>
@@ -136,7 +155,6 @@ export function Sheet(props) {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { pointerEvents: 'box-none' },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
@@ -145,7 +163,7 @@ const useStyles = createThemedStyles(colors => ({
   },
   handle: {
     width: 36,
-    height: 4,
+    height: HANDLE_BAR_HEIGHT,
     alignSelf: 'center',
     marginVertical: spacing.gap,
     borderRadius: radii.pill,

@@ -1,6 +1,14 @@
+import omit from 'lodash/omit';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import { createContext, use, useCallback, useEffect, useState } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useId,
+  useState,
+} from 'react';
 import {
   AccessibilityInfo,
   KeyboardAvoidingView,
@@ -23,15 +31,15 @@ import { TextButton } from '../TextButton';
 
 const SHORT_DURATION_MS = 2500;
 const LONG_DURATION_MS = 6000;
-// Keeps the toast above a screen's pinned button or the tab bar.
-const BOTTOM_OFFSET = sizes.button + spacing.section;
+// Keeps the toast above the tab bar.
+const MIN_BOTTOM_OFFSET = sizes.button + spacing.section;
 
 const ToastContext = createContext(null);
+const SetClearancesContext = createContext(null);
 
 function Toast({ message, isError, action, onHide }) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const Icon = isError ? CircleAlert : CircleCheck;
 
   function handleAction() {
@@ -40,14 +48,7 @@ function Toast({ message, isError, action, onHide }) {
   }
 
   return (
-    <View
-      role="status"
-      style={[
-        styles.toast,
-        { marginBottom: insets.bottom + BOTTOM_OFFSET },
-        !action && styles.inert,
-      ]}
-    >
+    <View role="status" style={[styles.toast, !action && styles.inert]}>
       <Icon
         size={sizes.icon}
         color={isError ? colors.danger : colors.success}
@@ -62,9 +63,32 @@ function Toast({ message, isError, action, onHide }) {
   );
 }
 
-export function ToastProvider({ children }) {
+function ToastLayer({ clearances, children }) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const bottomOffset = Math.max(
+    insets.bottom + MIN_BOTTOM_OFFSET,
+    ...clearances.map(height => height + spacing.gap),
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        { paddingTop: insets.top },
+      ]}
+    >
+      <HeroTheme>{children}</HeroTheme>
+      <View style={[styles.spacer, { height: bottomOffset }]} />
+    </KeyboardAvoidingView>
+  );
+}
+
+export function ToastProvider({ children }) {
   const [toast, setToast] = useState(null);
+  const [clearancesById, setClearancesById] = useState({});
   const showToast = useCallback(
     (message, options) => setToast({ message, ...options }),
     [],
@@ -83,16 +107,13 @@ export function ToastProvider({ children }) {
 
   return (
     <ToastContext value={showToast}>
-      {children}
+      <SetClearancesContext value={setClearancesById}>
+        {children}
+      </SetClearancesContext>
       {/* It stays mounted, since it misses a keyboard that opened before it. */}
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[StyleSheet.absoluteFill, styles.layer]}
-      >
-        <HeroTheme>
-          {toast ? <Toast {...toast} onHide={() => setToast(null)} /> : null}
-        </HeroTheme>
-      </KeyboardAvoidingView>
+      <ToastLayer clearances={Object.values(clearancesById)}>
+        {toast ? <Toast {...toast} onHide={() => setToast(null)} /> : null}
+      </ToastLayer>
     </ToastContext>
   );
 }
@@ -102,8 +123,21 @@ export function useToast() {
   return use(ToastContext);
 }
 
+/** Keeps toasts out of the bottom `height` points of the screen while the calling component is mounted. */
+export function useToastClearance(height) {
+  const setClearancesById = use(SetClearancesContext);
+  const id = useId();
+
+  useEffect(() => {
+    setClearancesById(current => ({ ...current, [id]: height }));
+    return () => setClearancesById(current => omit(current, id));
+  }, [setClearancesById, id, height]);
+}
+
 const useStyles = createThemedStyles(colors => ({
   layer: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // It shrinks to keep the toast on screen over a full-height sheet.
+  spacer: { flexShrink: 1, pointerEvents: 'none' },
   toast: {
     marginHorizontal: spacing.gutter,
     flexDirection: 'row',
