@@ -7,7 +7,7 @@ const ANIMATION_SETTLE_MS = 500;
 
 async function listSeriousViolations(page) {
   const { violations } = await new AxeBuilder({ page })
-    // A phone scrolls by touch or screen reader gesture, so its scroll views need no tab stop.
+    // It asks for `focusable` on scroll views. Android's are focusable already, and iOS ignores the prop.
     .disableRules(['scrollable-region-focusable'])
     .setLegacyMode()
     .analyze();
