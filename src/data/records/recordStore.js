@@ -1,18 +1,9 @@
 import { Mutex } from 'async-mutex';
-import chunk from 'lodash/chunk';
-import difference from 'lodash/difference';
-import partition from 'lodash/partition';
 
+import { loadRecords } from './loadRecords';
 import { createRecordIndex } from './recordIndex';
-import {
-  createRecordStorage,
-  KEY_BATCH_SIZE,
-  StorageError,
-} from './recordStorage';
+import { createRecordStorage } from './recordStorage';
 import { getRecordKey, INITIAL_CHECKPOINT } from './storedFormat';
-
-// These grow with a rider's history, so the first render does not wait for them.
-const DEFERRED_TYPES = ['ride', 'historyEntry'];
 
 /**
  * Keeps the in-memory index equal to storage. Writes run one at a time, and
@@ -28,58 +19,6 @@ export function createRecordStore({ storage, stateStore }) {
       ...state,
       unsyncedEntries: index.listUnsyncedEntries(),
     });
-  }
-
-  /** Restarts the pull, which fetches the corrupt records again. */
-  async function repairEntries(corruptKeys) {
-    const copies = await recordStorage.readCopies(corruptKeys);
-    index.putEntries(copies);
-    publishState(INITIAL_CHECKPOINT);
-    try {
-      await recordStorage.writeEntries(copies, INITIAL_CHECKPOINT);
-      await recordStorage.removeKeys(
-        difference(corruptKeys, copies.map(getRecordKey)),
-      );
-    } catch (error) {
-      // On a full disk the corrupt keys stay, so the next launch repairs them.
-      if (!(error instanceof StorageError)) {
-        throw error;
-      }
-    }
-  }
-
-  /** Takes no lock and works in batches, so that an edit waits for one batch at most. */
-  async function loadEntries(records) {
-    for (const batch of chunk(records, KEY_BATCH_SIZE)) {
-      const { entries, corruptKeys } = await recordStorage.readEntries(
-        batch.map(({ key }) => key),
-      );
-      // An entry that is already indexed was written during the read.
-      index.putEntries(
-        entries.filter(({ record }) => !index.getEntry(record.id)),
-      );
-      if (corruptKeys.length > 0) {
-        await repairEntries(corruptKeys);
-      }
-    }
-  }
-
-  async function load() {
-    const { checkpoint, preferences, records } =
-      await recordStorage.readManifest();
-    const [deferredRecords, initialRecords] = partition(records, ({ type }) =>
-      DEFERRED_TYPES.includes(type),
-    );
-    publishState({ ...checkpoint, preferences });
-    await loadEntries(initialRecords);
-    publishState({ isLoaded: true });
-    const [rides, historyEntries] = partition(deferredRecords, {
-      type: 'ride',
-    });
-    await loadEntries(rides);
-    publishState({ areRidesLoaded: true });
-    await loadEntries(historyEntries);
-    publishState({ isHistoryLoaded: true });
   }
 
   /** Stores the entries that `buildEntries` derives from the current ones, with an optional checkpoint. */
@@ -119,7 +58,7 @@ export function createRecordStore({ storage, stateStore }) {
   }
 
   return {
-    load,
+    load: () => loadRecords({ recordStorage, index, publishState }),
     getEntry: index.getEntry,
     getRecord: index.getRecord,
     listIds: index.listIds,

@@ -1,34 +1,25 @@
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import Timer from 'lucide-react-native/icons/timer';
 
-import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { ListCard } from '../../components/List';
 import { ListRow } from '../../components/ListRow';
 import { StravaRow } from '../../components/maintenance/StravaRow';
 import { UnmatchedRidesNotice } from '../../components/maintenance/UnmatchedRidesNotice';
-import { useToast } from '../../components/overlays/ToastProvider';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SyncBanner } from '../../components/SyncBanner';
 import { SyncRefreshControl } from '../../components/SyncRefreshControl';
-import { createStarterPlan } from '../../data/actions/maintenance';
-import { useNotificationPermission } from '../../data/hooks/notificationPermission';
-import { useDataStore } from '../../data/RiderProvider';
 import { useTrackedTasks } from '../../data/TaskProgressProvider';
 import { getManualId } from '../../domain/taskTypes';
-import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
+import { StarterPlanButton } from './StarterPlanButton';
 import { TaskOverview } from './TaskOverview';
 import { TaskSheet } from './TaskSheet';
 
 function Maintenance({ bike, navigation, route }) {
-  const dataStore = useDataStore();
-  const showToast = useToast();
   const trackedTasks = useTrackedTasks(bike);
-  const { requestPermission } = useNotificationPermission();
 
   const openedTask = trackedTasks?.find(
     ({ task }) => task.id === route.params.taskId,
@@ -46,12 +37,6 @@ function Maintenance({ bike, navigation, route }) {
     closeTask();
     navigation.navigate('TaskForm', { bikeId: bike.id, taskId: task?.id });
   }
-
-  const [addStarterPlan] = useAction(async () => {
-    await createStarterPlan(dataStore, bike, new Date().toISOString());
-    showToast(t('maintenance.starter.added'));
-    await requestPermission();
-  });
 
   return (
     <Screen
@@ -71,13 +56,7 @@ function Maintenance({ bike, navigation, route }) {
         />
       }
       footer={
-        trackedTasks?.length === 0 ? (
-          <Button
-            icon={ListChecks}
-            label={t('maintenance.starter.action')}
-            onPress={addStarterPlan}
-          />
-        ) : null
+        trackedTasks?.length === 0 ? <StarterPlanButton bike={bike} /> : null
       }
     >
       <SyncBanner />
