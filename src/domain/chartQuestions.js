@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import uniq from 'lodash/uniq';
 
 import { coversTravel, getYearDistance } from './chartCoverage';
+import { splitWords, SUBMODEL_WORDS } from './partQuery';
 import { getFieldConstraints } from './recordSchemas';
 import { getTravelFieldName } from './setupFields';
 
@@ -62,9 +63,19 @@ function listDifferingValues(charts, fieldName) {
   return values.length > 1 ? values : [];
 }
 
+function isSubmodel({ variant }) {
+  return splitWords(variant).some(word => SUBMODEL_WORDS.includes(word));
+}
+
+// A model's only variant is confirmed too if it is a submodel: not every Fox 32 is a Step-Cast.
+function listVariantOptions(charts) {
+  const variants = sortBy(uniq(charts.map(chart => chart.variant)));
+  return variants.length > 1 || charts.some(isSubmodel) ? variants : [];
+}
+
 const OPTION_LISTERS = {
   year: listYearOptions,
-  variant: charts => sortBy(listDifferingValues(charts, 'variant')),
+  variant: listVariantOptions,
   damper: charts => listDifferingValues(charts, 'damper'),
   travelMm: listTravelOptions,
   // An editor can add charts that overlap in all of the above.

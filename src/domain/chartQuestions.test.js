@@ -37,6 +37,13 @@ it('asks nothing about a chart for any year and travel', () => {
   expect(narrowModel('RockShox Vivid', {}).question).toBeNull();
 });
 
+it('confirms a submodel even when the model has no other variant', () => {
+  expect(narrowModel('Fox 32', { year: 2025 }).question).toEqual({
+    name: 'variant',
+    options: ['Step-Cast'],
+  });
+});
+
 it('offers only the dampers of the chosen year and variant', () => {
   expect(
     narrowModel('Fox 36', { year: 2023, variant: 'FLOAT' }).question,
@@ -63,7 +70,9 @@ it('asks for a known travel when it decides between charts', () => {
 });
 
 it('asks for the travel when the only chart does not cover it', () => {
-  expect(narrowModel('RockShox Reba', { year: 2023 }, 160).question).toEqual({
+  const answers = { year: 2023, variant: 'RL A9 Solo Air' };
+
+  expect(narrowModel('RockShox Reba', answers, 160).question).toEqual({
     name: 'travelMm',
     options: [100, 110, 120],
   });

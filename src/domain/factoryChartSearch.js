@@ -13,6 +13,7 @@ import {
   DISTINGUISHING_WORDS,
   parsePartQuery,
   splitWords,
+  SUBMODEL_WORDS,
 } from './partQuery';
 
 const DIAMETER_PATTERN = /^(3\d|40)$/;
@@ -28,29 +29,44 @@ function getDetailName({ variant, damper }) {
   return compact([variant, damper]).join(' ');
 }
 
+function buildModel(charts, getWords) {
+  const [{ kind, brand, model }] = charts;
+  const name = getModelName({ brand, model });
+  const words = uniq([
+    ...getWords(name),
+    getWords(name).join(''),
+    getWords(model).join(''),
+    ...charts.flatMap(chart => getWords(getDetailName(chart))),
+  ]);
+  return { kind, brand, model, name, charts, words };
+}
+
+/**
+ * Builds the models of one brand and kind. A model's `missingSubmodelWords` are
+ * those that only its siblings have: the Fox 32 has a Step-Cast, the 34 doesn't.
+ */
+function buildSiblingModels(charts, getWords) {
+  const models = Object.values(groupBy(charts, 'model')).map(modelCharts =>
+    buildModel(modelCharts, getWords),
+  );
+  const submodelWords = intersection(
+    SUBMODEL_WORDS,
+    models.flatMap(model => model.words),
+  );
+  return models.map(model => ({
+    ...model,
+    // A chart without a variant covers every variant.
+    missingSubmodelWords: model.charts.every(chart => chart.variant)
+      ? difference(submodelWords, model.words)
+      : [],
+  }));
+}
+
 function buildIndex(factoryCharts) {
   const getWords = memoize(splitWords);
-  const chartGroups = groupBy(
-    factoryCharts,
-    chart => `${chart.kind} ${getModelName(chart)}`,
-  );
-  const models = Object.values(chartGroups).map(charts => {
-    const [{ kind, brand, model }] = charts;
-    const name = getModelName({ brand, model });
-    return {
-      kind,
-      brand,
-      model,
-      name,
-      charts,
-      words: uniq([
-        ...getWords(name),
-        getWords(name).join(''),
-        getWords(model).join(''),
-        ...charts.flatMap(chart => getWords(getDetailName(chart))),
-      ]),
-    };
-  });
+  const models = Object.values(
+    groupBy(factoryCharts, chart => `${chart.kind} ${chart.brand}`),
+  ).flatMap(charts => buildSiblingModels(charts, getWords));
 
   return {
     getWords,
@@ -99,6 +115,9 @@ function listDiameterWords(words, nameWords) {
  * another model, else `{model, rank}`. A rank's fields are in order of priority.
  */
 function matchModel(model, { words, requiredWords }, index) {
+  if (model.missingSubmodelWords.some(word => words.includes(word))) {
+    return null;
+  }
   const nameWords = index.getWords(model.model);
   const isWhollyNamed = model.model
     .split('/')
@@ -115,8 +134,8 @@ function matchModel(model, { words, requiredWords }, index) {
     return null;
   }
   const rank = {
-    unknownWordCount: unknownWords.length,
     isPartialName: !isWhollyNamed,
+    unknownWordCount: unknownWords.length,
     nameWordCount: intersection(nameWords, words).length,
   };
   return { model, rank };
@@ -128,8 +147,8 @@ function listMatches(index, parsedQuery, kind) {
     .map(model => matchModel(model, parsedQuery, index));
   return sortBy(
     compact(matches),
-    ({ rank }) => rank.unknownWordCount,
     ({ rank }) => rank.isPartialName,
+    ({ rank }) => rank.unknownWordCount,
     ({ rank }) => -rank.nameWordCount,
   );
 }

@@ -1,6 +1,6 @@
 import uniq from 'lodash/uniq';
 
-import { loadFactoryCharts } from '../../test/catalog';
+import { loadFactoryChart, loadFactoryCharts } from '../../test/catalog';
 import {
   getModelName,
   searchFactoryCharts,
@@ -33,8 +33,12 @@ describe('searchFactoryCharts', () => {
     ['SID 35', 'RockShox SID'],
     ['SID Select+ 3P Remote 29" 120mm 44 Offset', 'RockShox SID'],
     ['Marzocchi Z1 36mm', 'Marzocchi Bomber Z1'],
-    ['Fox 32 TC 40', 'Fox 32'],
-    ['Fox 34 Step-Cast Grip SL', 'Fox 34'],
+    ['Fox 32 SC 40', 'Fox 32'],
+    ['Fox 34 Grip SL', 'Fox 34'],
+    ['Fox 36 HSC/LSC', 'Fox 36'],
+    ['Fox 40 dual crown', 'Fox 40'],
+    ['Fox Float DPS Rhythm', 'Fox FLOAT DPS'],
+    ['DVO Onyx 38 D1 SL', 'DVO Onyx 38'],
     ['Fox Float DPS 7.5”x2.0”', 'Fox FLOAT DPS'],
     ['Fox Racing Shox Float Rhythm 210/55', 'Fox FLOAT'],
     ['lyirk', 'RockShox Lyrik'],
@@ -45,6 +49,7 @@ describe('searchFactoryCharts', () => {
     ['SID World Cup', 'RockShox SID'],
     ['sid luxe', 'RockShox SIDLuxe'],
     ['Deluxe Select', 'RockShox Deluxe'],
+    ['Delux Ultimate', 'RockShox Deluxe'],
     ['superdeluxe ultimate 230x62.5', 'RockShox Super Deluxe'],
     ['Super Delux', 'RockShox Super Deluxe'],
     ['ohlins rxf 38', 'Öhlins RXF38'],
@@ -87,6 +92,31 @@ describe('searchFactoryCharts', () => {
     'вилка',
   ])('offers no other model for "%s"', query => {
     expect(findModelNames(query)).toEqual([]);
+  });
+
+  it.each([
+    'Fox 34 Step-Cast',
+    'fox 34sc',
+    'fox 34 stepcst',
+    'Fox 34 E-Bike+',
+    'Fox 32 Taper-Cast',
+    'Fox 32 Step-Cast AX',
+    'Fox 32 Rhythm',
+    'Pike Dual Position',
+    'Mattoc Comp',
+  ])('offers no chart of the parent model for "%s"', query => {
+    expect(findModelNames(query)).toEqual([]);
+  });
+
+  it('finds a submodel once the catalog has it', () => {
+    const stepCast = {
+      ...loadFactoryChart('fox-34-float-grip-2025'),
+      variant: 'Step-Cast',
+    };
+
+    expect(
+      searchFactoryCharts([...CHARTS, stepCast], { query: 'Fox 34 SC' })[0],
+    ).toBe(stepCast);
   });
 
   it('finds every chart by its own name, and no other model', () => {
@@ -155,6 +185,7 @@ describe('searchFactoryModels', () => {
   it.each([
     ['rock shox lyrik ultimate 2024', 'fork', 'RockShox Lyrik'],
     ['fox 36 factory grip2 160', 'fork', 'Fox 36'],
+    ['fox 32 step-cast performance elite', 'fork', 'Fox 32'],
     ['superdeluxe', 'shock', 'RockShox Super Deluxe'],
   ])('lists the model at every keystroke of "%s"', (text, kind, name) => {
     const queries = [...text].map((_character, index) =>
@@ -164,6 +195,13 @@ describe('searchFactoryModels', () => {
     expect(
       queries.filter(query => !listNames(query, kind).includes(name)),
     ).toEqual([]);
+  });
+
+  it.each([
+    ['sid sl', 'fork', 'RockShox SID SL'],
+    ['super deluxe', 'shock', 'RockShox Super Deluxe'],
+  ])('does not list the parent model of "%s"', (query, kind, expectedName) => {
+    expect(listNames(query, kind)).toEqual([expectedName]);
   });
 
   it('lists all 60 models for an empty query', () => {

@@ -36,13 +36,25 @@ const TRIM_WORDS = splitWords(`
  * matches. They are never corrected as typos (Rudy is not Judy) or ignored.
  */
 export const DISTINGUISHING_WORDS = splitWords(`
-  awl axon dj dpx nero paragon psylo rudy sektor coil van lb lbs
+  awl ax axon dj dpx nero paragon psylo rudy sektor super tapercast tc 831
+  brain dpa drcv dualair dualposition genie nude uturn
+  coil van vanilla lb lbs
+`);
+
+/**
+ * Words by which a brand tells a model's air springs apart. Some are only a
+ * trim level elsewhere: a Rhythm fork has its own chart, a Rhythm shock doesn't.
+ */
+export const SUBMODEL_WORDS = splitWords(`
+  step sl rhythm talas ebike solo pro expert comp m2 m3
 `);
 
 const ALIASES = {
+  delux: 'deluxe',
   rs: 'rockshox',
   rockshock: 'rockshox',
   rockshocks: 'rockshox',
+  sc: 'step cast',
 };
 
 /** Splits a name into lowercase words without accents. "RXF38 m.2" is `['rxf', '38', 'm2']`. */
@@ -53,6 +65,7 @@ export function splitWords(text) {
       .replace(/([a-z])\.(?=\d)/g, '$1')
       // The damper's "SL" must not complete the model name "34 SL".
       .replace(/\bgrip sl\b/g, 'gripsl')
+      .replace(/\be[ -]bike/g, 'ebike')
       .replace(/\d{2,}/g, ' $& ')
       .split(SEPARATOR_PATTERN),
   );
@@ -61,8 +74,8 @@ export function splitWords(text) {
 /** Maps each word of `names`, and each name without its spaces, to the words that it stands for. */
 export function buildVocabulary(names) {
   const vocabulary = new SearchableMap();
-  Object.entries(ALIASES).forEach(([alias, word]) =>
-    vocabulary.set(alias, [word]),
+  Object.entries(ALIASES).forEach(([alias, name]) =>
+    vocabulary.set(alias, splitWords(name)),
   );
   for (const name of new Set([
     ...TRIM_WORDS,
@@ -96,7 +109,12 @@ function correctTypo(text, vocabulary) {
     ...transpositions,
     ...vocabulary.fuzzyGet(text, 1).keys(),
   ];
-  return candidates.find(key => vocabulary.has(key)) ?? text;
+  // "LSC" is not a mistyped "SC".
+  return (
+    candidates.find(
+      key => key.length >= MIN_FRAGMENT_LENGTH && vocabulary.has(key),
+    ) ?? text
+  );
 }
 
 /** Splits two known names that were typed without a space. Any other text stays one word. */
