@@ -79,6 +79,7 @@ describe('model', () => {
     ['Fox 36 160', FOX_36],
     ['grip2  FOX36 160mm', FOX_36],
     ['Fox 36 160', 'fox-36-rhythm-grip-2019'],
+    ['Fox 34 SL', 'fox-34-sl-float-grip-2026'],
     ['ohlins rxf 36', 'ohlins-rxf36-m-2-air-ttx18'],
     ['Lyrik DebonAir+ 150', LYRIK],
   ])('"%s" matches %s', async (model, chartId) => {
@@ -88,13 +89,22 @@ describe('model', () => {
   it.each([
     ['Fox 36 180', FOX_36],
     ['Fox 34', 'fox-36-rhythm-grip-2019'],
+    ['Fox 34', 'fox-34-sl-float-grip-2026'],
     ['Fox 36 GRIP2', 'fox-36-float-grip-x2-2025'],
     ['Fox 160', 'fox-float-x-2022'],
   ])('"%s" does not match %s', async (model, chartId) => {
     expect(await listChartIds(model)).not.toContain(chartId);
   });
 
-  it.each(['Fox Lyrik', 'Fox 3', '%'])(
+  it.each([
+    ['Fox Float X', 'fox-float-x-2022'],
+    ['Deluxe', 'rockshox-deluxe'],
+    ['Super Deluxe', 'rockshox-super-deluxe'],
+  ])('"%s" matches no other model of its brand', async (model, chartId) => {
+    expect(await listChartIds(model)).toEqual([chartId]);
+  });
+
+  it.each(['Fox Lyrik', 'Fox 34 Step-Cast', 'Fox 3', '%'])(
     '"%s" gives an empty list',
     async model => {
       expect(await listSettings({ model })).toEqual([]);

@@ -28,6 +28,18 @@ function coversTravel({ kind, travelFromMm, travelToMm }, travelMm) {
   );
 }
 
+/** A query that names a model excludes the brand's others: "Float X" is not a Float X2 or a FLOAT GRIP X fork. */
+function excludeOtherModels(searchIndex, query) {
+  const queryTerms = listTerms(query);
+  const isNamed = entry => queryTerms.has(entry.modelTerm);
+  const namedBrands = new Set(
+    searchIndex.filter(isNamed).map(({ chart }) => chart.brand),
+  );
+  return searchIndex.filter(
+    entry => isNamed(entry) || !namedBrands.has(entry.chart.brand),
+  );
+}
+
 function filterByModel(searchIndex, model) {
   const chartId = model.trim().toLowerCase();
   const exactEntry = searchIndex.find(({ chart }) => chart.id === chartId);
@@ -41,7 +53,7 @@ function filterByModel(searchIndex, model) {
   if (words.length === 0) {
     return [];
   }
-  return searchIndex.filter(({ chart, terms }) =>
+  return excludeOtherModels(searchIndex, model).filter(({ chart, terms }) =>
     words.every(
       word =>
         terms.has(word) || coversTravel(chart, Number(word.replace(/mm$/, ''))),
@@ -61,6 +73,7 @@ export function buildSearchIndex({ charts, settings }) {
   const settingsByChartId = groupBy(settings, setting => setting.chartId);
   return charts.map(chart => ({
     chart,
+    modelTerm: splitWords(chart.model).join(''),
     terms: listTerms(chart.name),
     settings: settingsByChartId.get(chart.id) ?? [],
   }));
