@@ -6,6 +6,12 @@ import { createPhotoFile } from '../support/photos';
 import { test } from '../support/screenshotFixtures';
 
 const SEARCH_URL = /\/api\/explore(\?|$)/;
+const OTHER_PARTS = {
+  forkModel: 'MRP Ribbon',
+  forkChartId: null,
+  shockModel: 'DVO Topaz',
+  shockChartId: null,
+};
 const LONG_NAME = 'Demo rider with a forty-character name N';
 
 test('explore', async ({ phone, openGarage, captureScreen }) => {
@@ -59,21 +65,54 @@ test('explore without listings', async ({
   await phone.getButton('Share in Explore').waitFor();
 });
 
+async function openSpireListing(phone) {
+  await searchExplore(phone, 'Transition');
+  await phone.pressText('Transition Spire');
+}
+
 test('try on my bike', async ({ phone, openGarage, captureScreen }) => {
   const garage = buildGarage();
   garage.bike.unshift(
     buildBike({ name: 'Park bike', createdAt: '2024-01-01T00:00:00Z' }),
   );
   await openGarage(garage);
-  await searchExplore(phone, 'Transition');
-  await phone.pressText('Transition Spire');
+  await openSpireListing(phone);
   await captureScreen('listing');
   await phone.pressButton('Try on my bike');
   await captureScreen('try-setup');
+  await phone.getControl('radio', 'Use theirs').first().click();
   await phone.getText('Rear tire').scrollIntoViewIfNeeded();
   await captureScreen('try-setup-end');
   await phone.pressButton('Save as new setup');
   await captureScreen('try-setup-saved');
+});
+
+test('try other models’ setup', async ({
+  phone,
+  openGarage,
+  captureScreen,
+}) => {
+  await openGarage(buildGarage({ bike: OTHER_PARTS }));
+  await openSpireListing(phone);
+  await phone.pressButton('Try on my bike');
+  await phone.pressButton('Save as new setup');
+  await captureScreen('try-setup-saved-tires');
+});
+
+test('try on a bike without a setup', async ({
+  phone,
+  openGarage,
+  captureScreen,
+}) => {
+  await openGarage({
+    profile: [buildProfile()],
+    bike: [buildBike(OTHER_PARTS)],
+  });
+  await openSpireListing(phone);
+  await phone.pressButton('Try on my bike');
+  await captureScreen('try-setup-first');
+  await phone.pressButton('Save as new setup');
+  await captureScreen('try-setup-saved-first');
 });
 
 test('a listing with photos and long names', async ({

@@ -4,18 +4,27 @@ import {
   COIL_SHOCK,
   HARDTAIL,
 } from '../../test/records';
-import { compareParts, transferSetup } from './setupTransfer';
+import { compareParts, getNextStep, transferSetup } from './setupTransfer';
+
+const OTHER_FORK = {
+  bike: { forkModel: 'RockShox Lyrik', forkChartId: null },
+  setup: { forkPsi: 140, shockPsi: 200 },
+};
 
 function buildBikeWithSetup({ bike, setup } = {}) {
   return { bike: buildBike(bike), setup: buildSetup(setup) };
 }
 
-function transferOverrides({ shared, own, keptPositions }) {
-  return transferSetup({
+function buildTransfer({ shared, own, acceptedPositions }) {
+  return {
     shared: buildBikeWithSetup(shared),
     own: buildBikeWithSetup(own),
-    keptPositions,
-  });
+    acceptedPositions,
+  };
+}
+
+function transferOverrides(overrides) {
+  return transferSetup(buildTransfer(overrides));
 }
 
 describe('compareParts', () => {
@@ -71,13 +80,18 @@ describe('transferSetup', () => {
     });
   });
 
-  it('keeps the values and the sag of a kept position', () => {
-    const values = transferOverrides({
-      shared: { setup: { forkPsi: 140, shockPsi: 200 } },
-      keptPositions: ['fork'],
+  it('keeps the values and the sag where the model differs', () => {
+    expect(transferOverrides({ shared: OTHER_FORK })).toMatchObject({
+      forkPsi: 86,
+      forkSagMm: 28,
+      shockPsi: 200,
     });
+  });
 
-    expect(values).toMatchObject({ forkPsi: 86, forkSagMm: 28, shockPsi: 200 });
+  it('copies another model’s values at an accepted position', () => {
+    expect(
+      transferOverrides({ shared: OTHER_FORK, acceptedPositions: ['fork'] }),
+    ).toMatchObject({ forkPsi: 140, forkSagMm: null });
   });
 
   it('keeps an air shock when the shared one is a coil', () => {
@@ -134,13 +148,32 @@ describe('transferSetup', () => {
     });
   });
 
-  it('starts from empty values on a bike without a setup', () => {
+  it('leaves another model’s position empty on a bike without a setup', () => {
     const values = transferSetup({
-      shared: buildBikeWithSetup(),
+      shared: buildBikeWithSetup(OTHER_FORK),
       own: { bike: buildBike(), setup: null },
-      keptPositions: ['shock'],
     });
 
-    expect(values).toMatchObject({ forkPsi: 86, forkLsc: 10, shockPsi: null });
+    expect(values).toMatchObject({
+      forkPsi: null,
+      forkLsc: null,
+      shockPsi: 200,
+    });
+  });
+});
+
+describe('getNextStep', () => {
+  it.each([
+    ['sagCheck', 'a copied position', {}],
+    [
+      'setupGuide',
+      'a fork left without a pressure',
+      { setup: { forkPsi: null } },
+    ],
+    ['none', 'only tires', HARDTAIL],
+  ])('is %s after %s', (expectedStep, description, own) => {
+    expect(getNextStep(buildTransfer({ shared: OTHER_FORK, own }))).toBe(
+      expectedStep,
+    );
   });
 });

@@ -41,14 +41,15 @@ function PartChanges({ part, changes }) {
   );
 }
 
-/** What happens to the rider's fork or shock. With a different model, `onKeepChange` offers to leave it alone. */
+/** What happens to the rider's fork or shock. With a different model, `onAcceptedChange` offers to copy its values anyway. */
 export function PositionCard({
   position,
   ownBike,
   sharedBike,
   changes,
-  isKept,
-  onKeepChange,
+  hasOwnSettings,
+  isAccepted,
+  onAcceptedChange,
 }) {
   const comparison = compareParts(sharedBike, ownBike, position);
 
@@ -85,11 +86,18 @@ export function PositionCard({
           <SegmentedControl
             label={t(`explore.try.valueSource.${position}`)}
             options={[
-              { value: false, label: t('explore.try.useTheirs') },
-              { value: true, label: t('explore.try.keepMine') },
+              {
+                value: false,
+                label: t(
+                  hasOwnSettings
+                    ? 'explore.try.keepMine'
+                    : 'explore.try.leaveEmpty',
+                ),
+              },
+              { value: true, label: t('explore.try.useTheirs') },
             ]}
-            value={isKept}
-            onChange={onKeepChange}
+            value={isAccepted}
+            onChange={onAcceptedChange}
           />
         </>
       ) : null}

@@ -9,13 +9,17 @@ import { useActiveDrySetup, useActiveSetup } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import { diffSetups, isAdjustment } from '../../domain/setupChanges';
 import { listPositions } from '../../domain/setupFields';
-import { transferSetup } from '../../domain/setupTransfer';
+import {
+  getNextStep,
+  hasSettings,
+  transferSetup,
+} from '../../domain/setupTransfer';
 import { useAction } from '../../hooks/useAction';
 import { usePressureConfirmation } from '../../hooks/usePressureConfirmation';
 import { t } from '../../i18n';
 import { getListingTitle, getOwnerName } from '../../i18n/formatListing';
 import { PositionCard, TiresCard } from './ChangeCards';
-import { SagCheckOffer } from './SagCheckOffer';
+import { NextStep } from './NextStep';
 
 /** Shows what `listing` would change on `bike`, below `children`, and the sag check after the save. */
 export function TransferPreview({ header, listing, bike, children }) {
@@ -23,22 +27,23 @@ export function TransferPreview({ header, listing, bike, children }) {
   const activeSetup = useActiveSetup(bike);
   const drySetup = useActiveDrySetup(bike);
   const confirmPressures = usePressureConfirmation(bike);
-  const [keptPositions, setKeptPositions] = useState([]);
-  const [savedChanges, setSavedChanges] = useState(null);
+  const [acceptedPositions, setAcceptedPositions] = useState([]);
+  const [savedResult, setSavedResult] = useState(null);
 
   const { condition } = listing.setup;
-  const values = transferSetup({
+  const transfer = {
     shared: listing,
     own: { bike, setup: condition === 'wet' ? activeSetup : drySetup },
-    keptPositions,
-  });
+    acceptedPositions,
+  };
+  const values = transferSetup(transfer);
   const changes = diffSetups(activeSetup, values).filter(isAdjustment);
 
-  function handleKeepChange(position, isKept) {
-    setKeptPositions(
-      isKept
-        ? union(keptPositions, [position])
-        : without(keptPositions, position),
+  function handleAcceptedChange(position, isAccepted) {
+    setAcceptedPositions(
+      isAccepted
+        ? union(acceptedPositions, [position])
+        : without(acceptedPositions, position),
     );
   }
 
@@ -54,16 +59,16 @@ export function TransferPreview({ header, listing, bike, children }) {
       condition,
       values,
     });
-    setSavedChanges(changes);
+    setSavedResult({ changes, nextStep: getNextStep(transfer) });
   });
 
-  if (savedChanges) {
+  if (savedResult) {
     return (
-      <SagCheckOffer
+      <NextStep
         header={header}
         listing={listing}
         bike={bike}
-        changes={savedChanges}
+        {...savedResult}
       />
     );
   }
@@ -81,8 +86,11 @@ export function TransferPreview({ header, listing, bike, children }) {
           ownBike={bike}
           sharedBike={listing.bike}
           changes={changes}
-          isKept={keptPositions.includes(position)}
-          onKeepChange={isKept => handleKeepChange(position, isKept)}
+          hasOwnSettings={hasSettings(transfer.own, position)}
+          isAccepted={acceptedPositions.includes(position)}
+          onAcceptedChange={isAccepted =>
+            handleAcceptedChange(position, isAccepted)
+          }
         />
       ))}
       <TiresCard changes={changes} />

@@ -49,14 +49,41 @@ it('warns that another model’s numbers don’t carry over', async () => {
   ).toBeVisible();
 });
 
-it('keeps the rider’s fork on request', async () => {
+it('keeps the rider’s values where the model differs', async () => {
   const { account } = await renderTrySetup(OTHER_FORK);
-
-  await pressControl('radio', 'Keep mine');
 
   expect(await saveSetup(account)).toMatchObject({
     forkPsi: 86,
     shockPsi: 200,
+  });
+});
+
+it('copies another model’s values on request', async () => {
+  const { account } = await renderTrySetup(OTHER_FORK);
+
+  await pressControl('radio', 'Use theirs');
+
+  expect((await saveSetup(account)).forkPsi).toBe(70);
+});
+
+describe('with another model and no setup', () => {
+  const garage = { profile: [buildProfile()], bike: [buildBike()] };
+
+  it('preselects "Leave empty"', async () => {
+    await renderTrySetup(OTHER_FORK, garage);
+
+    expect(
+      await screen.findByRole('radio', { name: 'Leave empty' }),
+    ).toBeChecked();
+  });
+
+  it('offers the setup guide after the save', async () => {
+    await renderTrySetup(OTHER_FORK, garage);
+
+    await pressButton('Save as new setup');
+    await pressButton('Start the setup guide');
+
+    expect(await screen.findByText(/^Step 1 of/)).toBeVisible();
   });
 });
 
@@ -99,8 +126,6 @@ it('keeps the rider’s wet values in a wet setup', async () => {
   bike.activeSetupId = wetSetup.id;
   const listing = { bike: OTHER_FORK.bike, setup: { condition: 'wet' } };
   const { account } = await renderTrySetup(listing, garage);
-
-  await pressControl('radio', 'Keep mine');
 
   expect((await saveSetup(account)).forkRebound).toBe(7);
 });

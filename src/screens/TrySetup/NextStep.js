@@ -13,36 +13,47 @@ import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { getOwnerName } from '../../i18n/formatListing';
 
-/** Follows the save: the `changes` to make on `bike`, then the sag check. */
-export function SagCheckOffer({ header, listing, bike, changes }) {
+function NextStepButtons({ bikeId, nextStep }) {
   const navigation = useNavigation();
-  const [checkedFields, setCheckedFields] = useState([]);
 
   function openBike() {
-    navigation.replace('BikeDetail', { bikeId: bike.id });
+    navigation.replace('BikeDetail', { bikeId });
   }
 
-  function openSagCheck() {
-    navigation.replace('SetupGuide', { bikeId: bike.id, step: 'sag' });
+  function openGuide() {
+    navigation.replace(
+      'SetupGuide',
+      nextStep === 'sagCheck' ? { bikeId, step: 'sag' } : { bikeId },
+    );
   }
+
+  if (nextStep === 'none') {
+    return <Button label={t('common.done')} onPress={openBike} />;
+  }
+  return (
+    <>
+      <Button
+        icon={Ruler}
+        label={t(`explore.try.saved.${nextStep}.action`)}
+        onPress={openGuide}
+      />
+      <Button
+        variant="plain"
+        label={t('explore.try.saved.later')}
+        onPress={openBike}
+      />
+    </>
+  );
+}
+
+/** Follows the save: the `changes` to make on `bike`, then the `nextStep` of `getNextStep`. */
+export function NextStep({ header, listing, bike, changes, nextStep }) {
+  const [checkedFields, setCheckedFields] = useState([]);
 
   return (
     <Screen
       header={header}
-      footer={
-        <>
-          <Button
-            icon={Ruler}
-            label={t('explore.try.saved.checkSag')}
-            onPress={openSagCheck}
-          />
-          <Button
-            variant="plain"
-            label={t('explore.try.saved.later')}
-            onPress={openBike}
-          />
-        </>
-      }
+      footer={<NextStepButtons bikeId={bike.id} nextStep={nextStep} />}
     >
       <Notice
         icon={CircleCheck}
@@ -51,10 +62,12 @@ export function SagCheckOffer({ header, listing, bike, changes }) {
       />
       <HeroCard>
         <Text role="heading" variant="heading">
-          {t('explore.try.saved.sagTitle')}
+          {t(`explore.try.saved.${nextStep}.title`)}
         </Text>
         <Text color="textMuted">
-          {t('explore.try.saved.sagMessage', { owner: getOwnerName(listing) })}
+          {t(`explore.try.saved.${nextStep}.message`, {
+            owner: getOwnerName(listing),
+          })}
         </Text>
       </HeroCard>
       {changes.length > 0 ? (
