@@ -1,31 +1,23 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/Button';
-import { ChoiceField } from '../../components/form/ChoiceField';
-import { FormTextField } from '../../components/form/formFields';
-import { ListCard } from '../../components/List';
 import { RejectedRecordNotice } from '../../components/RejectedRecordNotice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { useContent } from '../../data/hooks/content';
-import { listReplacedPositions } from '../../domain/bikeParts';
 import { POSITIONS } from '../../domain/setupFields';
 import { useAction } from '../../hooks/useAction';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { t } from '../../i18n';
 import { BikePreview } from './BikePreview';
 import { DeleteBikeButton } from './DeleteBikeButton';
-import {
-  getChoiceProps,
-  getFormValues,
-  getInputProps,
-  setFormValues,
-} from './formValues';
+import { getFormValues, setFormValues } from './formValues';
 import { FrameFields } from './FrameFields';
 import { LimitFields } from './LimitFields';
+import { NameAndTypeFields } from './NameAndTypeFields';
 import { PartFields } from './PartFields';
 import { TireFields } from './TireFields';
+import { useReplacedPositions } from './useReplacedPositions';
 import { useSaveBike } from './useSaveBike';
 
 /** Edits `bike`, or adds a bike when it is null. */
@@ -35,21 +27,13 @@ export function BikeForm({ bike, route }) {
     mode: 'onTouched',
   });
   const draft = useWatch({ control: form.control });
-  const releaseGuard = useDiscardGuard(form.formState.isDirty);
-  const { items: factoryCharts } = useContent('factoryCharts');
-  const [replacementAnswers, setReplacementAnswers] = useState({});
-
-  const pickedFields = route.params?.pickedFields;
   const initialValues = form.formState.defaultValues;
-  const replacedPositions = bike
-    ? listReplacedPositions({
-        oldBike: initialValues,
-        newBike: draft,
-        answers: replacementAnswers,
-        factoryCharts: factoryCharts ?? [],
-      })
-    : [];
-
+  const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const { replacedPositions, setIsReplaced } = useReplacedPositions({
+    bike,
+    draft,
+    initialValues,
+  });
   const saveBike = useSaveBike({
     bike,
     draft,
@@ -59,6 +43,7 @@ export function BikeForm({ bike, route }) {
   });
   const [submit] = useAction(form.handleSubmit(saveBike));
 
+  const pickedFields = route.params?.pickedFields;
   useEffect(() => {
     setFormValues(form, pickedFields ?? {});
   }, [form, pickedFields]);
@@ -75,23 +60,7 @@ export function BikeForm({ bike, route }) {
     >
       {bike ? <RejectedRecordNotice recordId={bike.id} /> : null}
       <BikePreview type={draft.type} shockSpringType={draft.shockSpringType} />
-      <ListCard>
-        <FormTextField
-          {...getInputProps(form, 'name')}
-          label={t('bikeForm.name')}
-          placeholder={t('bikeForm.namePlaceholder')}
-          autoCapitalize="words"
-        />
-        <ChoiceField
-          {...getChoiceProps({
-            form,
-            draft,
-            name: 'type',
-            labelKeyPrefix: 'setup.bikeTypes',
-          })}
-          label={t('bikeForm.type')}
-        />
-      </ListCard>
+      <NameAndTypeFields form={form} draft={draft} />
       {POSITIONS.map(position => (
         <PartFields
           key={position}
@@ -100,12 +69,7 @@ export function BikeForm({ bike, route }) {
           position={position}
           hasSetup={Boolean(bike?.activeSetupId)}
           isReplaced={replacedPositions.includes(position)}
-          onReplacedChange={isReplaced =>
-            setReplacementAnswers({
-              ...replacementAnswers,
-              [position]: isReplaced,
-            })
-          }
+          onReplacedChange={isReplaced => setIsReplaced(position, isReplaced)}
         />
       ))}
       <TireFields form={form} draft={draft} />
