@@ -13,10 +13,14 @@ import {
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const SegmentContent = memo(function SegmentContent({ option, isSelected }) {
+const SegmentContent = memo(function SegmentContent({
+  label,
+  icon: Icon,
+  fillColor,
+  isSelected,
+}) {
   const { colors } = useTheme();
   const styles = useStyles();
-  const { label, icon: Icon, fillColor } = option;
   const selectedColor = fillColor ? 'textInverse' : 'text';
   const color = isSelected ? selectedColor : 'textMuted';
   const selectedStyle = {
@@ -53,12 +57,12 @@ export function SegmentedControl({ label, options, value, onChange }) {
           onPress={() => onChange(option.value)}
           style={isLargeText ? styles.wrappingSegment : styles.segment}
         >
-          <SegmentContent option={option} />
+          <SegmentContent {...option} />
           <View
             aria-hidden
             style={[styles.overlay, option.value !== value && styles.hidden]}
           >
-            <SegmentContent option={option} isSelected />
+            <SegmentContent {...option} isSelected />
           </View>
         </Touchable>
       ))}

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
 import times from 'lodash/times';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   interpolate,
@@ -74,7 +75,7 @@ function Pointer({ angle, transitionAngles, progress }) {
  * Closed is fully clockwise. With a `transition` (`{settings, progress}`), the
  * shared value `progress` turns the pointer between two `{clicks, origin}`.
  */
-export function Dial({
+export const Dial = memo(function Dial({
   damping,
   clicks,
   clickTotal,
@@ -106,7 +107,7 @@ export function Dial({
       />
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles(colors => ({
   pointer: {
