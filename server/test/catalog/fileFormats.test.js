@@ -1,6 +1,9 @@
+import { readFile } from 'node:fs/promises';
+
 import { describe, expect, it } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 
+import { formatImportReport } from '../../src/services/catalog/formatImportReport.js';
 import {
   BAND_HEADER,
   createTestCatalog,
@@ -147,11 +150,66 @@ describe('xlsx', () => {
     ]);
   });
 
+  it('reads a cell formatted as a percentage', async () => {
+    const rows = [
+      ['id', 'kind', 'brand', 'model', 'sag_from_percent'],
+      ['fork-a', 'fork', 'Maker', 'Fork A', { value: 0.29, format: '0%' }],
+    ];
+
+    await importFiles({ 'edit.xlsx': await writeExcelFile(rows).toBuffer() });
+
+    expect(await listRows('charts', 'fork-a')).toMatchObject([
+      { sag_from_percent: 29 },
+    ]);
+  });
+
+  it('refuses a formula error', async () => {
+    // Saved by LibreOffice Calc: the chart fork-a with =NA() as its max_psi, in E2.
+    const bytes = await readFile(new URL('formulaError.xlsx', import.meta.url));
+
+    expect(await listProblems({ 'edit.xlsx': bytes })).toMatchObject([
+      { line: 2, column: 5, message: expect.stringContaining('formula') },
+    ]);
+  });
+
+  describe('a cell merged across rows', () => {
+    async function listMergeProblems(columnName) {
+      const data = [
+        [...bandHeader, columnName],
+        ['fork-a', 60, 70, 'kg', 70, { value: 8, rowSpan: 2 }],
+        ['fork-a', 70, 80, 'kg', 80, null],
+      ];
+      const workbook = writeExcelFile([
+        { sheet: 'Notes', data: [['From the manual']] },
+        { sheet: 'Air', data },
+      ]);
+      return listProblems({ 'edit.xlsx': await workbook.toBuffer() });
+    }
+
+    it('is refused in an imported column', async () => {
+      expect(await listMergeProblems('rebound')).toMatchObject([
+        { line: 2, column: 6, message: expect.stringContaining('merged') },
+      ]);
+    });
+
+    it('is ignored in a notes column', async () => {
+      expect(await listMergeProblems('notes')).toEqual([]);
+    });
+  });
+
   it('skips the lock file of an open workbook', async () => {
     expect(
       await listProblems({ 'edit.csv': CLEAN_CSV, '~$edit.xlsx': 'lock' }),
     ).toEqual([]);
   });
+});
+
+it('reports an .ods file in a directory as skipped', async () => {
+  const result = await importFiles({ 'edit.csv': CLEAN_CSV, 'edit.ods': '' });
+
+  expect(formatImportReport(result, { isDryRun: false })).toMatch(
+    /^Skipped .*edit\.ods/m,
+  );
 });
 
 it.each([

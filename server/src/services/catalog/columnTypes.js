@@ -34,6 +34,16 @@ export function createDecimalType(minimum, maximum, units = []) {
   };
 }
 
+/** A workbook stores a typed "20%" as 0.2. A `minimum` of 1 or more keeps that unambiguous. */
+export function createPercentType(minimum, maximum) {
+  const { schema, expectation } = createDecimalType(minimum, maximum, ['%']);
+  return {
+    // An exponent is exact, while 0.29 * 100 is 28.999999999999996.
+    schema: z.preprocess(text => text.replace(/^0\.\d+$/, '$&e2'), schema),
+    expectation,
+  };
+}
+
 export function createIntegerType(minimum, maximum, units) {
   return {
     schema: createDecimalType(minimum, maximum, units).schema.pipe(z.int()),

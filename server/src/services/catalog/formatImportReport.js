@@ -29,9 +29,15 @@ function formatTotals(table, changes) {
 }
 
 /** Formats the result of `importCatalog`. A dry run also lists each change. */
-export function formatImportReport({ sheets, changes }, { isDryRun }) {
+export function formatImportReport(
+  { sheets, skippedFiles, changes },
+  { isDryRun },
+) {
   return [
     ...sheets.map(formatSheet),
+    ...skippedFiles.map(
+      file => `Skipped ${file}. To import it, save it as .xlsx.`,
+    ),
     ...(isDryRun ? changes.map(formatChange) : []),
     ...TABLES.map(table => formatTotals(table, changes)),
     isDryRun ? 'Dry run. Nothing was imported.' : 'Import complete.',

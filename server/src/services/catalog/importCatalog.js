@@ -38,14 +38,19 @@ async function applyTableUpdates(client, tableUpdates) {
 
 /**
  * Imports catalog files and directories in one transaction, and returns the
- * `sheets` read and the `changes` made. Bad data throws a CatalogImportError.
+ * `sheets` read, the `skippedFiles` and the `changes` made. Bad data throws a
+ * CatalogImportError.
  */
 export async function importCatalog(
   pool,
   inputPaths,
   { isDryRun = false } = {},
 ) {
-  const { sheets, problems: inputProblems } = await readInputs(inputPaths);
+  const {
+    sheets,
+    skippedFiles,
+    problems: inputProblems,
+  } = await readInputs(inputPaths);
 
   return runTransaction(pool, async client => {
     await lockCatalog(client);
@@ -59,6 +64,10 @@ export async function importCatalog(
     if (!isDryRun) {
       await applyTableUpdates(client, updates);
     }
-    return { sheets, changes: updates.flatMap(update => update.changes) };
+    return {
+      sheets,
+      skippedFiles,
+      changes: updates.flatMap(update => update.changes),
+    };
   });
 }

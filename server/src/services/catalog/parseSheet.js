@@ -53,12 +53,16 @@ function* checkCellLayout(file, header, { line, cells }) {
   }
 }
 
+function isImportedCell(header, { line, column }) {
+  return line > header.line && header.columns[column - 1] !== undefined;
+}
+
 /**
  * Returns `{file, table, rows, problems}`, or null for a sheet with no header.
  * A row is `{values, source: {file, line, cells}}`. In `values` a blank cell is
  * null and an invalid one undefined, so the row's other cells are still checked.
  */
-export function parseSheet({ file, records }) {
+export function parseSheet({ file, records, unreadableCells = [] }) {
   const header = findHeader(records);
   if (header === undefined) {
     return null;
@@ -73,6 +77,9 @@ export function parseSheet({ file, records }) {
     ...dataRecords.flatMap(record => [
       ...checkCellLayout(file, header, record),
     ]),
+    ...unreadableCells
+      .filter(cell => isImportedCell(header, cell))
+      .map(cell => ({ file, ...cell })),
   ];
   return { file, table: header.table, rows, problems };
 }

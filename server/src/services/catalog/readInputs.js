@@ -7,18 +7,23 @@ import { TABLES } from './tables.js';
 
 // Spreadsheets keep lock files, named "~$…" or ".~lock…", beside an open file.
 const CATALOG_FILE_PATTERN = /^[^.~].*\.(csv|tsv|xlsx)$/i;
+// Saved beside the exported CSV files, one of these may hold the editor's changes.
+const UNSUPPORTED_FILE_PATTERN = /^[^.~].*\.(ods|xls|numbers)$/i;
 
 async function listFiles(inputPath) {
   if (!(await stat(inputPath)).isDirectory()) {
-    return [inputPath];
+    return { files: [inputPath], skippedFiles: [] };
   }
-  const files = (await readdir(inputPath))
-    .filter(name => CATALOG_FILE_PATTERN.test(name))
-    .map(name => path.join(inputPath, name));
+  const names = (await readdir(inputPath)).sort();
+  const listMatches = pattern =>
+    names
+      .filter(name => pattern.test(name))
+      .map(name => path.join(inputPath, name));
+  const files = listMatches(CATALOG_FILE_PATTERN);
   if (files.length === 0) {
     throw new Error('The directory has no .csv, .tsv or .xlsx file.');
   }
-  return files.sort();
+  return { files, skippedFiles: listMatches(UNSUPPORTED_FILE_PATTERN) };
 }
 
 async function parseFile(file) {
@@ -42,7 +47,7 @@ export async function readInputs(inputPaths) {
     const results = [];
     for (const file of new Set(paths)) {
       try {
-        results.push(...(await operation(file)));
+        results.push(await operation(file));
       } catch (error) {
         const message =
           error.code === 'ENOENT'
@@ -54,10 +59,12 @@ export async function readInputs(inputPaths) {
     return results;
   }
 
-  const files = await collectResults(inputPaths, listFiles);
-  const sheets = await collectResults(files, parseFile);
+  const inputs = await collectResults(inputPaths, listFiles);
+  const files = inputs.flatMap(input => input.files);
+  const sheets = (await collectResults(files, parseFile)).flat();
   return {
     sheets,
+    skippedFiles: inputs.flatMap(input => input.skippedFiles),
     problems: [...fileProblems, ...sheets.flatMap(sheet => sheet.problems)],
   };
 }

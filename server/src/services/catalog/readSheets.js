@@ -6,6 +6,7 @@ import { parse } from 'csv-parse/sync';
 import readExcelFile from 'read-excel-file/node';
 
 import { findHeader, MAX_HEADER_LINE } from './header.js';
+import { listUnreadableCells } from './unreadableCells.js';
 
 const MAX_FILE_SIZE_MB = 20;
 const BYTES_PER_MB = 1_000_000;
@@ -31,7 +32,7 @@ function findDelimiter(text) {
 function parseCsv(bytes) {
   if (!isUtf8(bytes)) {
     throw new Error(
-      'The file is not valid UTF-8. Save it as "CSV UTF-8" or as .xlsx.',
+      'The file is not valid UTF-8 text or an .xlsx workbook. Save it as "CSV UTF-8" or as .xlsx.',
     );
   }
   const text = new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
@@ -63,18 +64,19 @@ async function parseWorkbook(file, bytes) {
   const sheets = await readExcelFile(bytes).catch(cause => {
     throw new Error('The file is not a readable .xlsx workbook.', { cause });
   });
-  return sheets.map(({ sheet, data }) => ({
+  return sheets.map(({ sheet, data }, sheetIndex) => ({
     file: `${file} [${sheet}]`,
     records: data.map((cells, index) => ({
       line: index + 1,
       cells: cells.map(formatWorkbookCell),
     })),
+    unreadableCells: listUnreadableCells(bytes, sheetIndex),
   }));
 }
 
 /**
  * Reads a CSV file as one sheet, or all sheets of an xlsx workbook.
- * A sheet is `{file, records: [{line, cells}]}`, and every cell is text.
+ * A sheet is `{file, records: [{line, cells}], unreadableCells?}`, and every cell is text.
  */
 export async function readSheets(file) {
   const { size } = await stat(file);

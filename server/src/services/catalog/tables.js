@@ -5,6 +5,7 @@ import {
   createDecimalType,
   createEnumType,
   createIntegerType,
+  createPercentType,
   TEXT_TYPE,
   URL_TYPE,
 } from './columnTypes.js';
@@ -30,7 +31,7 @@ const TRAVEL = createIntegerType(20, 250, ['mm']);
 const WEIGHT = createDecimalType(0, 500, Object.keys(WEIGHT_UNITS_BY_SPELLING));
 const WEIGHT_UNIT = createEnumType(['kg', 'lb'], WEIGHT_UNITS_BY_SPELLING);
 const PRESSURE = createDecimalType(20, MAX_SETUP_PSI, ['psi']);
-const SAG = createDecimalType(5, 50, ['%']);
+const SAG = createPercentType(5, 50);
 const CLICK_TOTAL = createIntegerType(1, MAX_CLICKS, CLICK_UNITS);
 const REBOUND = createIntegerType(0, MAX_CLICKS, CLICK_UNITS);
 const COMPRESSION = createIntegerType(
