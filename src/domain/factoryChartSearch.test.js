@@ -30,6 +30,7 @@ describe('searchFactoryCharts', () => {
     ['RockShox Zed', 'RockShox ZEB'],
     ['LyrikUltimate', 'RockShox Lyrik'],
     ['SID Ultimate 3P', 'RockShox SID'],
+    ['SID Charger Race Day 2', 'RockShox SID'],
     ['SID 35', 'RockShox SID'],
     ['SID Select+ 3P Remote 29" 120mm 44 Offset', 'RockShox SID'],
     ['Marzocchi Z1 36mm', 'Marzocchi Bomber Z1'],

@@ -29,6 +29,7 @@ const TRIM_WORDS = splitWords(`
   buttercups debonair evol lv rc rc2 rc3 rct rct3 rl rlc rt rt3 remote lockout
   rhythm boost offset tapered trunnion metric 2p 3p adj black racing shox air
   fork shock front rear suspension travel stroke bike mm in inch my with
+  charger2 raceday2
 `);
 
 /**
