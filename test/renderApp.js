@@ -64,9 +64,15 @@ export function pressButton(name) {
   return pressControl('button', name);
 }
 
+/** Finds the input with this label. The sheet around it can have the same one. */
+export async function findField(label) {
+  const elements = await screen.findAllByLabelText(label);
+  return elements.find(element => element.type === 'TextInput');
+}
+
 /** Replaces the text of the input with this label. */
 export async function fillField(label, text) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
+  await userEvent.paste(await findField(label), text);
 }
 
 /**

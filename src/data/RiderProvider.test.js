@@ -5,6 +5,7 @@ import { createErrorResponse } from '../../test/inMemoryServer/errorResponse';
 import { buildBike, buildGarage, buildProfile } from '../../test/records';
 import {
   fillField,
+  findField,
   pressButton,
   renderApp,
   renderBikeDetail,
@@ -115,7 +116,7 @@ describe('a full disk', () => {
     expect(
       await screen.findByText('Not saved. Your phone may be out of storage.'),
     ).toBeOnTheScreen();
-    expect(screen.getByLabelText('Rear tire')).toHaveDisplayValue('26');
+    expect(await findField('Rear tire')).toHaveDisplayValue('26');
     expect(app.account.listRecords('setup')).toMatchObject([
       { rearTirePsi: 24 },
     ]);

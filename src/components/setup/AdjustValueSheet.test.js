@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { buildGarage } from '../../../test/records';
 import {
   fillField,
+  findField,
   pressButton,
   pressControl,
   renderBikeDetail,
@@ -90,7 +91,7 @@ it('offers a keypad with a minus sign for a count from the middle', async () => 
     setup: { forkCompressionOrigin: 'middle' },
   });
 
-  expect(screen.getByLabelText('Fork compression')).toHaveProp(
+  expect(await findField('Fork compression')).toHaveProp(
     'keyboardType',
     Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric',
   );
