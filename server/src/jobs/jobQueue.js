@@ -1,6 +1,8 @@
 import { PgBoss } from 'pg-boss';
 
-import { createQueues } from './queues.js';
+import { sendAppleRevocation } from '../services/appleGrants.js';
+import { APPLE_REVOCATION_QUEUE, createQueues } from './queues.js';
+import { startWorker } from './startWorker.js';
 import { startStravaWorkers } from './stravaWorkers.js';
 
 /** Starts pg-boss on the server's pool, with the workers of every configured provider. */
@@ -13,8 +15,10 @@ export async function startJobQueue({ pool, config, providers, logger }) {
   );
   await jobQueue.start();
   await createQueues(jobQueue);
+  const context = { pool, config, providers, logger, jobQueue };
+  await startWorker(context, APPLE_REVOCATION_QUEUE, sendAppleRevocation);
   if (providers.strava) {
-    await startStravaWorkers({ pool, config, providers, logger, jobQueue });
+    await startStravaWorkers(context);
   }
   return jobQueue;
 }

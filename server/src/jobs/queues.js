@@ -1,3 +1,4 @@
+export const APPLE_REVOCATION_QUEUE = 'apple-revocation';
 export const STRAVA_IMPORT_QUEUE = 'strava-import';
 export const STRAVA_REREAD_QUEUE = 'strava-reread';
 export const STRAVA_REVOCATION_QUEUE = 'strava-revocation';
@@ -21,6 +22,7 @@ export async function createQueues(jobQueue) {
   });
   await jobQueue.createQueue(STRAVA_REREAD_QUEUE, QUEUE_OPTIONS);
   await jobQueue.createQueue(STRAVA_REVOCATION_QUEUE, QUEUE_OPTIONS);
+  await jobQueue.createQueue(APPLE_REVOCATION_QUEUE, QUEUE_OPTIONS);
 }
 
 /** Makes this instance's workers fetch from `queue` now, not at their next poll. */

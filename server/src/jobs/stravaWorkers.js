@@ -6,12 +6,12 @@ import {
   STRAVA_REREAD_QUEUE,
   STRAVA_REVOCATION_QUEUE,
 } from './queues.js';
+import { startWorker } from './startWorker.js';
 
 const IMPORT_WORKER_OPTIONS = {
   localConcurrency: 4,
   pollingIntervalSeconds: 1,
 };
-const BACKGROUND_WORKER_OPTIONS = { pollingIntervalSeconds: 10 };
 
 // Strava sends no event for a change of gear, time or distance, and events can
 // be lost. Monday's full read includes that day's recent read. Times are UTC.
@@ -21,23 +21,16 @@ const REREAD_SCHEDULES = [
 ];
 
 export async function startStravaWorkers(context) {
-  const { jobQueue } = context;
-  const startWorker = (queue, options, handleJob) =>
-    jobQueue.work(queue, options, ([job]) => handleJob(context, job.data));
-
-  await startWorker(STRAVA_IMPORT_QUEUE, IMPORT_WORKER_OPTIONS, runImportJob);
   await startWorker(
-    STRAVA_REREAD_QUEUE,
-    BACKGROUND_WORKER_OPTIONS,
-    requestRereads,
+    context,
+    STRAVA_IMPORT_QUEUE,
+    runImportJob,
+    IMPORT_WORKER_OPTIONS,
   );
-  await startWorker(
-    STRAVA_REVOCATION_QUEUE,
-    BACKGROUND_WORKER_OPTIONS,
-    sendRevocation,
-  );
+  await startWorker(context, STRAVA_REREAD_QUEUE, requestRereads);
+  await startWorker(context, STRAVA_REVOCATION_QUEUE, sendRevocation);
   for (const { key, cron, isFullRead } of REREAD_SCHEDULES) {
-    await jobQueue.schedule(
+    await context.jobQueue.schedule(
       STRAVA_REREAD_QUEUE,
       cron,
       { isFullRead },

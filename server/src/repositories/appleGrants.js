@@ -10,11 +10,25 @@ export async function upsertAppleGrant(
   );
 }
 
-/** Returns `{encryptedRefreshToken}`, or null for a user without a grant. */
+/** Returns `{subject, encryptedRefreshToken}`, or null for a user without a grant. */
 export async function findAppleGrant(database, userId) {
   const { rows } = await database.query(
-    `SELECT encrypted_refresh_token AS "encryptedRefreshToken" FROM apple_grants WHERE user_id = $1`,
+    `SELECT subject, encrypted_refresh_token AS "encryptedRefreshToken"
+     FROM apple_grants JOIN users ON users.id = user_id WHERE user_id = $1`,
     [userId],
   );
   return rows[0] ?? null;
+}
+
+/** Whether `subject` has a stored grant other than `encryptedRefreshToken`. */
+export async function hasOtherAppleGrant(
+  database,
+  { subject, encryptedRefreshToken },
+) {
+  const { rowCount } = await database.query(
+    `SELECT FROM apple_grants JOIN users ON users.id = user_id
+     WHERE provider = 'apple' AND subject = $1 AND encrypted_refresh_token <> $2`,
+    [subject, encryptedRefreshToken],
+  );
+  return rowCount > 0;
 }

@@ -1,7 +1,10 @@
+import { APPLE_REVOCATION_QUEUE } from '../jobs/queues.js';
 import {
   findAppleGrant,
+  hasOtherAppleGrant,
   upsertAppleGrant,
 } from '../repositories/appleGrants.js';
+import { sendOrQueueRevocation } from './revocationRetry.js';
 import { decryptToken, encryptToken } from './tokenEncryption.js';
 
 /**
@@ -26,14 +29,34 @@ export async function storeAppleGrant(
   }
 }
 
-export async function revokeAppleGrant({ pool, config, providers }, userId) {
-  const grant = await findAppleGrant(pool, userId);
-  if (grant) {
+/** Revokes the grant, unless the rider has signed in again: that would end the new account's authorization too. */
+export async function sendAppleRevocation(
+  { pool, config, providers },
+  { encryptedSubject, encryptedRefreshToken },
+) {
+  const key = config.tokenEncryptionKey;
+  const subject = await decryptToken(encryptedSubject, key);
+  if (!(await hasOtherAppleGrant(pool, { subject, encryptedRefreshToken }))) {
     await providers.apple.revokeRefreshToken(
-      await decryptToken(
-        grant.encryptedRefreshToken,
-        config.tokenEncryptionKey,
-      ),
+      await decryptToken(encryptedRefreshToken, key),
     );
   }
+}
+
+/** Revokes the user's grant, or queues a job to do so if Apple is down. */
+export async function revokeAppleGrant(context, userId) {
+  const { pool, config } = context;
+  const grant = await findAppleGrant(pool, userId);
+  if (!grant) {
+    return;
+  }
+  const { subject, encryptedRefreshToken } = grant;
+  await sendOrQueueRevocation(context, {
+    queue: APPLE_REVOCATION_QUEUE,
+    sendRevocation: sendAppleRevocation,
+    revocation: {
+      encryptedSubject: await encryptToken(subject, config.tokenEncryptionKey),
+      encryptedRefreshToken,
+    },
+  });
 }

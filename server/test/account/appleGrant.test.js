@@ -1,18 +1,20 @@
-import { createPublicKey } from 'node:crypto';
+import { createPublicKey, randomUUID } from 'node:crypto';
 
 import { jwtVerify } from 'jose';
-import { describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
+import { APPLE_REVOCATION_QUEUE } from '../../src/jobs/queues.js';
 import { findAppleGrant } from '../../src/repositories/appleGrants.js';
+import { POLL_OPTIONS } from '../strava/stravaFixtures.js';
 import { startIdentityProviders } from '../support/identityProviders.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { providers, state, buildCredential } = await startIdentityProviders();
 const server = await startTestServer({ providers });
 
-async function signIn(provider) {
-  return server.signInWithCredential(await buildCredential(provider));
+async function signIn(provider, claims) {
+  return server.signInWithCredential(await buildCredential(provider, claims));
 }
 
 describe('sign-in', () => {
@@ -88,5 +90,64 @@ describe('account deletion', () => {
     await rider.api.delete('/account').expect(204);
 
     expect(state.formsByPath['/auth/revoke']).toBeUndefined();
+  });
+});
+
+describe('account deletion while Apple is down', () => {
+  let jobQueue, subject, rider;
+
+  beforeEach(async () => {
+    jobQueue = await server.openJobQueue();
+    await jobQueue.deleteAllJobs(APPLE_REVOCATION_QUEUE);
+    await jobQueue.pauseQueue(APPLE_REVOCATION_QUEUE);
+    subject = randomUUID();
+    rider = await signIn('apple', { sub: subject });
+    state.unavailablePath = '/auth/revoke';
+    await rider.api.delete('/account').expect(204);
+    state.unavailablePath = null;
+    state.formsByPath = {};
+  });
+
+  /** Returns the job after its first attempt. */
+  async function runRevocationJob() {
+    const findJob = async () =>
+      (await jobQueue.findJobs(APPLE_REVOCATION_QUEUE))[0];
+    await jobQueue.resumeQueue(APPLE_REVOCATION_QUEUE);
+    await expect
+      .poll(findJob, POLL_OPTIONS)
+      .toMatchObject({
+        state: expect.stringMatching(/completed|retry|failed/),
+      });
+    return findJob();
+  }
+
+  it('revokes the refresh token later', async () => {
+    await runRevocationJob();
+
+    expect(state.formsByPath['/auth/revoke']).toMatchObject({
+      token: 'refresh-token-of-apple-code',
+    });
+  });
+
+  it('keeps retrying while Apple stays down', async () => {
+    state.unavailablePath = '/auth/revoke';
+
+    expect(await runRevocationJob()).toMatchObject({ state: 'retry' });
+  });
+
+  it('keeps the grant of a rider who has signed in again', async () => {
+    await signIn('apple', { sub: subject });
+
+    await runRevocationJob();
+
+    expect(state.formsByPath['/auth/revoke']).toBeUndefined();
+  });
+
+  it('queues no readable token or id', async () => {
+    const [job] = await jobQueue.findJobs(APPLE_REVOCATION_QUEUE);
+
+    expect(JSON.stringify(job)).not.toMatch(
+      new RegExp(`refresh-token|${subject}|${rider.userId}`),
+    );
   });
 });

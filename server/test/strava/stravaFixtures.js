@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import supertest from 'supertest';
-import { afterAll, expect, onTestFinished, vi } from 'vitest';
+import { afterAll, expect, vi } from 'vitest';
 
 import { startStravaStandIn } from '../../dev/strava/startStravaStandIn.js';
-import { startJobQueue } from '../../src/jobs/jobQueue.js';
 import { startTestServer } from '../support/testServer.js';
 
 const DAY_MS = 24 * 3_600_000;
@@ -136,12 +135,6 @@ export async function startStravaTestServer(standInOptions) {
     async startSecondInstance() {
       const instance = await server.startSecondInstance();
       return { ...instance, signIn: login => signInRider(instance, login) };
-    },
-    /** Starts another job queue on the same database, until the test ends. */
-    async openJobQueue() {
-      const jobQueue = await startJobQueue(server.context);
-      onTestFinished(() => jobQueue.stop());
-      return jobQueue;
     },
   };
 }

@@ -9,6 +9,7 @@ import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
 import { createDevelopmentProviders } from '../../dev/providers.js';
 import { parseConfig } from '../../src/config.js';
 import { createPool } from '../../src/database/pool.js';
+import { startJobQueue } from '../../src/jobs/jobQueue.js';
 import { startServer } from '../../src/startServer.js';
 
 /** Returns a client of the instance at `url` for a session. */
@@ -97,5 +98,12 @@ export async function startTestServer(options) {
     return secondInstance;
   }
 
-  return { ...instance, database, startSecondInstance };
+  /** Starts another job queue on the same database, until the test ends. */
+  async function openJobQueue() {
+    const jobQueue = await startJobQueue(instance.context);
+    onTestFinished(() => jobQueue.stop());
+    return jobQueue;
+  }
+
+  return { ...instance, database, startSecondInstance, openJobQueue };
 }

@@ -1,5 +1,6 @@
 import { STRAVA_REVOCATION_QUEUE } from '../../jobs/queues.js';
 import { findUserIdByAthlete } from '../../repositories/stravaConnections.js';
+import { sendOrQueueRevocation } from '../revocationRetry.js';
 import { decryptToken, encryptToken } from '../tokenEncryption.js';
 
 /** Revokes the grant, unless the athlete has connected again: Strava keeps one grant per athlete. */
@@ -21,22 +22,19 @@ export async function revokeOrQueue(
   context,
   { athleteId, encryptedRefreshToken },
 ) {
-  const { config, providers, jobQueue, logger } = context;
+  const { config, providers } = context;
   if (!providers.strava) {
     return;
   }
-  // The job can outlive the account, so it holds no readable id.
-  const revocation = {
-    encryptedAthleteId: await encryptToken(
-      athleteId,
-      config.tokenEncryptionKey,
-    ),
-    encryptedRefreshToken,
-  };
-  try {
-    await sendRevocation(context, revocation);
-  } catch (error) {
-    logger.warn({ stack: error.stack }, 'Strava revocation failed');
-    await jobQueue.send(STRAVA_REVOCATION_QUEUE, revocation);
-  }
+  await sendOrQueueRevocation(context, {
+    queue: STRAVA_REVOCATION_QUEUE,
+    sendRevocation,
+    revocation: {
+      encryptedAthleteId: await encryptToken(
+        athleteId,
+        config.tokenEncryptionKey,
+      ),
+      encryptedRefreshToken,
+    },
+  });
 }
