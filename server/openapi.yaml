@@ -68,6 +68,32 @@ paths:
         '204': { description: The account is deleted. }
         default: { $ref: '#/components/responses/Error' }
 
+  /accounts/{id}/status:
+    get:
+      operationId: getAccountStatus
+      summary: Tell a phone whether to erase its offline copy of an account
+      description: It needs no session, because a deleted account has none.
+      security: []
+      parameters:
+        - name: id
+          in: path
+          required: true
+          description: The userId of a session.
+          schema: { $ref: '#/components/schemas/Id' }
+      responses:
+        '200':
+          description: The account's status.
+          content:
+            application/json:
+              schema:
+                type: object
+                required: [isDeleted]
+                properties:
+                  isDeleted:
+                    type: boolean
+                    description: False for an existing account and for an unknown id alike.
+        default: { $ref: '#/components/responses/Error' }
+
   /sync:
     get:
       operationId: pullChanges

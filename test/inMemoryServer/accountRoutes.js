@@ -4,7 +4,8 @@ export const accountRoutes = {
   'DELETE /auth/session': ({ server, token }) => {
     server.sessions.delete(token);
   },
-  'DELETE /account': ({ server, user }) => {
-    server.users.delete(user.login);
-  },
+  'DELETE /account': ({ server, user }) => server.deleteUser(user),
+  'GET /accounts/{id}/status': ({ server, params }) => ({
+    isDeleted: server.deletedUserIds.has(params.id),
+  }),
 };

@@ -27,6 +27,7 @@ export function createInMemoryServer() {
     /** Every request that arrived, as returned by parseRequest. */
     requests: [],
     users: new Map(),
+    deletedUserIds: new Set(),
     /** Logins by token. */
     sessions: new Map(),
 
@@ -35,6 +36,16 @@ export function createInMemoryServer() {
         server.users.set(login, createUser(login));
       }
       return server.users.get(login);
+    },
+
+    deleteUser({ id, login }) {
+      server.users.delete(login);
+      server.deletedUserIds.add(id);
+      for (const [token, sessionLogin] of server.sessions) {
+        if (sessionLogin === login) {
+          server.sessions.delete(token);
+        }
+      }
     },
 
     createSession(login) {

@@ -18,7 +18,23 @@ export async function lockUser(client, userId) {
   return rows[0] ?? null;
 }
 
-/** Deletes the user and, through cascading foreign keys, every row that refers to them. */
+/**
+ * Deletes the user and, through cascading foreign keys, every row that refers
+ * to them. Only a hash of `userId` remains.
+ */
 export async function deleteUser(database, userId) {
-  await database.query('DELETE FROM users WHERE id = $1', [userId]);
+  await database.query(
+    `WITH deleted_user AS (DELETE FROM users WHERE id = $1 RETURNING id)
+     INSERT INTO deleted_accounts (user_id_hash) SELECT sha256(uuid_send(id)) FROM deleted_user`,
+    [userId],
+  );
+}
+
+/** False for an existing user, and for an id that this database has never held. */
+export async function isUserDeleted(database, userId) {
+  const { rowCount } = await database.query(
+    'SELECT FROM deleted_accounts WHERE user_id_hash = sha256(uuid_send($1))',
+    [userId],
+  );
+  return rowCount > 0;
 }

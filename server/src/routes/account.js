@@ -1,6 +1,6 @@
 import { Router } from 'express';
 
-import { deleteAccount } from '../services/deleteAccount.js';
+import { deleteAccount, getAccountStatus } from '../services/accounts.js';
 
 export function createAccountRouter(context) {
   const router = Router();
@@ -8,6 +8,10 @@ export function createAccountRouter(context) {
   router.delete('/account', async (request, response) => {
     await deleteAccount(context, request.session.userId);
     response.status(204).end();
+  });
+
+  router.get('/accounts/:id/status', async (request, response) => {
+    response.json(await getAccountStatus(context, request.params.id));
   });
 
   return router;

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { consumeAiQuota } from '../../src/repositories/aiUsage.js';
@@ -10,6 +12,7 @@ import { buildBikeChange, buildChangesByType } from '../support/changes.js';
 // Every other table must be filled by `createFullAccount`.
 const TABLES_WITHOUT_RIDER_DATA = [
   'articles',
+  'deleted_accounts',
   'factory_charts',
   'factory_revision',
   'factory_settings',
@@ -145,5 +148,43 @@ describe("the deleted rider's other phone", () => {
     const { userId } = await server.signIn(login);
 
     expect(userId).not.toBe(otherPhone.userId);
+  });
+});
+
+describe('the account status', () => {
+  async function getStatus(userId) {
+    const { body } = await server.api
+      .get(`/accounts/${userId}/status`)
+      .expect(200);
+    return body;
+  }
+
+  it('is deleted after the deletion', async () => {
+    const rider = await server.signIn();
+
+    await deleteAccount(rider);
+
+    expect(await getStatus(rider.userId)).toEqual({ isDeleted: true });
+  });
+
+  it('stays deleted when the rider starts a new account', async () => {
+    const rider = await server.signIn('returning');
+    await deleteAccount(rider);
+
+    await server.signIn('returning');
+
+    expect(await getStatus(rider.userId)).toEqual({ isDeleted: true });
+  });
+
+  it('is not deleted after a sign-out', async () => {
+    const rider = await server.signIn();
+
+    await rider.api.delete('/auth/session').expect(204);
+
+    expect(await getStatus(rider.userId)).toEqual({ isDeleted: false });
+  });
+
+  it('is not deleted for an id that a restored backup lacks', async () => {
+    expect(await getStatus(randomUUID())).toEqual({ isDeleted: false });
   });
 });

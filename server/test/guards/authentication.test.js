@@ -54,6 +54,7 @@ it.each([
       'get /health',
       'head /health',
       'post /auth/session',
+      'get /accounts/{id}/status',
       'get /factory',
       'get /factory/charts',
       'get /articles',

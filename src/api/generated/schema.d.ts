@@ -57,6 +57,26 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/accounts/{id}/status": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Tell a phone whether to erase its offline copy of an account
+         * @description It needs no session, because a deleted account has none.
+         */
+        get: operations["getAccountStatus"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/sync": {
         parameters: {
             query?: never;
@@ -1250,6 +1270,33 @@ export interface operations {
             default: components["responses"]["Error"];
         };
     };
+    getAccountStatus: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                /** @description The userId of a session. */
+                id: components["schemas"]["Id"];
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description The account's status. */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        /** @description False for an existing account and for an unknown id alike. */
+                        isDeleted: boolean;
+                    };
+                };
+            };
+            default: components["responses"]["Error"];
+        };
+    };
     pullChanges: {
         parameters: {
             query?: {
@@ -1306,7 +1353,7 @@ export interface operations {
     listFactorySettings: {
         parameters: {
             query?: {
-                /** @description A chart id, or words that must all be in the chart's name. A number may also be a travel in mm, as in "Fox 36 160". */
+                /** @description A chart id, or words that must all be in the chart's name. A number may also be a travel in mm, as in "Fox 36 160". A model's whole name excludes the brand's other models, so "Fox 34" is not a Fox 34 SL. */
                 model?: string;
                 /** @description In kg, on the chart's weightBasis. Keeps each chart's last row that starts at or below it, and no row if it is outside the chart. */
                 weight?: number;
