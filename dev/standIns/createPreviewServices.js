@@ -26,6 +26,9 @@ export function createPreviewServices() {
       readToken: async () => readPreviewState('token'),
       saveToken: async token => writePreviewState('token', token),
       clearToken: async () => writePreviewState('token', null),
+      readTokensToRevoke: async () => readPreviewState('tokensToRevoke', []),
+      saveTokensToRevoke: async tokens =>
+        writePreviewState('tokensToRevoke', tokens),
     },
     identity: createTestIdentity(),
     connectivity,

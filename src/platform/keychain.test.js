@@ -57,3 +57,20 @@ it('rejects when the keychain does not store the token', async () => {
 
   await expect(keychain.saveToken('token-1')).rejects.toThrow('did not store');
 });
+
+it('reads no tokens to revoke before any are saved', async () => {
+  expect(await keychain.readTokensToRevoke()).toEqual([]);
+});
+
+it('keeps the tokens to revoke apart from the session token', async () => {
+  await keychain.saveTokensToRevoke(['token-1', 'token-2']);
+
+  expect(await keychain.readToken()).toBeNull();
+  expect(await keychain.readTokensToRevoke()).toEqual(['token-1', 'token-2']);
+});
+
+it('reads the session token that release 1.0.0 stored', async () => {
+  entries.set('app.stanchion.session', { password: 'token-1' });
+
+  expect(await keychain.readToken()).toBe('token-1');
+});

@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 
 import { Button } from '../../src/components/Button';
 import { createEventSource } from './eventSource';
+import { createFakeKeychain } from './keychain';
 import { createMemoryStorage } from './memoryStorage';
 import { createFakeNotifications } from './notifications';
 import { createFakePhotoFiles } from './photoFiles';
@@ -25,7 +26,6 @@ function DatePicker({ label, onChange, onClose }) {
 
 /** One phone's services, connected to an in-memory `server`. They keep their state across app restarts. */
 export function createFakeServices(server, login = 'rider') {
-  let token = null;
   return {
     config: {
       apiUrl: 'http://api.test',
@@ -34,15 +34,7 @@ export function createFakeServices(server, login = 'rider') {
     },
     fetch: server.fetch,
     createStorage: memoize(() => createMemoryStorage()),
-    keychain: {
-      readToken: async () => token,
-      async saveToken(newToken) {
-        token = newToken;
-      },
-      async clearToken() {
-        token = null;
-      },
-    },
+    keychain: createFakeKeychain(),
     identity: {
       SignInButton,
       requestCredential: jest.fn(async () => ({
