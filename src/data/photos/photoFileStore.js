@@ -2,13 +2,16 @@ import { MAX_PHOTO_BYTES } from '../../domain/photos';
 
 /** Addresses one rider's photo files by photo id. */
 export function createPhotoFileStore({ photoFiles, apiClient, userId }) {
-  let isErased = false;
+  let isClosed = false;
 
   const getPath = photoId => `${userId}/${photoId}.jpg`;
+  const deleteFile = photoId => photoFiles.deletePhoto(getPath(photoId));
 
-  function eraseFiles() {
-    isErased = true;
-    return photoFiles.deleteDirectory(userId);
+  /** A write that was in flight during close() must not refill an erased directory. */
+  async function deleteFileIfClosed(photoId) {
+    if (isClosed) {
+      await deleteFile(photoId);
+    }
   }
 
   async function downloadFile(photoId) {
@@ -17,20 +20,24 @@ export function createPhotoFileStore({ photoFiles, apiClient, userId }) {
       apiClient.headers,
       getPath(photoId),
     );
-    // A download that was in flight during eraseFiles() has recreated the directory.
-    if (isErased) {
-      await eraseFiles();
-    }
+    await deleteFileIfClosed(photoId);
+  }
+
+  async function importFile(photoId, sourceUri) {
+    await photoFiles.importPhoto(sourceUri, getPath(photoId), MAX_PHOTO_BYTES);
+    await deleteFileIfClosed(photoId);
   }
 
   return {
     downloadFile,
-    eraseFiles,
-    importFile: (photoId, sourceUri) =>
-      photoFiles.importPhoto(sourceUri, getPath(photoId), MAX_PHOTO_BYTES),
+    importFile,
+    deleteFile,
+    eraseFiles: () => photoFiles.deleteDirectory(userId),
     hasFile: photoId => photoFiles.hasPhoto(getPath(photoId)),
     getUri: photoId => photoFiles.getPhotoUri(getPath(photoId)),
     getUploadPart: photoId => photoFiles.getUploadPart(getPath(photoId)),
-    deleteFile: photoId => photoFiles.deletePhoto(getPath(photoId)),
+    close() {
+      isClosed = true;
+    },
   };
 }

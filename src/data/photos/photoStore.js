@@ -3,43 +3,20 @@ import { createStore } from 'zustand/vanilla';
 
 import { buildUpdate } from '../records/changes';
 import { createSyncScheduler } from '../sync/syncScheduler';
+import { exchangePhotoChanges } from './exchangePhotoChanges';
 import { createLocalPhotos } from './localPhotos';
 import { createPhotoFileStore } from './photoFileStore';
-import { pushPhotoChanges } from './pushPhotoChanges';
 
 /** Manages one rider's photo files, and the uploads and deletions that wait for a connection. */
 export function createPhotoStore({ dataStore, apiClient, photoFiles, userId }) {
   const stateStore = createStore(() => ({ isSyncing: false }));
   const localPhotos = createLocalPhotos(dataStore);
   const fileStore = createPhotoFileStore({ photoFiles, apiClient, userId });
-  const scheduler = createSyncScheduler({ exchangeChanges, stateStore });
-
-  function isDeleted(recordId) {
-    return Boolean(dataStore.getEntry(recordId)?.record.deletedAt);
-  }
-
-  async function deleteOrphanedFiles() {
-    for (const { id, bikeId } of localPhotos.list()) {
-      if (isDeleted(id) || isDeleted(bikeId)) {
-        await fileStore.deleteFile(id);
-        await localPhotos.remove(id);
-      }
-    }
-  }
-
-  async function exchangeChanges() {
-    await deleteOrphanedFiles();
-    const changeCount = await pushPhotoChanges({
-      dataStore,
-      apiClient,
-      localPhotos,
-      fileStore,
-    });
-    if (changeCount > 0) {
-      // Photo records and their tombstones arrive only by pull.
-      await dataStore.sync();
-    }
-  }
+  const scheduler = createSyncScheduler({
+    exchangeChanges: () =>
+      exchangePhotoChanges({ dataStore, apiClient, localPhotos, fileStore }),
+    stateStore,
+  });
 
   /** Stores a compressed copy of a picked image and queues its upload. */
   async function addPhoto(bikeId, sourceUri) {
@@ -78,6 +55,7 @@ export function createPhotoStore({ dataStore, apiClient, photoFiles, userId }) {
 
   function close() {
     localPhotos.close();
+    fileStore.close();
     return scheduler.stop();
   }
 

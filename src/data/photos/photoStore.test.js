@@ -192,3 +192,17 @@ it('downloads a missing file with the session token', async () => {
     `${account.id}/${photo.id}.jpg`,
   );
 });
+
+it('keeps a later session’s file when a download ends after erase()', async () => {
+  const laterPath = `${account.id}/pending-upload.jpg`;
+  jest
+    .spyOn(photoFiles, 'downloadPhoto')
+    .mockImplementation(async (url, headers, path) => {
+      await photoStore.erase();
+      photoFiles.paths.add(laterPath).add(path);
+    });
+
+  await photoStore.loadPhotoUri({ id: 'cover', bikeId: bike.id });
+
+  expect([...photoFiles.paths]).toEqual([laterPath]);
+});
