@@ -1,6 +1,15 @@
 import { buildGarage } from '../../test/records';
 import { expect, test } from '../support/fixtures';
 
+const DELETION_NOTICE = /^Your garage is now erased from this phone too/;
+
+async function requestDeletion(phone) {
+  await phone.pressButton('Settings');
+  await phone.pressButton('Delete account');
+  await phone.pressButton('Delete my account');
+  await phone.pressButton('Delete forever');
+}
+
 test('a second phone with an unsynced edit cannot bring a deleted account back', async ({
   phone,
   secondPhone,
@@ -13,14 +22,11 @@ test('a second phone with an unsynced edit cannot bring a deleted account back',
   await secondPhone.pressButton(/^Copy setup/);
   await secondPhone.getText('Edit setup').waitFor();
 
-  await phone.pressButton('Settings');
-  await phone.pressButton('Delete account');
-  await phone.pressButton('Delete my account');
-  await phone.pressButton('Delete forever');
+  await requestDeletion(phone);
   await expect(phone.getButton('Sign in with Apple')).toBeVisible();
 
   await secondPhone.setOffline(false);
-  await expect(secondPhone.getButton('Sign in with Apple')).toBeVisible();
+  await expect(secondPhone.getText(DELETION_NOTICE)).toBeVisible();
   await secondPhone.signIn(rider.login);
   await secondPhone.fillField('Your weight', '80');
   const pushResponse = secondPhone.page.waitForResponse('**/api/sync');
@@ -31,4 +37,22 @@ test('a second phone with an unsynced edit cannot bring a deleted account back',
   await phone.signIn(rider.login);
   await expect(phone.getButton('Add your first bike')).toBeVisible();
   await expect(secondPhone.getButton('Add your first bike')).toBeVisible();
+});
+
+test('a phone that goes offline during the deletion learns of it on reconnect', async ({
+  phone,
+  openGarage,
+}) => {
+  await openGarage(buildGarage());
+  await phone.page.route('**/api/account', async route => {
+    await route.fetch();
+    await phone.setOffline(true);
+    await route.abort();
+  });
+  await requestDeletion(phone);
+  await expect(phone.page.getByRole('status')).toHaveText('Needs connection');
+
+  await phone.setOffline(false);
+
+  await expect(phone.getText(DELETION_NOTICE)).toBeVisible();
 });

@@ -14,6 +14,19 @@ test('sign-in and guest tabs', async ({ phone, captureScreen }) => {
   await captureScreen('guest-explore');
 });
 
+test('an account deleted on another phone', async ({
+  phone,
+  openGarage,
+  captureScreen,
+}) => {
+  const rider = await openGarage(buildGarage());
+  await phone.setOffline(true);
+  await rider.sendRequest('DELETE', '/account');
+  await phone.setOffline(false);
+  await phone.getText('Your account was deleted').waitFor();
+  await captureScreen('sign-in-account-deleted');
+});
+
 test('first run', async ({ phone, captureScreen }) => {
   await phone.signIn(randomUUID());
   await phone.getText('About you').waitFor();

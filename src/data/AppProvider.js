@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { createApiClient } from '../api/apiClient';
 import { createContentStore } from './contentStore';
+import { createOfflineCopyStore } from './offlineCopyStore';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 import { createSessionStore } from './sessionStore';
 
@@ -14,27 +15,55 @@ function createAppStores(services) {
     baseUrl: services.config.apiUrl,
     fetch: services.fetch,
   });
+  const { keychain } = services;
+  const sessionStore = createSessionStore({ storage, apiClient, keychain });
   return {
     services,
-    sessionStore: createSessionStore({
+    sessionStore,
+    offlineCopyStore: createOfflineCopyStore({
+      services,
       storage,
       apiClient,
-      keychain: services.keychain,
+      sessionStore,
     }),
     contentStore: createContentStore({ storage, apiClient }),
   };
 }
 
+/** Runs at launch, and whenever a session starts or ends. */
+function handleSessionChange({ services, offlineCopyStore }, session) {
+  if (session) {
+    offlineCopyStore.registerCopy(session.userId);
+    offlineCopyStore.clearDeletionNotice();
+  } else {
+    // Whoever signs in next must not get the last rider's reminders.
+    services.notifications.cancelAllNotifications();
+  }
+  offlineCopyStore.eraseDeletedAccounts();
+}
+
+function refreshStores({ sessionStore, offlineCopyStore, contentStore }) {
+  sessionStore.revokeEndedSessions();
+  offlineCopyStore.eraseDeletedAccounts();
+  contentStore.refresh();
+}
+
 /** Provides the services and the stores that guests and riders share. */
 export function AppProvider({ services, children }) {
   const [stores] = useState(() => createAppStores(services));
-  const { sessionStore, contentStore } = stores;
 
   useEffect(() => {
-    sessionStore.restoreSession();
-    contentStore.refresh();
-    return subscribeToRefreshTriggers(services, contentStore.refresh);
-  }, [services, sessionStore, contentStore]);
+    const unsubscribe = stores.sessionStore.subscribe(({ session }) =>
+      handleSessionChange(stores, session),
+    );
+    stores.sessionStore.restoreSession();
+    return unsubscribe;
+  }, [stores]);
+
+  useEffect(() => {
+    stores.contentStore.refresh();
+    return subscribeToRefreshTriggers(services, () => refreshStores(stores));
+  }, [services, stores]);
 
   return <AppContext value={stores}>{children}</AppContext>;
 }
@@ -46,6 +75,10 @@ export function useServices() {
 
 export function useContentStore() {
   return use(AppContext).contentStore;
+}
+
+export function useOfflineCopyStore() {
+  return use(AppContext).offlineCopyStore;
 }
 
 export function useSessionStore() {

@@ -4,6 +4,7 @@ import { createContext, use, useEffect, useState } from 'react';
 import { createApiClient } from '../api/apiClient';
 import { useServices, useSessionStore } from './AppProvider';
 import { createDataStore } from './dataStore';
+import { openRiderStorage } from './offlineCopyStore';
 import { subscribeToRefreshTriggers } from './refreshTriggers';
 
 // Screens show a failed request at once, with their own retry button.
@@ -21,7 +22,7 @@ function createRiderStores({ services, session, sessionStore }) {
   return {
     apiClient,
     dataStore: createDataStore({
-      storage: services.createStorage(`rider-${session.userId}`),
+      storage: openRiderStorage(services, session.userId),
       apiClient,
     }),
     queryClient: new QueryClient({

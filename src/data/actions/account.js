@@ -1,22 +1,32 @@
-import noop from 'lodash/noop';
-
-/** Ending the session also cancels the rider's notifications. It ends even when a deletion fails. */
-async function clearDevice({ photoStore, dataStore, sessionStore }) {
+/**
+ * Removes the rider's data from this phone and ends `session`, even when the
+ * removal fails. That cancels their notifications and revokes the token.
+ */
+export async function signOut({
+  session,
+  photoStore,
+  dataStore,
+  offlineCopyStore,
+  sessionStore,
+}) {
   try {
     await Promise.all([photoStore.erase(), dataStore.erase()]);
+    await offlineCopyStore.unregisterCopy(session.userId);
   } finally {
-    await sessionStore.endSession();
+    await sessionStore.expireToken(session.token);
   }
 }
 
-/** Removes the rider's data and token from this phone, and revokes the token if the server is reachable. */
-export function signOut({ apiClient, ...stores }) {
-  apiClient.delete('/auth/session').catch(noop);
-  return clearDevice(stores);
-}
-
-/** Deletes the account, then its data on this phone. A failed request changes nothing here. */
-export async function deleteAccount({ apiClient, ...stores }) {
-  await apiClient.delete('/account');
-  await clearDevice(stores);
+/** Deletes the account, then its data on this phone. Nothing is removed here unless the server confirms the deletion. */
+export async function deleteAccount(dependencies) {
+  const { apiClient, offlineCopyStore, session } = dependencies;
+  try {
+    await apiClient.delete('/account');
+  } catch (error) {
+    // The response to this request or an earlier one may have been lost.
+    if (!(await offlineCopyStore.isAccountDeleted(session.userId))) {
+      throw error;
+    }
+  }
+  await signOut(dependencies);
 }

@@ -4,6 +4,7 @@ import { buildBike } from '../../../test/records';
 import { createApiClient } from '../../api/apiClient';
 import { ConnectionError } from '../../api/errors';
 import { createDataStore } from '../dataStore';
+import { createOfflineCopyStore } from '../offlineCopyStore';
 import { createPhotoStore } from '../photos/photoStore';
 import { createSessionStore } from '../sessionStore';
 import { deleteAccount, signOut } from './account';
@@ -20,13 +21,22 @@ beforeEach(async () => {
     baseUrl: services.config.apiUrl,
     fetch: server.fetch,
   };
-  const sessionStore = createSessionStore({
+  const appDependencies = {
     storage: services.createStorage('app'),
-    keychain: services.keychain,
     apiClient: createApiClient(clientOptions),
+  };
+  const sessionStore = createSessionStore({
+    ...appDependencies,
+    keychain: services.keychain,
+  });
+  const offlineCopyStore = createOfflineCopyStore({
+    ...appDependencies,
+    services,
+    sessionStore,
   });
   await sessionStore.signIn(await services.identity.requestCredential());
-  const { token, userId } = sessionStore.getState().session;
+  const { session } = sessionStore.getState();
+  const { token, userId } = session;
   const apiClient = createApiClient({ ...clientOptions, token });
   storage = services.createStorage('rider');
   const dataStore = createDataStore({ storage, apiClient });
@@ -39,7 +49,14 @@ beforeEach(async () => {
     photoFiles,
     userId,
   });
-  dependencies = { apiClient, dataStore, photoStore, sessionStore };
+  dependencies = {
+    apiClient,
+    dataStore,
+    offlineCopyStore,
+    photoStore,
+    session,
+    sessionStore,
+  };
 });
 
 async function readDevice() {
@@ -117,6 +134,22 @@ describe('signOut', () => {
     expect(await readDevice()).toEqual(EMPTY_DEVICE);
   });
 
+  it('keeps no file from a photo import that ends afterward', async () => {
+    const { photoFiles } = services;
+    jest
+      .spyOn(photoFiles, 'importPhoto')
+      .mockImplementation(async (sourceUri, path) => {
+        await signOut(dependencies);
+        photoFiles.paths.add(path);
+      });
+
+    await expect(
+      dependencies.photoStore.addPhoto('bike', 'file:///picked.jpg'),
+    ).rejects.toThrow('after close()');
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
   it('ends the session even when the photos cannot be deleted', async () => {
     jest
       .spyOn(services.photoFiles, 'deleteDirectory')
@@ -139,6 +172,44 @@ describe('deleteAccount', () => {
     await deleteAccount(dependencies);
 
     expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('succeeds when its response is lost', async () => {
+    server.interceptRequest = ({ route }) => {
+      if (route === 'DELETE /account') {
+        server.deleteUser(server.getUser());
+        throw new TypeError('Network request failed');
+      }
+    };
+
+    await deleteAccount(dependencies);
+
+    expect(await readDevice()).toEqual(EMPTY_DEVICE);
+  });
+
+  it('keeps a session that started before its response arrived', async () => {
+    const { sessionStore } = dependencies;
+    server.interceptRequest = async ({ route }) => {
+      if (route === 'DELETE /account') {
+        await sessionStore.signIn({
+          credential: { provider: 'apple', identityToken: 'other' },
+        });
+      }
+    };
+
+    await deleteAccount(dependencies);
+
+    expect(sessionStore.getState().session).toMatchObject({
+      userId: server.getUser('other').id,
+    });
+  });
+
+  it('fails when the session has expired', async () => {
+    server.sessions.clear();
+
+    await expect(deleteAccount(dependencies)).rejects.toMatchObject({
+      status: 401,
+    });
   });
 
   it('changes nothing on the phone when offline', async () => {

@@ -1,4 +1,8 @@
-import { useSessionStore } from '../AppProvider';
+import {
+  useOfflineCopyStore,
+  useSession,
+  useSessionStore,
+} from '../AppProvider';
 import { usePhotoStore } from '../photos/PhotoProvider';
 import { useApiClient, useDataStore } from '../RiderProvider';
 
@@ -7,7 +11,9 @@ export function useAccountDependencies() {
   return {
     apiClient: useApiClient(),
     dataStore: useDataStore(),
+    offlineCopyStore: useOfflineCopyStore(),
     photoStore: usePhotoStore(),
+    session: useSession(),
     sessionStore: useSessionStore(),
   };
 }

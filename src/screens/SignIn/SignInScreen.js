@@ -1,14 +1,21 @@
+import UserX from 'lucide-react-native/icons/user-x';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 
 import { Button } from '../../components/Button';
 import { BikeDrawing } from '../../components/drawings/BikeDrawing';
 import { Landscape } from '../../components/drawings/Landscape';
 import { Logo } from '../../components/drawings/Logo';
+import { Notice } from '../../components/Notice';
 import { ScreenFrame } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { TextButton } from '../../components/TextButton';
-import { useServices, useSessionStore } from '../../data/AppProvider';
+import {
+  useOfflineCopyStore,
+  useServices,
+  useSessionStore,
+} from '../../data/AppProvider';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { HeroTheme, spacing } from '../../theme';
@@ -19,6 +26,7 @@ export function SignInScreen({ navigation }) {
   const insets = useSafeAreaInsets();
   const { identity } = useServices();
   const sessionStore = useSessionStore();
+  const { hasDeletionNotice } = useStore(useOfflineCopyStore());
 
   const [signIn, isSigningIn] = useAction(async () => {
     const result = await identity.requestCredential();
@@ -50,9 +58,20 @@ export function SignInScreen({ navigation }) {
             <Text role="heading" variant="display">
               {t('signIn.headline')}
             </Text>
-            <Text variant="reading" color="textMuted" style={styles.pitch}>
-              {t('signIn.pitch')}
-            </Text>
+            <View style={styles.message}>
+              {hasDeletionNotice ? (
+                <Notice
+                  icon={UserX}
+                  tone="neutral"
+                  title={t('signIn.accountDeleted.title')}
+                  message={t('signIn.accountDeleted.message')}
+                />
+              ) : (
+                <Text variant="reading" color="textMuted">
+                  {t('signIn.pitch')}
+                </Text>
+              )}
+            </View>
             <identity.SignInButton isDisabled={isSigningIn} onPress={signIn} />
             <Button
               variant="plain"
@@ -92,6 +111,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.section,
     paddingTop: spacing.large,
   },
-  pitch: { marginTop: spacing.small, marginBottom: spacing.section },
+  message: { marginTop: spacing.small, marginBottom: spacing.section },
   legal: { flexDirection: 'row', justifyContent: 'center', gap: spacing.large },
 });
