@@ -62,15 +62,29 @@ export function convertToDisplayValue(storedValue, unit) {
   return isTyped ? typedValue : round(exactValue, unit.decimals);
 }
 
+/** Returns `unit` with its most decimals for every value, which changes only bar. */
+export function getPreciseUnit(unit) {
+  return { ...unit, decimals: unit.typedDecimals ?? unit.decimals };
+}
+
+function convertChange(oldValue, newValue, unit) {
+  const from = convertToDisplayValue(oldValue, unit);
+  const to = convertToDisplayValue(newValue, unit);
+  return { from, to, amount: round(Math.abs(to - from), STORED_DECIMALS) };
+}
+
 /**
- * Converts both ends of a change and its size. In bar they get two decimals,
- * because one would hide or double a change of 1 psi.
+ * Converts both ends of a change and its size. Both get the precise unit when
+ * rounding would hide or reverse the change, or `oldValue` was typed that precisely.
  */
 export function convertChangeToDisplay(oldValue, newValue, unit) {
-  const decimals = unit.typedDecimals ?? unit.decimals;
-  const from = round(oldValue / unit.factor, decimals);
-  const to = round(newValue / unit.factor, decimals);
-  return { from, to, amount: round(Math.abs(to - from), decimals) };
+  const change = convertChange(oldValue, newValue, unit);
+  const keepsDirection =
+    Math.sign(change.to - change.from) === Math.sign(newValue - oldValue);
+  const isOldValuePrecise = change.from !== round(change.from, unit.decimals);
+  return keepsDirection && !isOldValuePrecise
+    ? change
+    : convertChange(oldValue, newValue, getPreciseUnit(unit));
 }
 
 /** Parses a number as riders type it. Returns null for blank text and NaN for anything else. */

@@ -41,6 +41,30 @@ describe('display values', () => {
     expect(convertToDisplayValue(storedValue, UNITS[symbol])).toBe(typedValue);
   });
 
+  it('shows a change in bar with the figures that its ends have alone', () => {
+    expect(convertChangeToDisplay(24, 22.5, UNITS.bar)).toEqual({
+      from: 1.7,
+      to: 1.6,
+      amount: 0.1,
+    });
+  });
+
+  it('keeps two decimals in a change from a typed 1.55 bar', () => {
+    expect(convertChangeToDisplay(22.4812, 20.9812, UNITS.bar)).toEqual({
+      from: 1.55,
+      to: 1.45,
+      amount: 0.1,
+    });
+  });
+
+  it('does not show a rise to a typed 1.68 bar as a drop from 1.7', () => {
+    expect(convertChangeToDisplay(24, 24.36672, UNITS.bar)).toEqual({
+      from: 1.65,
+      to: 1.68,
+      amount: 0.03,
+    });
+  });
+
   it('keeps a change of 1 psi visible in bar', () => {
     expect(convertChangeToDisplay(23.5, 22.5, UNITS.bar)).toEqual({
       from: 1.62,

@@ -12,7 +12,7 @@ import {
   MAX_TIRE_PSI,
   MIN_TIRE_PSI,
 } from '../../domain/tirePressure';
-import { convertChangeToDisplay } from '../../domain/units';
+import { convertToDisplayValue, getPreciseUnit } from '../../domain/units';
 import { t } from '../../i18n';
 import {
   formatMeasurement,
@@ -29,8 +29,8 @@ import { SectionLabel } from '../SectionLabel';
 
 function TermRow({ psi, isSigned = true, ...rowProps }) {
   const { colors } = useTheme();
-  const unit = useUnits().tirePressure;
-  const { to: amount } = convertChangeToDisplay(0, psi, unit);
+  const unit = getPreciseUnit(useUnits().tirePressure);
+  const amount = convertToDisplayValue(psi, unit);
   const sign = isSigned && amount > 0 ? '+' : '';
 
   return (

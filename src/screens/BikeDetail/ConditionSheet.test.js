@@ -35,7 +35,7 @@ it('gives tire changes in bar', async () => {
   await openChecklist(buildGarage({ profile: { pressureUnit: 'bar' } }));
 
   expect(getStep(/^Rear tire/)).toHaveTextContent(/Let out 0.1 bar/);
-  expect(screen.getByLabelText('from 1.65 to 1.55 bar')).toBeOnTheScreen();
+  expect(screen.getByLabelText('from 1.7 to 1.6 bar')).toBeOnTheScreen();
 });
 
 it('counts the checked steps', async () => {

@@ -2,23 +2,21 @@ import { diffSetups } from '../../domain/setupChanges';
 import { getSetupField } from '../../domain/setupFields';
 import { getClickOrigin } from '../../domain/setupLimits';
 import { getChangeEffect } from '../../domain/symptoms';
-import { convertChangeToDisplay } from '../../domain/units';
+import { convertChangeToDisplay, getPreciseUnit } from '../../domain/units';
 import { t } from '../../i18n';
 import { describeAdjustment } from '../../i18n/describeAdjustment';
-import { formatNumber } from '../../i18n/format';
+import { formatMeasurement, formatValue } from '../../i18n/format';
 
 /** Returns the wording for one field of `setup` in the rider's `units`. */
 export function createFieldFormatter(fieldName, setup, units) {
   const { quantity, parameter } = getSetupField(fieldName);
-  const unit = units[quantity];
+  // Two trials can round to the same value at one decimal of bar.
+  const unit = getPreciseUnit(units[quantity]);
   const clickOrigin = getClickOrigin(fieldName, setup);
   const origin = clickOrigin && t(`setup.origins.${clickOrigin}`);
 
-  // A change's precision keeps trials apart that would round to the same value in bar.
-  const formatFigure = value =>
-    formatNumber(convertChangeToDisplay(value, value, unit).to);
-  const formatWithUnit = value =>
-    `${formatFigure(value)} ${unit.symbol}`.trim();
+  const formatFigure = value => formatValue(value, unit);
+  const formatWithUnit = value => formatMeasurement(value, unit);
 
   return {
     label: t(`setup.fields.${fieldName}`),
@@ -57,7 +55,9 @@ export function createFieldFormatter(fieldName, setup, units) {
       return change
         ? t('feedback.result.adjust', {
             value: formatWithUnit(oldValue),
-            instruction: describeAdjustment(change, units).toLowerCase(),
+            instruction: describeAdjustment(change, {
+              [quantity]: unit,
+            }).toLowerCase(),
           })
         : t('feedback.result.unchanged');
     },

@@ -46,7 +46,7 @@ describe('rows', () => {
       profile: [{ ...GARAGE.profile[0], pressureUnit: 'bar' }],
     });
 
-    expect(screen.getByLabelText('from 1.52 to 1.65 bar')).toBeOnTheScreen();
+    expect(screen.getByLabelText('from 1.5 to 1.7 bar')).toBeOnTheScreen();
   });
 
   it('shows the ratings and symptoms of feedback', async () => {
