@@ -20,9 +20,7 @@ import { t } from '../../i18n';
 import { withBike } from '../../navigation/withBike';
 import { TirePressureHero } from './TirePressureHero';
 
-function SetupChanges({ setup, pressures }) {
-  const changes = diffSetups(setup, { ...setup, ...pressures });
-
+function SetupChanges({ setup, changes }) {
   if (changes.length === 0) {
     return (
       <Notice
@@ -47,6 +45,7 @@ function TirePressure({ bike, navigation }) {
   const showToast = useToast();
   const setup = useActiveDrySetup(bike);
   const pressures = calculateTirePressures(useProfile(), bike);
+  const changes = setup && diffSetups(setup, { ...setup, ...pressures });
   const isWetCopyActive = setup !== null && setup.id !== bike.activeSetupId;
 
   const [savePressures] = useAction(async () => {
@@ -67,7 +66,16 @@ function TirePressure({ bike, navigation }) {
   return (
     <Screen
       header={<ScreenHeader title={t('tires.title')} />}
-      footer={<Button label={t('tires.use')} onPress={savePressures} />}
+      footer={
+        changes?.length === 0 ? (
+          <Button
+            label={t('common.done')}
+            onPress={() => navigation.goBack()}
+          />
+        ) : (
+          <Button label={t('tires.use')} onPress={savePressures} />
+        )
+      }
     >
       <TirePressureHero bike={bike} pressures={pressures} />
       {isWetCopyActive ? (
@@ -77,7 +85,7 @@ function TirePressure({ bike, navigation }) {
           message={t('tires.wet.message')}
         />
       ) : null}
-      {setup ? <SetupChanges setup={setup} pressures={pressures} /> : null}
+      {setup ? <SetupChanges setup={setup} changes={changes} /> : null}
       <TirePressureTerms bike={bike} />
     </Screen>
   );

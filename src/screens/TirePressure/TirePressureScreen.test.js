@@ -30,6 +30,14 @@ it('shows the result in bar', async () => {
   expect(screen.getByRole('img', { name: 'Rear tire 1.7 bar' })).toBeVisible();
 });
 
+it('only leads back when the setup already has the pressures', async () => {
+  await renderCalculator(buildGarage());
+
+  await pressButton('Done');
+
+  expect(screen.getByRole('heading', { name: 'Home trails' })).toBeVisible();
+});
+
 it('starts a setup for a bike that has none', async () => {
   const { account } = await renderCalculator(buildGarage({ setup: null }));
 
