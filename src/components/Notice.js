@@ -38,6 +38,7 @@ export function Notice({
                 label={label}
                 color={foreground}
                 onPress={onPress}
+                style={styles.action}
               />
             ))}
           </View>
@@ -73,5 +74,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.large,
     marginBottom: -spacing.gap,
   },
+  action: { alignItems: 'flex-start' },
   dismiss: { margin: -spacing.medium, marginLeft: 0 },
 });

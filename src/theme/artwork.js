@@ -30,12 +30,12 @@ export const PART_COLORS = {
 
 /** Frame colors, each with the backdrop that shows it off in either color scheme. */
 export const PAINTS = [
-  { frame: '#2450E6', lightBackdrop: '#E3E8F7', darkBackdrop: '#8591B5' },
-  { frame: '#C8511F', lightBackdrop: '#F6E8DB', darkBackdrop: '#AB9580' },
-  { frame: '#2F8069', lightBackdrop: '#E0EFE8', darkBackdrop: '#8BA69B' },
-  { frame: '#7A3FC4', lightBackdrop: '#ECE4F6', darkBackdrop: '#9A8EB0' },
-  { frame: '#BE2440', lightBackdrop: '#F8E4E6', darkBackdrop: '#AE9094' },
-  { frame: '#0C7590', lightBackdrop: '#DEEFF4', darkBackdrop: '#87A3AD' },
+  { frame: '#2450E6', lightBackdrop: '#E3E8F7', darkBackdrop: '#AEB9DE' },
+  { frame: '#C8511F', lightBackdrop: '#F6E8DB', darkBackdrop: '#D6BFA8' },
+  { frame: '#2F8069', lightBackdrop: '#E0EFE8', darkBackdrop: '#ACC9BC' },
+  { frame: '#7A3FC4', lightBackdrop: '#ECE4F6', darkBackdrop: '#C2B4DB' },
+  { frame: '#BE2440', lightBackdrop: '#F8E4E6', darkBackdrop: '#D9B6BB' },
+  { frame: '#0C7590', lightBackdrop: '#DEEFF4', darkBackdrop: '#A7C7D2' },
 ];
 
 export const LOGO_COLORS = {

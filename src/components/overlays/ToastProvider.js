@@ -147,7 +147,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.field,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.hero,
+    backgroundColor: colors.surfaceRaised,
     boxShadow: shadows.overlay,
   },
   inert: { pointerEvents: 'none' },

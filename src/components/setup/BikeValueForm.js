@@ -6,6 +6,7 @@ import { getFieldConstraints } from '../../domain/recordSchemas';
 import { useAction } from '../../hooks/useAction';
 import { t } from '../../i18n';
 import { Button } from '../Button';
+import { FieldBox } from '../form/FieldBox';
 import { FormNumberField } from '../form/formFields';
 
 /** Asks for one number that the bike lacks, and saves it as the bike's `fieldName`. */
@@ -28,17 +29,19 @@ export function BikeValueForm({
 
   return (
     <>
-      <FormNumberField
-        form={form}
-        name={fieldName}
-        constraints={{
-          ...getFieldConstraints('bike', fieldName),
-          isRequired: true,
-        }}
-        placeholder={t('common.noValue')}
-        onSubmitEditing={submit}
-        {...fieldProps}
-      />
+      <FieldBox>
+        <FormNumberField
+          form={form}
+          name={fieldName}
+          constraints={{
+            ...getFieldConstraints('bike', fieldName),
+            isRequired: true,
+          }}
+          placeholder={t('common.noValue')}
+          onSubmitEditing={submit}
+          {...fieldProps}
+        />
+      </FieldBox>
       <Button label={submitLabel} onPress={submit} />
     </>
   );

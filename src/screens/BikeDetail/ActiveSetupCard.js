@@ -4,7 +4,6 @@ import { BalanceBadge } from '../../components/balance/BalanceBadge';
 import { Card } from '../../components/Card';
 import { SetupTransitionContext } from '../../components/setup/FieldIcon';
 import { Text } from '../../components/Text';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
 import { ConditionLayer } from './ConditionLayer';
@@ -15,11 +14,9 @@ import { ConditionValues } from './ConditionValues';
 const CONDITIONS = ['dry', 'wet'];
 
 function CardHeading({ bike, setup }) {
-  const isLargeText = useIsLargeText();
-
   return (
-    <View style={isLargeText ? styles.stackedHeading : styles.heading}>
-      <View style={!isLargeText && styles.title}>
+    <View style={styles.heading}>
+      <View style={styles.title}>
         <Text variant="label" color="textMuted">
           {t('bikeDetail.activeSetup')}
         </Text>
@@ -71,11 +68,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.tight,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.small,
+    columnGap: spacing.small,
   },
-  stackedHeading: { alignItems: 'flex-start', gap: spacing.small },
-  title: { flex: 1 },
+  title: { flexGrow: 1, maxWidth: '100%' },
   toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },
   // A layer clips its content, and tinted cells reach into the card's padding.
   layers: { marginHorizontal: -spacing.gutter },

@@ -1,7 +1,7 @@
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FieldBox } from '../../components/form/FieldBox';
 import { FormTextField } from '../../components/form/formFields';
 import { Sheet } from '../../components/overlays/Sheet';
 import { useToast } from '../../components/overlays/ToastProvider';
@@ -11,10 +11,8 @@ import { getFieldConstraints } from '../../domain/recordSchemas';
 import { useAction } from '../../hooks/useAction';
 import { useSheetDiscardGuard } from '../../hooks/useSheetDiscardGuard';
 import { t } from '../../i18n';
-import { createThemedStyles, radii, spacing } from '../../theme';
 
 export function RenameSheet({ setup, onClose }) {
-  const styles = useStyles();
   const dataStore = useDataStore();
   const showToast = useToast();
   const form = useForm({ defaultValues: { name: setup.name } });
@@ -37,7 +35,7 @@ export function RenameSheet({ setup, onClose }) {
       title={t('setups.rename.title')}
       onClose={handleDismiss}
     >
-      <View style={styles.field}>
+      <FieldBox>
         <FormTextField
           form={form}
           name="name"
@@ -45,17 +43,8 @@ export function RenameSheet({ setup, onClose }) {
           constraints={getFieldConstraints('setup', 'name')}
           onSubmitEditing={submit}
         />
-      </View>
+      </FieldBox>
       <Button label={t('common.save')} onPress={submit} />
     </Sheet>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  field: {
-    marginVertical: spacing.tight,
-    paddingHorizontal: spacing.gutter,
-    borderRadius: radii.field,
-    backgroundColor: colors.background,
-  },
-}));

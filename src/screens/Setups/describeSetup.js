@@ -1,12 +1,10 @@
-import moment from 'moment';
-
 import { t } from '../../i18n';
-import { joinDetails } from '../../i18n/format';
+import { formatDate, joinDetails } from '../../i18n/format';
 
-/** Returns a setup's source and the date of its last change: "Factory settings · May 4, 2026". */
+/** Returns a setup's source and the date of its last change: "Factory settings · May 4". */
 export function describeSetup(setup) {
   return joinDetails(
     t(`setup.sources.${setup.source}`),
-    moment(setup.updatedAt).format('ll'),
+    formatDate(setup.updatedAt),
   );
 }
