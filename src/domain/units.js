@@ -6,8 +6,8 @@ const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
 
 /**
  * `factor` is the stored amount in one display unit, and `step` is a stepper's
- * increment. A value shows `decimals`, or up to `typedDecimals` when it is
- * exact at that precision, which means that the rider typed it so.
+ * increment. A value shows `decimals`, or up to `typedDecimals` when it comes
+ * from a number that the rider typed in that unit.
  */
 export const UNITS = {
   psi: { symbol: 'psi', factor: 1, decimals: 1, step: 1 },
@@ -52,19 +52,19 @@ export function convertToStoredValue(displayValue, unit) {
   return round(displayValue * unit.factor, STORED_DECIMALS);
 }
 
-/** Converts a stored value to the rounded number that the rider sees. */
-export function convertToDisplayValue(storedValue, unit) {
-  const exactValue = storedValue / unit.factor;
-  const typedValue = round(exactValue, unit.typedDecimals ?? unit.decimals);
-  const isTyped =
-    convertToStoredValue(typedValue, unit) ===
-    round(storedValue, STORED_DECIMALS);
-  return isTyped ? typedValue : round(exactValue, unit.decimals);
-}
-
 /** Returns `unit` with its most decimals for every value, which changes only bar. */
 export function getPreciseUnit(unit) {
   return { ...unit, decimals: unit.typedDecimals ?? unit.decimals };
+}
+
+/** Converts a stored value to the rounded number that the rider sees. */
+export function convertToDisplayValue(storedValue, unit) {
+  // Charts, rules and entries in psi have one decimal at most. More come from an
+  // entry in bar, such as 1.55, or from its wet adjustment.
+  const isFromTypedValue =
+    round(storedValue, STORED_DECIMALS) !== round(storedValue, 1);
+  const { decimals } = isFromTypedValue ? getPreciseUnit(unit) : unit;
+  return round(storedValue / unit.factor, decimals);
 }
 
 function convertChange(oldValue, newValue, unit) {
@@ -73,16 +73,10 @@ function convertChange(oldValue, newValue, unit) {
   return { from, to, amount: round(Math.abs(to - from), STORED_DECIMALS) };
 }
 
-/**
- * Converts both ends of a change and its size. Both get the precise unit when
- * rounding would hide or reverse the change, or `oldValue` was typed that precisely.
- */
+/** Converts both ends of a change and its size, in the precise unit where rounding would hide or reverse it. */
 export function convertChangeToDisplay(oldValue, newValue, unit) {
   const change = convertChange(oldValue, newValue, unit);
-  const keepsDirection =
-    Math.sign(change.to - change.from) === Math.sign(newValue - oldValue);
-  const isOldValuePrecise = change.from !== round(change.from, unit.decimals);
-  return keepsDirection && !isOldValuePrecise
+  return Math.sign(change.to - change.from) === Math.sign(newValue - oldValue)
     ? change
     : convertChange(oldValue, newValue, getPreciseUnit(unit));
 }

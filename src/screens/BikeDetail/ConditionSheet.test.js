@@ -38,6 +38,22 @@ it('gives tire changes in bar', async () => {
   expect(screen.getByLabelText('from 1.7 to 1.6 bar')).toBeOnTheScreen();
 });
 
+it('adds back the 0.1 bar that a typed 1.55 bar lost for the wet', async () => {
+  await openChecklist(
+    buildGarage({
+      profile: { pressureUnit: 'bar' },
+      setup: { rearTirePsi: 22.4812 },
+    }),
+  );
+  await pressButton('Save as wet copy');
+  await findHeading('Home trails (wet)');
+
+  await pressControl('radio', 'Dry');
+  await pressButton(/^Show the/);
+
+  expect(screen.getByLabelText('from 1.45 to 1.55 bar')).toBeOnTheScreen();
+});
+
 it('counts the checked steps', async () => {
   await openChecklist(buildGarage());
 
