@@ -33,7 +33,11 @@ function CardHeading({ bike, setup }) {
 export function ActiveSetupCard({ bike, activeSetup, plans }) {
   const transition = {
     progress: useWetProgress(),
-    setups: CONDITIONS.map(condition => plans[condition]?.setup ?? activeSetup),
+    setups: CONDITIONS.map(condition =>
+      condition === activeSetup.condition
+        ? activeSetup
+        : (plans[condition]?.setup ?? activeSetup),
+    ),
   };
 
   return (
@@ -72,7 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.small,
   },
-  title: { flexGrow: 1, maxWidth: '100%' },
+  title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.tight },
   toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },
   // A layer clips its content, and tinted cells reach into the card's padding.
   layers: { marginHorizontal: -spacing.gutter },
