@@ -12,7 +12,7 @@ function CollapsibleButton({ isCollapsed }) {
 }
 
 const getButton = () =>
-  screen.getByRole('button', { includeHiddenElements: true });
+  screen.getByLabelText('Save', { includeHiddenElements: true });
 
 it('hides a collapsed button from screen readers', async () => {
   await render(<CollapsibleButton isCollapsed />);
@@ -23,7 +23,7 @@ it('hides a collapsed button from screen readers', async () => {
 it('keeps keyboard focus off a collapsed button', async () => {
   await render(<CollapsibleButton isCollapsed />);
 
-  expect(getButton()).toHaveProp('tabIndex', -1);
+  expect(getButton().props).toMatchObject({ accessible: false, tabIndex: -1 });
 });
 
 it('lets the keyboard focus the button after expanding', async () => {
@@ -31,5 +31,6 @@ it('lets the keyboard focus the button after expanding', async () => {
 
   await screen.rerender(<CollapsibleButton isCollapsed={false} />);
 
+  expect(getButton()).toHaveProp('accessible', true);
   expect(getButton()).not.toHaveProp('tabIndex', -1);
 });

@@ -17,6 +17,8 @@ export function Touchable({
     <Pressable
       role={role}
       disabled={isDisabled}
+      // Android keeps a view focusable while either of these is on.
+      accessible={isFocusable}
       tabIndex={isFocusable ? undefined : -1}
       style={({ pressed }) => [
         style,
