@@ -77,6 +77,7 @@ describe('model', () => {
 
   it.each([
     ['Fox 36 160', FOX_36],
+    ['Fox Float GRIP2', FOX_36],
     ['grip2  FOX36 160mm', FOX_36],
     ['Fox 36 160', 'fox-36-rhythm-grip-2019'],
     ['Fox 34 SL', 'fox-34-sl-float-grip-2026'],

@@ -29,13 +29,13 @@ function coversTravel({ kind, travelFromMm, travelToMm }, travelMm) {
 }
 
 /** A query that names a model excludes the brand's others: "Float X" is not a Float X2 or a FLOAT GRIP X fork. */
-function excludeOtherModels(searchIndex, query) {
+function excludeOtherModels(entries, query) {
   const queryTerms = listTerms(query);
   const isNamed = entry => queryTerms.has(entry.modelTerm);
   const namedBrands = new Set(
-    searchIndex.filter(isNamed).map(({ chart }) => chart.brand),
+    entries.filter(isNamed).map(({ chart }) => chart.brand),
   );
-  return searchIndex.filter(
+  return entries.filter(
     entry => isNamed(entry) || !namedBrands.has(entry.chart.brand),
   );
 }
@@ -53,12 +53,13 @@ function filterByModel(searchIndex, model) {
   if (words.length === 0) {
     return [];
   }
-  return excludeOtherModels(searchIndex, model).filter(({ chart, terms }) =>
+  const matches = searchIndex.filter(({ chart, terms }) =>
     words.every(
       word =>
         terms.has(word) || coversTravel(chart, Number(word.replace(/mm$/, ''))),
     ),
   );
+  return excludeOtherModels(matches, model);
 }
 
 /** A weight in a gap between bands takes the lighter band. Beyond the chart there is none. */
