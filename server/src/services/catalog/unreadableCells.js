@@ -1,5 +1,5 @@
-// read-excel-file returns formula errors and the covered cells of a merge as
-// blank, with no option to report them. Imported, they would clear stored values.
+// read-excel-file returns a formula without a result and the covered cells of a merge
+// as blank, with no option to report them. Imported, they would clear stored values.
 import { unzipSync } from 'fflate';
 
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
@@ -11,8 +11,15 @@ const RULES = [
     message: 'The formula has an error, such as #N/A.',
   },
   {
-    pattern: /<mergeCell ref="([A-Z]+)(\d+):[A-Z]+(?!\2")\d/g,
-    message: 'The cell is merged across rows. Unmerge it and fill each row.',
+    // Only spreadsheet applications calculate. Scripts leave the <v> after <f> out or empty.
+    pattern:
+      /<c r="([A-Z]+)(\d+)"(?![^<>]* t="str")[^<>]*><f[^<>]*>[^<>]*<\/f>(?!<v>[^<])/g,
+    message:
+      'The formula has no saved result. Open the workbook and save it again.',
+  },
+  {
+    pattern: /<mergeCell ref="([A-Z]+)(\d+):/g,
+    message: 'The cell is merged. Unmerge it and fill each cell.',
   },
 ];
 
