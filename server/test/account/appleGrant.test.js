@@ -6,8 +6,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { DEVELOPMENT_ENVIRONMENT } from '../../dev/environment.js';
 import { APPLE_REVOCATION_QUEUE } from '../../src/jobs/queues.js';
 import { findAppleGrant } from '../../src/repositories/appleGrants.js';
-import { POLL_OPTIONS } from '../strava/stravaFixtures.js';
 import { startIdentityProviders } from '../support/identityProviders.js';
+import { POLL_OPTIONS } from '../support/pollOptions.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { providers, state, buildCredential } = await startIdentityProviders();
@@ -113,11 +113,9 @@ describe('account deletion while Apple is down', () => {
     const findJob = async () =>
       (await jobQueue.findJobs(APPLE_REVOCATION_QUEUE))[0];
     await jobQueue.resumeQueue(APPLE_REVOCATION_QUEUE);
-    await expect
-      .poll(findJob, POLL_OPTIONS)
-      .toMatchObject({
-        state: expect.stringMatching(/completed|retry|failed/),
-      });
+    await expect.poll(findJob, POLL_OPTIONS).toMatchObject({
+      state: expect.stringMatching(/completed|retry|failed/),
+    });
     return findJob();
   }
 

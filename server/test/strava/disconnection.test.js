@@ -5,7 +5,8 @@ import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { STRAVA_REVOCATION_QUEUE } from '../../src/jobs/queues.js';
 import { findImportState } from '../../src/repositories/stravaImports.js';
 import { importRides } from '../../src/services/strava/importRides.js';
-import { POLL_OPTIONS, startStravaTestServer } from './stravaFixtures.js';
+import { POLL_OPTIONS } from '../support/pollOptions.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 const { strava } = server.context.providers;

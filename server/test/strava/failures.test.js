@@ -2,7 +2,8 @@ import { beforeEach, expect, it, vi } from 'vitest';
 
 import { STRAVA_IMPORT_QUEUE } from '../../src/jobs/queues.js';
 import { createStravaProvider } from '../../src/providers/strava/stravaProvider.js';
-import { POLL_OPTIONS, startStravaTestServer } from './stravaFixtures.js';
+import { POLL_OPTIONS } from '../support/pollOptions.js';
+import { startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 const { config, providers } = server.context;

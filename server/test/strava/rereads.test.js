@@ -2,11 +2,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { notifyWorkers, STRAVA_REREAD_QUEUE } from '../../src/jobs/queues.js';
 import { buildBikeChange } from '../support/changes.js';
-import {
-  formatDaysAgo,
-  POLL_OPTIONS,
-  startStravaTestServer,
-} from './stravaFixtures.js';
+import { POLL_OPTIONS } from '../support/pollOptions.js';
+import { formatDaysAgo, startStravaTestServer } from './stravaFixtures.js';
 
 const server = await startStravaTestServer();
 let athlete;

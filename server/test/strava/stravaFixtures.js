@@ -4,6 +4,7 @@ import supertest from 'supertest';
 import { afterAll, expect, vi } from 'vitest';
 
 import { startStravaStandIn } from '../../dev/strava/startStravaStandIn.js';
+import { POLL_OPTIONS } from '../support/pollOptions.js';
 import { startTestServer } from '../support/testServer.js';
 
 const DAY_MS = 24 * 3_600_000;
@@ -13,7 +14,6 @@ const ALL_SCOPES = [
   'activity:read_all',
   'profile:read_all',
 ];
-export const POLL_OPTIONS = { timeout: 20_000, interval: 25 };
 
 export function formatDaysAgo(dayCount) {
   return new Date(Date.now() - dayCount * DAY_MS).toISOString();
