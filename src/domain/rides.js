@@ -52,7 +52,8 @@ export function listBikeRides(bikeId, rides, bikes) {
 
 /** Returns what `listBikeRides` does for every bike, by bike id, in one pass. */
 export function groupRidesByBikeId(rides, bikes) {
-  return groupBy(rides, ride => getCountedBikeId(ride, bikes));
+  const getBikeId = ride => getCountedBikeId(ride, bikes);
+  return groupBy(rides.filter(getBikeId), getBikeId);
 }
 
 export function sumRides(rides) {

@@ -98,6 +98,8 @@ const useStyles = createThemedStyles(colors => ({
     paddingTop: spacing.section,
     paddingBottom: spacing.gap,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.surface,
     boxShadow: shadows.overlay,
   },

@@ -4,6 +4,7 @@ import { useUnits } from '../../data/hooks/records';
 import { listBikeFields } from '../../domain/setupFields';
 import { t } from '../../i18n';
 import { formatMeasurement, formatValue, joinDetails } from '../../i18n/format';
+import { TONES } from '../../theme';
 import { Text } from '../Text';
 
 const MINOR_PARAMETERS = ['hsr', 'hsc', 'tokens', 'secondaryPsi'];
@@ -29,7 +30,7 @@ function describeValue({ parameter, value, oldValue, unit }) {
 }
 
 /** The small print of a setup card's column: high-speed dials, spacers and the second air chamber. */
-export function MinorValues({ bike, setup, position, changesByField }) {
+export function MinorValues({ bike, setup, position, changesByField, tone }) {
   const units = useUnits();
   const minorFields = useMemo(
     () => listMinorFields(bike, position),
@@ -50,9 +51,21 @@ export function MinorValues({ bike, setup, position, changesByField }) {
     return null;
   }
 
-  return (
-    <Text variant="caption" color="textMuted">
-      {hasChange ? descriptions.join('\n') : joinDetails(...descriptions)}
+  if (!hasChange) {
+    return (
+      <Text variant="caption" color="textMuted">
+        {joinDetails(...descriptions)}
+      </Text>
+    );
+  }
+
+  return fields.map(({ name }, index) => (
+    <Text
+      key={name}
+      variant="caption"
+      color={name in changesByField ? TONES[tone].foreground : 'textMuted'}
+    >
+      {descriptions[index]}
     </Text>
-  );
+  ));
 }

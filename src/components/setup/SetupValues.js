@@ -76,6 +76,7 @@ export function SetupValues({
           setup={setup}
           position={position}
           changesByField={changesByField}
+          tone={tone}
         />
       </View>
     );

@@ -34,8 +34,8 @@ function describeSpring({ value, change, unit, units }) {
     };
   }
   const { from, to } = formatChange(change, units);
-  const suffix = t('setup.was', { value: from });
-  return { figure: to, suffix, spokenValue: `${to} ${unit.symbol}, ${suffix}` };
+  const suffix = `${unit.symbol}, ${t('setup.was', { value: from })}`;
+  return { figure: to, suffix, spokenValue: `${to} ${suffix}` };
 }
 
 /** Leaves out the brand, which would push the model out of the column, unless the model starts with a number. */

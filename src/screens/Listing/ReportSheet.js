@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Checkbox } from '../../components/Checkbox';
+import { FieldBox } from '../../components/form/FieldBox';
 import { FieldError } from '../../components/form/FieldError';
 import { FormTextField } from '../../components/form/formFields';
 import { DividedList } from '../../components/List';
@@ -55,8 +56,8 @@ export function ReportSheet({ form, onSend, onClose }) {
       subtitle={t('explore.report.subtitle')}
       onClose={onClose}
     >
-      <DividedList>
-        <ReasonField form={form} />
+      <ReasonField form={form} />
+      <FieldBox>
         <FormTextField
           form={form}
           name="comment"
@@ -64,7 +65,7 @@ export function ReportSheet({ form, onSend, onClose }) {
           label={t('explore.report.comment')}
           placeholder={t('common.optional')}
         />
-      </DividedList>
+      </FieldBox>
       <Button
         label={t('explore.report.send')}
         isBusy={isSending}

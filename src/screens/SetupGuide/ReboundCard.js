@@ -50,9 +50,12 @@ function DialRow({ form, fieldName }) {
 /** A position's rebound. Without `chartClicks` (from `findChartRebound`), the rider first counts the dial's clicks. */
 export function ReboundCard({ form, position, chartClicks }) {
   const units = useUnits();
+  const hasHighSpeed = Number.isFinite(chartClicks?.hsr);
   const sourceText = chartClicks
     ? t('guide.rebound.chartSource', {
+        context: hasHighSpeed ? 'withHighSpeed' : undefined,
         clicks: chartClicks.rebound,
+        highSpeedClicks: chartClicks.hsr,
         pressure: formatMeasurement(
           getFieldValue(form.draft, position, 'psi'),
           units.suspensionPressure,
@@ -71,7 +74,7 @@ export function ReboundCard({ form, position, chartClicks }) {
           />
         )}
         <DialRow form={form} fieldName={getFieldName(position, 'rebound')} />
-        {Number.isFinite(chartClicks?.hsr) ? (
+        {hasHighSpeed ? (
           <DialRow form={form} fieldName={getFieldName(position, 'hsr')} />
         ) : null}
       </DividedList>

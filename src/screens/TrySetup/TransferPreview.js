@@ -21,7 +21,7 @@ import { getListingTitle, getOwnerName } from '../../i18n/formatListing';
 import { PositionCard, TiresCard } from './ChangeCards';
 import { NextStep } from './NextStep';
 
-/** Shows what `listing` would change on `bike`, below `children`, and the sag check after the save. */
+/** Shows what `listing` would change on `bike`, below `children`, and the next step after the save. */
 export function TransferPreview({ header, listing, bike, children }) {
   const dataStore = useDataStore();
   const activeSetup = useActiveSetup(bike);
