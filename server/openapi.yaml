@@ -1,7 +1,7 @@
 openapi: 3.1.0
 info:
   title: Stanchion API
-  version: 1.0.0
+  version: 1.1.0
   description: >-
     Values are in psi, mm, kg, meters, seconds and UTC. Status 401 means only
     that the session token is missing, expired or revoked.
