@@ -21,6 +21,20 @@ test(
   },
 );
 
+test('a tap on a previewed value does not reach the dry value behind it', async ({
+  phone,
+  openBike,
+}) => {
+  await openBike(buildGarage());
+  await phone.pressControl('radio', 'Wet');
+
+  await phone.getButton(/^Rear tire, 22.5 psi/).click({ force: true });
+
+  // An open sheet would block these.
+  await phone.pressControl('radio', 'Dry');
+  await expect(phone.getButton('Rear tire, 24 psi')).toBeVisible();
+});
+
 test('a rider goes from dry to wet and back with the network off', async ({
   phone,
   openGarage,

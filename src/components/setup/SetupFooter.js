@@ -24,6 +24,7 @@ export function SetupFooter({ setup, action, children }) {
 const useStyles = createThemedStyles(colors => ({
   footer: {
     minHeight: sizes.touchTarget + spacing.tight,
+    marginTop: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.gap,

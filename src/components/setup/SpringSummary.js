@@ -34,8 +34,13 @@ function describeSpring({ value, change, unit, units }) {
     };
   }
   const { from, to } = formatChange(change, units);
-  const suffix = `${unit.symbol}, ${t('setup.was', { value: from })}`;
-  return { figure: to, suffix, spokenValue: `${to} ${suffix}` };
+  const suffix = t('setup.was', { value: from });
+  return {
+    labelDetail: unit.symbol,
+    figure: to,
+    suffix,
+    spokenValue: `${to} ${unit.symbol}, ${suffix}`,
+  };
 }
 
 /** Leaves out the brand, which would push the model out of the column, unless the model starts with a number. */
@@ -50,7 +55,12 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
   const partName = chart
     ? getShortModelName(chart)
     : getFieldValue(bike, position, 'model');
-  const { figure, suffix, spokenValue } = describeSpring({
+  const {
+    labelDetail = partName,
+    figure,
+    suffix,
+    spokenValue,
+  } = describeSpring({
     value: setup[name],
     change,
     unit: units[quantity],
@@ -64,7 +74,7 @@ function SpringCell({ bike, setup, position, change, tone, onPressField }) {
       onPressField={onPressField}
     >
       <Text variant="label" color="textMuted" numberOfLines={1}>
-        {joinDetails(t(`setup.positions.${position}`), partName)}
+        {joinDetails(t(`setup.positions.${position}`), labelDetail)}
       </Text>
       <View style={styles.springValue}>
         {figure ? (

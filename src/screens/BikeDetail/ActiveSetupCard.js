@@ -6,7 +6,6 @@ import { SetupTransitionContext } from '../../components/setup/FieldIcon';
 import { Text } from '../../components/Text';
 import { t } from '../../i18n';
 import { sizes, spacing } from '../../theme';
-import { ConditionLayer } from './ConditionLayer';
 import { useWetProgress } from './ConditionProvider';
 import { ConditionToggle } from './ConditionToggle';
 import { ConditionValues } from './ConditionValues';
@@ -49,16 +48,13 @@ export function ActiveSetupCard({ bike, activeSetup, plans }) {
       <SetupTransitionContext value={transition}>
         <View style={styles.layers}>
           {CONDITIONS.map(condition => (
-            <ConditionLayer key={condition} condition={condition}>
-              <View style={styles.layerContent}>
-                <ConditionValues
-                  bike={bike}
-                  activeSetup={activeSetup}
-                  condition={condition}
-                  plan={plans[condition]}
-                />
-              </View>
-            </ConditionLayer>
+            <ConditionValues
+              key={condition}
+              bike={bike}
+              activeSetup={activeSetup}
+              condition={condition}
+              plan={plans[condition]}
+            />
           ))}
         </View>
       </SetupTransitionContext>
@@ -78,7 +74,10 @@ const styles = StyleSheet.create({
   },
   title: { flexGrow: 1, maxWidth: '100%', paddingVertical: spacing.tight },
   toggle: { marginHorizontal: -spacing.tight, marginBottom: spacing.hair },
-  // A layer clips its content, and tinted cells reach into the card's padding.
-  layers: { marginHorizontal: -spacing.gutter },
-  layerContent: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  // It clips a hidden layer's notes, but not the tinted cells, which reach into the card's padding.
+  layers: {
+    flexDirection: 'row',
+    marginHorizontal: -spacing.gutter,
+    overflow: 'hidden',
+  },
 });

@@ -20,11 +20,11 @@ import { useActiveSetup, useRecords } from '../../data/hooks/records';
 import { useDataStore } from '../../data/RiderProvider';
 import { planConditionSwitches } from '../../domain/setupVersions';
 import { withBike } from '../../navigation/withBike';
-import { createThemedStyles, spacing } from '../../theme';
+import { createThemedStyles, sizes, spacing } from '../../theme';
 import { ActiveSetupCard } from './ActiveSetupCard';
 import { BikeMenu } from './BikeMenu';
 import { ConditionButton } from './ConditionButton';
-import { ConditionLayer } from './ConditionLayer';
+import { ConditionFooter } from './ConditionFooter';
 import { ConditionProvider } from './ConditionProvider';
 import { PinnedHeader } from './PinnedHeader';
 import { OverscrollSky, WeatherScene } from './WeatherScene';
@@ -89,7 +89,7 @@ function BikeDetail({ bike }) {
           </View>
         </Animated.ScrollView>
         {listSwitchConditions(activeSetup, plans).map(condition => (
-          <ConditionLayer key={condition} condition={condition}>
+          <ConditionFooter key={condition} condition={condition}>
             <ScreenFooter>
               <ConditionButton
                 bike={bike}
@@ -97,7 +97,7 @@ function BikeDetail({ bike }) {
                 plan={plans[condition]}
               />
             </ScreenFooter>
-          </ConditionLayer>
+          </ConditionFooter>
         ))}
       </ConditionProvider>
     </ScreenFrame>
@@ -107,6 +107,10 @@ function BikeDetail({ bike }) {
 export const BikeDetailScreen = withBike(BikeDetail);
 
 const useStyles = createThemedStyles(colors => ({
-  page: { backgroundColor: colors.background },
+  // The padding lets the last row scroll clear of a ConditionFooter.
+  page: {
+    paddingBottom: sizes.button + spacing.gap,
+    backgroundColor: colors.background,
+  },
   content: { paddingHorizontal: spacing.medium },
 }));

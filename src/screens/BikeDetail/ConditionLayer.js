@@ -1,13 +1,33 @@
-import { Collapsible } from '../../components/Collapsible';
+import { StyleSheet } from 'react-native';
+
+import { Layer } from '../../components/Layer';
+import { spacing } from '../../theme';
 import { useSelectedCondition } from './ConditionProvider';
 
-/** Shows its children while the Dry/Wet toggle is on `condition`. */
-export function ConditionLayer({ condition, children }) {
+/**
+ * One of the setup card's overlapping bodies, in a parent with a row direction.
+ * The card is as tall as the taller one, but not for a hidden one that `hasNotes`.
+ */
+export function ConditionLayer({ condition, hasNotes, children }) {
   const [selectedCondition] = useSelectedCondition();
+  const isHidden = condition !== selectedCondition;
 
   return (
-    <Collapsible isCollapsed={condition !== selectedCondition}>
+    <Layer
+      isHidden={isHidden}
+      style={[styles.layer, isHidden && hasNotes && styles.outOfFlow]}
+    >
       {children}
-    </Collapsible>
+    </Layer>
   );
 }
+
+const styles = StyleSheet.create({
+  layer: {
+    width: '100%',
+    marginRight: '-100%',
+    gap: spacing.gap,
+    paddingHorizontal: spacing.gutter,
+  },
+  outOfFlow: { position: 'absolute' },
+});

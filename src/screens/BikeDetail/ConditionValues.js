@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { diffSetups } from '../../domain/setupChanges';
 import { t } from '../../i18n';
 import { TONES } from '../../theme';
+import { ConditionLayer } from './ConditionLayer';
 import { LimitNotes } from './LimitNotes';
 
 function PlanPreview({ bike, activeSetup, plan }) {
@@ -38,11 +39,21 @@ export function ConditionValues({ bike, activeSetup, condition, plan }) {
   const isOtherCondition = condition !== activeSetup.condition;
 
   if (isOtherCondition && plan) {
-    return <PlanPreview bike={bike} activeSetup={activeSetup} plan={plan} />;
+    return (
+      <ConditionLayer
+        condition={condition}
+        hasNotes={plan.limitedValues.length > 0}
+      >
+        <PlanPreview bike={bike} activeSetup={activeSetup} plan={plan} />
+      </ConditionLayer>
+    );
   }
 
   return (
-    <>
+    <ConditionLayer
+      condition={condition}
+      hasNotes={isOtherCondition || plan !== null}
+    >
       {isOtherCondition ? (
         <Notice
           icon={Sun}
@@ -60,6 +71,6 @@ export function ConditionValues({ bike, activeSetup, condition, plan }) {
         />
       ) : null}
       <EditableSetup bike={bike} setup={activeSetup} />
-    </>
+    </ConditionLayer>
   );
 }
