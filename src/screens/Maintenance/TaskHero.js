@@ -1,4 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import { StyleSheet, View } from 'react-native';
 
@@ -22,6 +21,7 @@ import {
   formatUsageValue,
 } from '../../i18n/formatMaintenance';
 import { spacing } from '../../theme';
+import { ManualButton } from './ManualButton';
 import { ProgressRing } from './ProgressRing';
 
 const HERO_TONES = { ...STATE_TONES, due: 'dangerSolid' };
@@ -86,11 +86,7 @@ export function TaskHero({ task, progress, onOpen, onOpenManual }) {
           style={styles.action}
         />
         {getManualId(task) ? (
-          <Button
-            isCompact
-            variant="secondary"
-            icon={BookOpen}
-            label={t('maintenance.manual')}
+          <ManualButton
             onPress={() => onOpenManual(task)}
             style={styles.action}
           />

@@ -1,4 +1,3 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
 import Check from 'lucide-react-native/icons/check';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -32,6 +31,7 @@ import {
   formatTaskName,
 } from '../../i18n/formatMaintenance';
 import { spacing } from '../../theme';
+import { ManualButton } from './ManualButton';
 
 function Counters({ progress }) {
   const units = useUnits();
@@ -86,13 +86,7 @@ function SecondaryActions({ task, onEdit, onOpenManual }) {
   return (
     <Columns>
       {getManualId(task) ? (
-        <Button
-          isCompact
-          variant="secondary"
-          icon={BookOpen}
-          label={t('maintenance.manual')}
-          onPress={() => onOpenManual(task)}
-        />
+        <ManualButton onPress={() => onOpenManual(task)} />
       ) : null}
       <Button
         isCompact
